@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import type { TextKey } from './translate';
+
+/** Names the text of a custom check. */
+export const because = (key: TextKey, field?: string) => ({
+  error: key,
+  ...(field && { path: [field] }),
+});
+
+export const id = z.uuid();
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const isStorable = (value: string) => !/[\0\ud800-\udfff]/u.test(value);
+const trimmed = (max: number) =>
+  z.string().trim().max(max).refine(isStorable, because('field.invalid'));
+
+export const text = (max: number) => trimmed(max).min(1);
+export const optionalText = (max: number) => trimmed(max).default('');
+
+/** A code as people type it: full-width characters, spaces, dashes and letter case don't matter. */
+export const typedCode = z
+  .string()
+  .max(64)
+  .overwrite((value) => value.normalize('NFKC').replace(/[\s-]/g, '').toUpperCase());
+
+const isPlausible = (value: string) => value >= '1900' && value < '2200';
+
+/** A moment, normalised to UTC so that two of them compare as strings. */
+export const instant = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine(isPlausible, because('field.invalid'))
+  .overwrite((value) => new Date(value).toISOString());
+
+/** A calendar day in the company's zone. */
+export const day = z.iso.date().refine(isPlausible, because('field.invalid'));
+
+/** A yes or no that survives a query string. */
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+
+export const place = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+});
+export type Place = z.infer<typeof place>;
+
+export const position = place.extend({
+  accuracyM: z.number().min(0).max(10_000_000),
+  mocked: z.boolean().default(false),
+});
+export type Position = z.infer<typeof position>;
+
+export const PAGE_SIZE = 50;
+export const paging = { cursor: z.string().max(1000).optional() };
+export const searching = { search: optionalText(100) };
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), next: z.string().nullable() });
+
+export const created = z.object({ id });
+
+/** A stored sentence, which each reader sees in their own language. */
+export const phrase = {
+  text: z.string() as unknown as z.ZodType<TextKey, string>,
+  params: z.record(z.string(), z.union([z.string(), z.number()])),
+};

@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { day, id, instant, pageOf, paging, position, queryFlag } from '../fields';
+import { fieldStaff, overseers } from '../roles';
+import { download, nothing, type RouteTable } from '../route';
+import { attendanceFlags } from '../rules/attendance';
+import { faceVerdicts } from '../rules/face';
+import { attachment } from './media';
+import { post } from './posts';
+import { shift } from './shifts';
+
+const type = z.enum(['in', 'out']);
+
+const attendance = z.object({
+  id,
+  type,
+  at: z.string(),
+  memberId: id,
+  memberName: z.string(),
+  shiftId: id.nullable(),
+  postName: z.string().nullable(),
+  distanceM: z.number().nullable(),
+  /** Null while the selfie waits for its check. */
+  valid: z.boolean().nullable(),
+  flags: z.array(z.enum(attendanceFlags)),
+  /** On a clock-out: the time since its clock-in. */
+  workedMs: z.number().nullable(),
+});
+export type Attendance = z.infer<typeof attendance>;
+
+const filter = { day, flagged: queryFlag.default(false) };
+
+export const attendanceRoutes = {
+  clock: {
+    summary: 'Clock in or out. Sending the same id again changes nothing',
+    method: 'POST',
+    path: '/attendance',
+    audience: fieldStaff,
+    input: z.object({ id, type, at: instant, position, selfieId: id.nullable() }),
+    output: nothing,
+    changes: ['attendance'],
+  },
+  mine: {
+    summary: "Read my coming week's shifts and my latest records",
+    method: 'GET',
+    path: '/me/duty',
+    audience: fieldStaff,
+    input: nothing,
+    output: z.object({ shifts: z.array(shift), records: z.array(attendance) }),
+    reads: ['attendance', 'shifts', 'posts'],
+  },
+  list: {
+    summary: "List a day's attendance. A night shift belongs to the day it starts",
+    method: 'GET',
+    path: '/attendance',
+    audience: overseers,
+    input: z.object({ ...paging, ...filter }),
+    output: pageOf(attendance),
+    reads: ['attendance'],
+  },
+  csv: {
+    summary: "Export a day's attendance",
+    method: 'GET',
+    path: '/attendance.csv',
+    audience: overseers,
+    input: z.object(filter),
+    output: download,
+  },
+  get: {
+    summary: 'Read one record with its evidence',
+    method: 'GET',
+    path: '/attendance/:attendanceId',
+    audience: fieldStaff,
+    input: z.object({ attendanceId: id }),
+    output: attendance.extend({
+      position: position.nullable(),
+      post: post.nullable(),
+      face: z.enum(faceVerdicts).nullable(),
+      selfie: attachment.nullable(),
+      deviceAt: z.string(),
+      receivedAt: z.string(),
+    }),
+    reads: ['attendance', 'media'],
+  },
+} as const satisfies RouteTable;

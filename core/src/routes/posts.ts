@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { created, id, place, text } from '../fields';
+import { overseers, roles } from '../roles';
+import { nothing, type RouteTable } from '../route';
+
+export const MAX_POSTS = 2000;
+
+export const post = place.extend({ id, name: z.string(), radiusM: z.number() });
+export type Post = z.infer<typeof post>;
+
+export const postDetails = z.object({
+  name: text(80),
+  place,
+  radiusM: z.number().int().min(10).max(5000),
+});
+
+export const postRoutes = {
+  list: {
+    summary: 'List all posts',
+    method: 'GET',
+    path: '/posts',
+    audience: roles,
+    input: nothing,
+    output: z.array(post),
+    reads: ['posts'],
+  },
+  get: {
+    summary: 'Read one post',
+    method: 'GET',
+    path: '/posts/:postId',
+    audience: roles,
+    input: z.object({ postId: id }),
+    output: post,
+    reads: ['posts'],
+  },
+  create: {
+    summary: 'Create a post',
+    method: 'POST',
+    path: '/posts',
+    audience: overseers,
+    input: postDetails,
+    output: created,
+    changes: ['posts'],
+  },
+  update: {
+    summary: 'Edit a post',
+    method: 'PUT',
+    path: '/posts/:postId',
+    audience: overseers,
+    input: postDetails.extend({ postId: id }),
+    output: nothing,
+    changes: ['posts'],
+  },
+} as const satisfies RouteTable;

@@ -1,0 +1,93 @@
+import {
+  admins,
+  fieldStaff,
+  overseers,
+  patrollers,
+  roles,
+  type Role,
+} from '@watchround/core/roles';
+import type { TextKey } from '@watchround/core/translate';
+import type { IconName } from './states';
+
+export interface Section {
+  /** The first part of its address. Notifications that link under it count on its badge. */
+  name: string;
+  title: TextKey;
+  icon: IconName;
+  roles: readonly Role[];
+}
+
+interface Group {
+  title: TextKey;
+  sections: Section[];
+}
+
+/** Home's tiles and the desk's side tabs, in order. */
+const groups: Group[] = [
+  {
+    title: 'home.group.command',
+    sections: [
+      { name: 'dispatch', title: 'dispatch.title', icon: 'map', roles: overseers },
+      { name: 'dashboard', title: 'dashboard.title', icon: 'dashboard', roles: overseers },
+      { name: 'incidents', title: 'incidents.title', icon: 'report', roles: overseers },
+      { name: 'attendance', title: 'attendance.title', icon: 'how-to-reg', roles: overseers },
+      { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: overseers },
+    ],
+  },
+  {
+    title: 'home.group.mine',
+    sections: [
+      { name: 'duty', title: 'attendance.onDuty', icon: 'schedule', roles: fieldStaff },
+      { name: 'patrol', title: 'patrol.title', icon: 'directions-walk', roles: patrollers },
+      { name: 'report', title: 'incidents.report', icon: 'add-alert', roles: fieldStaff },
+      { name: 'record', title: 'credit.myRecord', icon: 'workspace-premium', roles },
+    ],
+  },
+  {
+    title: 'home.group.office',
+    sections: [{ name: 'shifts', title: 'shifts.title', icon: 'calendar-month', roles: overseers }],
+  },
+  {
+    title: 'home.group.company',
+    sections: [
+      { name: 'people', title: 'people.title', icon: 'groups', roles: overseers },
+      { name: 'posts', title: 'posts.title', icon: 'location-city', roles: overseers },
+      { name: 'routes', title: 'routes.title', icon: 'route', roles: overseers },
+      { name: 'company', title: 'company.title', icon: 'business', roles: admins },
+      { name: 'audit', title: 'audit.title', icon: 'policy', roles: admins },
+    ],
+  },
+  {
+    title: 'home.group.more',
+    sections: [
+      { name: 'incidents', title: 'incidents.title', icon: 'report', roles: ['guard', 'gate'] },
+      { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: ['guard'] },
+      { name: 'inbox', title: 'inbox.title', icon: 'notifications', roles },
+      { name: 'settings', title: 'settings.title', icon: 'settings', roles },
+    ],
+  },
+];
+
+export const home: Section = { name: '', title: 'home.title', icon: 'home', roles };
+
+export const groupsOf = (role: Role): Group[] =>
+  groups
+    .map((group) => ({
+      ...group,
+      sections: group.sections.filter((section) => section.roles.includes(role)),
+    }))
+    .filter((group) => group.sections.length > 0);
+
+/** Each needs a screen in `app/(member)/(tabs)`. */
+const tabNames: Record<Role, string[]> = {
+  guard: ['duty', 'patrol', 'incidents', 'inbox'],
+  gate: ['duty', 'incidents', 'inbox'],
+  supervisor: ['dispatch', 'incidents', 'inbox'],
+  admin: ['dispatch', 'incidents', 'inbox'],
+  editor: ['inbox'],
+};
+
+export function tabsOf(role: Role): Section[] {
+  const all = groupsOf(role).flatMap((group) => group.sections);
+  return [home, ...all.filter((section) => tabNames[role].includes(section.name))];
+}

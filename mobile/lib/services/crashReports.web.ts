@@ -1,0 +1,2 @@
+/** Bugsnag's Expo library runs only on phones, and the web app may call no other host. */
+export function startCrashReports(): void {}

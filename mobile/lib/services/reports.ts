@@ -1,0 +1,23 @@
+import { incidentRoutes, type incidentDetails } from '@watchround/core/routes/incidents';
+import { SECOND } from '@watchround/core/time';
+import type { z } from 'zod';
+import { deviceNow } from '@/lib/utils/clock';
+import { newId } from '@/lib/utils/ids';
+import { translate } from '@/lib/utils/text';
+import { filesOf } from './outbox/item';
+import { enqueueWrite } from './outbox/queue';
+import { currentPosition } from './position';
+
+export async function fileReport(details: z.output<typeof incidentDetails>): Promise<void> {
+  const id = newId();
+  await enqueueWrite(
+    incidentRoutes.report,
+    { ...details, id, at: deviceNow(), position: await currentPosition(2 * SECOND) },
+    {
+      id,
+      label: 'incidents.queued',
+      detail: translate(`incidents.category.${details.category}`),
+      files: [...filesOf('photo', details.photoIds), ...filesOf('voice', details.clipIds)],
+    },
+  );
+}

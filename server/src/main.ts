@@ -1,0 +1,48 @@
+import { fileURLToPath } from 'node:url';
+import { pino } from 'pino';
+import { z } from 'zod';
+import { diskMediaStore } from './adapters/diskMediaStore';
+import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
+import { smsGateway } from './adapters/smsGateway';
+import { smtpMailer } from './adapters/smtpMailer';
+import { systemClock } from './platform/clock';
+import type { Services } from './platform/runtime';
+import { readSettings, settingsSchema } from './platform/settings';
+import { createServer } from './server';
+
+const schema = settingsSchema.extend({
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  MEDIA_DIR: z.string(),
+  SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  SMS_TOKEN: z.string().optional(),
+  FACE_MODEL: z.string().optional(),
+  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+});
+
+function realServices(): Services {
+  const settings = readSettings(schema, process.env);
+  return {
+    settings,
+    log: pino({ level: settings.LOG_LEVEL }),
+    clock: systemClock,
+    mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+    sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : null,
+    mediaStore: diskMediaStore(settings.MEDIA_DIR),
+    faceEngine: threadedFaceEngine(new URL('faceWorker.js', import.meta.url), settings.FACE_MODEL),
+  };
+}
+
+try {
+  const webApp = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
+  const server = await createServer(realServices(), webApp);
+  for (const signal of ['SIGTERM', 'SIGINT']) {
+    process.once(signal, () => server.stop().then(() => process.exit()));
+  }
+  await server.start();
+} catch (error) {
+  // A refused connection to a name with two addresses has a code and no message.
+  const { message, code } = error as NodeJS.ErrnoException;
+  console.error(`Watchround did not start:\n${message || code}`);
+  process.exit(1);
+}

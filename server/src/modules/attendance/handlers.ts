@@ -1,0 +1,57 @@
+import type { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { validityOf } from '@watchround/core/rules/attendance';
+import { assertMaySee } from '../../platform/context';
+import type { Handlers } from '../../platform/handlers';
+import { found } from '../../platform/refusal';
+import { csvExport } from '../csvExport';
+import { attachmentOf } from '../media/attachments';
+import { postById } from '../posts';
+import { comingShiftsOf } from '../shifts';
+import { clock } from './clocking';
+import { records, recordsOfDay } from './queries';
+
+const LATEST_SHOWN = 10;
+
+export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
+  clock,
+  list: recordsOfDay,
+
+  mine: async (ctx) => ({
+    shifts: await comingShiftsOf(ctx, ctx.me.id),
+    records: await records(ctx)
+      .where('attendance.memberId', '=', ctx.me.id)
+      .orderBy('attendance.at', 'desc')
+      .orderBy('attendance.type', 'desc')
+      .limit(LATEST_SHOWN)
+      .execute(),
+  }),
+
+  async get(ctx, { attendanceId }) {
+    const record = await found(records(ctx).where('attendance.id', '=', attendanceId));
+    assertMaySee(ctx, record.memberId);
+    return {
+      ...record,
+      post: record.postId ? await postById(ctx, record.postId) : null,
+      selfie: await attachmentOf(ctx, record.selfieId),
+    };
+  },
+
+  csv: {
+    detached: (call, filter) =>
+      csvExport(call, {
+        title: 'attendance.title',
+        read: (ctx, paging) => recordsOfDay(ctx, { ...filter, ...paging }),
+        columns: [
+          ['common.name', (row) => row.memberName],
+          ['posts.post', (row) => row.postName],
+          ['attendance.record', (row, { t }) => t(`attendance.type.${row.type}`)],
+          ['common.time', (row, { time }) => time(row.at)],
+          ['common.state', (row, { t }) => t(`attendance.validity.${validityOf(row)}`)],
+          [
+            'attendance.flags',
+            (row, { t }) => row.flags.map((flag) => t(`attendance.flag.${flag}`)).join('; '),
+          ],
+        ],
+      }),
+  },
+};

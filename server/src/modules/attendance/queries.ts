@@ -1,0 +1,37 @@
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { page } from '../../platform/paging';
+import { found } from '../../platform/refusal';
+
+const isFlagged = sql<boolean>`attendance.flags <> '{}'`;
+
+export const records = ({ db }: Context) =>
+  db
+    .selectFrom('attendance')
+    .innerJoin('members', 'members.id', 'attendance.memberId')
+    .leftJoin('posts', 'posts.id', 'attendance.postId')
+    .selectAll('attendance')
+    .select(['members.name as memberName', 'posts.name as postName'])
+    .select(
+      sql<number | null>`(select extract(epoch from attendance.at - clock_in.at) * 1000
+        from attendance clock_in where clock_in.id = attendance.clock_in_id)`.as('workedMs'),
+    );
+
+export function recordsOfDay(
+  ctx: Context,
+  filter: { day: string; flagged: boolean; cursor?: string },
+) {
+  const all = records(ctx).where('day', '=', filter.day);
+  return page(filter.flagged ? all.where(isFlagged) : all, ['attendance.at', 'desc'], filter);
+}
+
+export const countAttendance = ({ db }: Context, day: string) =>
+  found(
+    db
+      .selectFrom('attendance')
+      .select(({ fn }) => [
+        fn.count<number>('memberId').distinct().filterWhere('type', '=', 'in').as('clockedIn'),
+        fn.countAll<number>().filterWhere(isFlagged).as('flagged'),
+      ])
+      .where('day', '=', day),
+  );

@@ -1,0 +1,18 @@
+import type { dispatchRoutes } from '@watchround/core/routes/dispatch';
+import type { Handlers } from '../platform/handlers';
+import { countAttendance } from './attendance/queries';
+import { countUnclosedIncidents, unclosedIncidents } from './incidents';
+import { countRunPoints } from './patrol/runs';
+import { countShifts } from './shifts';
+import { guardsOnDuty } from './tracks/duty';
+
+export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
+  guards: guardsOnDuty,
+  incidents: unclosedIncidents,
+  dashboard: async (ctx, { day }) => ({
+    ...(await countShifts(ctx, day)),
+    ...(await countAttendance(ctx, day)),
+    ...(await countRunPoints(ctx, day)),
+    ...(await countUnclosedIncidents(ctx)),
+  }),
+};

@@ -1,0 +1,62 @@
+import type { Member, memberRoutes } from '@watchround/core/routes/members';
+import type { Context } from '../../platform/context';
+import { contains } from '../../platform/database';
+import type { Handlers } from '../../platform/handlers';
+import { page } from '../../platform/paging';
+import { found } from '../../platform/refusal';
+import { audit } from '../audit';
+import { forgetFaces } from '../faces';
+import { forgetLastFix } from '../tracks/duty';
+import { memberById, updateMember } from './directory';
+import { changeRole, markAsLeft } from './standing';
+
+const inStatus = ({ db }: Context, status: Member['status']) =>
+  db.selectFrom('members').selectAll().where('status', '=', status);
+
+const answer = (given: boolean) => (given ? 'common.yes' : 'common.no');
+
+export const memberHandlers: Handlers<typeof memberRoutes> = {
+  me: async (ctx) => ({
+    ...(await memberById(ctx, ctx.me.id)),
+    company: await found(ctx.db.selectFrom('companies').selectAll()),
+  }),
+
+  async updateMe(ctx, input) {
+    await updateMember(ctx, ctx.me.id, input);
+    if (input.name !== ctx.me.name)
+      await audit(ctx, 'audit.renamed', { from: ctx.me.name, to: input.name });
+  },
+
+  async consent(ctx, input) {
+    const before = await memberById(ctx, ctx.me.id);
+    if (before.faceConsent === input.faceConsent && before.trackConsent === input.trackConsent)
+      return;
+    await updateMember(ctx, ctx.me.id, input);
+    if (!input.faceConsent) await forgetFaces(ctx, ctx.me.id);
+    if (!input.trackConsent) await forgetLastFix(ctx, ctx.me.id);
+    await audit(ctx, 'audit.consent', {
+      face: answer(input.faceConsent),
+      track: answer(input.trackConsent),
+    });
+  },
+
+  colleagues(ctx, input) {
+    const named = inStatus(ctx, 'active').where(contains(['name'], input.search));
+    return page(
+      input.role ? named.where('role', '=', input.role) : named,
+      ['members.name', 'asc'],
+      input,
+    );
+  },
+  colleague: (ctx, { memberId }) => memberById(ctx, memberId),
+
+  list: (ctx, input) =>
+    page(
+      inStatus(ctx, input.status).where(contains(['name', 'phone', 'email'], input.search)),
+      ['members.name', 'asc'],
+      input,
+    ),
+  get: (ctx, { memberId }) => memberById(ctx, memberId),
+  setRole: (ctx, { memberId, role }) => changeRole(ctx, memberId, role),
+  remove: (ctx, { memberId }) => markAsLeft(ctx, memberId),
+};

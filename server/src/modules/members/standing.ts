@@ -1,0 +1,58 @@
+import type { Role } from '@watchround/core/roles';
+import type { Context, MemberContext } from '../../platform/context';
+import { takeTurn } from '../../platform/database';
+import { conflict } from '../../platform/refusal';
+import { audit } from '../audit';
+import { endAllSessions } from '../auth/sessions';
+import { notify } from '../inbox';
+import { cancelComingShifts } from '../shifts';
+import { endAllDuty } from '../tracks/duty';
+import {
+  activeMember,
+  assertRoleAllowed,
+  dropSockets,
+  idsInRole,
+  supervisorIds,
+  updateMember,
+} from './directory';
+
+async function assertAnotherAdmin(ctx: Context, memberId: string): Promise<void> {
+  // Two admins removing each other at the same moment must not both succeed.
+  await takeTurn(ctx.db, `admins of ${ctx.company.id}`);
+  const adminIds = await idsInRole(ctx, 'admin');
+  if (adminIds.every((id) => id === memberId)) throw conflict('people.lastAdmin');
+}
+
+export async function changeRole(ctx: MemberContext, memberId: string, role: Role): Promise<void> {
+  const member = await activeMember(ctx, memberId);
+  if (member.role === role) return;
+  await assertRoleAllowed(ctx, role);
+  await assertAnotherAdmin(ctx, memberId);
+  await updateMember(ctx, memberId, { role });
+  await audit(ctx, 'audit.roleChanged', { name: member.name, role: `people.role.${role}` });
+  dropSockets(ctx, memberId);
+}
+
+/** Each module that gives people work takes it back here. */
+async function handOnWork(ctx: MemberContext, leaver: { id: string; name: string }): Promise<void> {
+  await endAllDuty(ctx, leaver.id);
+  const count = await cancelComingShifts(ctx, leaver.id);
+  if (count > 0) {
+    const params = { name: leaver.name, count };
+    await notify(ctx, await supervisorIds(ctx), {
+      text: 'shifts.leaverNotice',
+      params,
+      link: '/shifts',
+    });
+  }
+}
+
+export async function markAsLeft(ctx: MemberContext, memberId: string): Promise<void> {
+  const member = await activeMember(ctx, memberId);
+  await assertAnotherAdmin(ctx, memberId);
+  await updateMember(ctx, memberId, { status: 'left' });
+  if (member.accountId) await endAllSessions(ctx, member.accountId);
+  await handOnWork(ctx, member);
+  await audit(ctx, 'audit.markedLeft', { name: member.name });
+  dropSockets(ctx, memberId);
+}

@@ -1,0 +1,90 @@
+import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
+import type { TrackPoint } from '@watchround/core/routes/tracks';
+import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
+import { plus } from '@watchround/core/time';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+
+/** Positions are kept only inside these spans. `id` is that of the clock-in or run. */
+export async function beginDuty(ctx: Context, id: string, memberId: string, startsAt: string) {
+  const endsAt = plus(startsAt, LONGEST_DUTY_MS);
+  await ctx.db
+    .insertInto('dutySpans')
+    .values({ id, memberId, startsAt, endsAt })
+    .onConflict((row) => row.doNothing())
+    .execute();
+  await sql`select ensure_track_month(${startsAt}), ensure_track_month(${endsAt})`.execute(ctx.db);
+  ctx.live.changed('duty');
+}
+
+export async function endDuty({ db, live }: Context, id: string, at: string): Promise<void> {
+  const span = await db
+    .updateTable('dutySpans')
+    .set({ endsAt: sql`greatest(starts_at, ${at})` })
+    .where('id', '=', id)
+    .where('endsAt', '>', at)
+    .returning('memberId')
+    .executeTakeFirst();
+  if (!span) return;
+  live.changed('duty');
+  // The end may have been synced late, after positions from the time off.
+  for (const table of ['trackPoints', 'lastFixes'] as const) {
+    await db
+      .deleteFrom(table)
+      .where('memberId', '=', span.memberId)
+      .where('at', '>', at)
+      .where(
+        sql<boolean>`not exists (select from duty_spans
+        where member_id = ${span.memberId} and at between starts_at and ends_at)`,
+      )
+      .execute();
+  }
+}
+
+const currentSpans = ({ db, now }: Context) =>
+  db.selectFrom('dutySpans').where('endsAt', '>', now).where('startsAt', '<=', now);
+
+export async function endAllDuty(ctx: Context, memberId: string): Promise<void> {
+  const spans = await currentSpans(ctx).select('id').where('memberId', '=', memberId).execute();
+  for (const { id } of spans) await endDuty(ctx, id, ctx.now);
+}
+
+export async function forgetLastFix({ db }: Context, memberId: string): Promise<void> {
+  await db.deleteFrom('lastFixes').where('memberId', '=', memberId).execute();
+}
+
+/** A fix from an earlier duty says nothing of where someone is now, so it is left out. */
+export async function guardsOnDuty(ctx: Context): Promise<GuardOnDuty[]> {
+  const onDuty = currentSpans(ctx)
+    .select(({ fn }) => ['memberId', fn.min('startsAt').as('since')])
+    .groupBy('memberId');
+  const rows = await ctx.db
+    .selectFrom(onDuty.as('duty'))
+    .innerJoin('members', 'members.id', 'duty.memberId')
+    .leftJoin('lastFixes', (join) =>
+      join.onRef('lastFixes.memberId', '=', 'members.id').onRef('lastFixes.at', '>=', 'since'),
+    )
+    .select(['id', 'name', 'at', 'lat', 'lng', 'accuracyM', 'mocked'])
+    .orderBy('name')
+    .execute();
+  return rows.map(({ id, name, ...fix }) => ({
+    id,
+    name,
+    fix: fix.at ? (fix as TrackPoint) : null,
+  }));
+}
+
+export const trackOf = (
+  { db }: Context,
+  memberId: string,
+  from: string,
+  to: string,
+): Promise<TrackPoint[]> =>
+  db
+    .selectFrom('trackPoints')
+    .select(['at', 'lat', 'lng', 'accuracyM', 'mocked'])
+    .where('memberId', '=', memberId)
+    .where('at', '>=', from)
+    .where('at', '<=', to)
+    .orderBy('at')
+    .execute();

@@ -1,0 +1,34 @@
+import type { Download, Output, Parsed, Route, RouteTable } from '@watchround/core/route';
+import type { FastifyRequest } from 'fastify';
+import type { Caller, MemberContext } from './context';
+import type { StoredFile } from './files';
+import type { Runtime } from './runtime';
+
+/** A request that holds no transaction yet. */
+export interface Call {
+  runtime: Runtime;
+  caller: Caller;
+  request: FastifyRequest;
+  /** Opens a transaction as the caller, after checking them against the route's audience. */
+  transact<T>(work: (ctx: MemberContext) => Promise<T>): Promise<T>;
+}
+
+type Reply<R extends Route> = Promise<
+  Output<R> extends Download
+    ? Download | StoredFile
+    : Output<R> extends Record<string, never>
+      ? unknown
+      : Output<R>
+>;
+
+type CallHandler<R extends Route> = (call: Call, input: Parsed<R>) => Reply<R>;
+
+/**
+ * A member's route runs in one transaction. One that waits for something slow, such as an upload
+ * or the face engine, is `detached` and opens its own, so that it holds no connection meanwhile.
+ */
+type Handler<R extends Route> = R['audience'] extends string
+  ? CallHandler<R>
+  : ((ctx: MemberContext, input: Parsed<R>) => Reply<R>) | { detached: CallHandler<R> };
+
+export type Handlers<Table extends RouteTable> = { [Name in keyof Table]: Handler<Table[Name]> };

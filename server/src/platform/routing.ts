@@ -1,0 +1,77 @@
+import { hasRole } from '@watchround/core/roles';
+import { DEVICE_TIME_HEADER, download, nothing, type Route } from '@watchround/core/route';
+import { issueWording } from '@watchround/core/errors';
+import { languageOf, translator } from '@watchround/core/translate';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { asMember, type Caller } from './context';
+import { BadInput } from './errorReplies';
+import { sendFile, type StoredFile } from './files';
+import type { Call } from './handlers';
+import { forbidden } from './refusal';
+import type { Runtime } from './runtime';
+
+type Run = (scope: unknown, input: unknown) => Promise<unknown>;
+export type AnyHandler = Run | { detached: Run };
+
+// A smaller difference is the request's travel time, not a wrong clock.
+const CLOCK_NOISE_MS = 10_000;
+
+function callerOf(runtime: Runtime, route: Route, request: FastifyRequest): Caller {
+  const { authorization = '', 'accept-language': language } = request.headers;
+  const offset = runtime.clock.now() - Date.parse(String(request.headers[DEVICE_TIME_HEADER]));
+  return {
+    claims:
+      route.audience === 'public'
+        ? null
+        : runtime.secrets.claimsOf(authorization.slice('Bearer '.length)),
+    language: languageOf(language),
+    get address() {
+      return request.ip;
+    },
+    clockOffsetMs: Math.abs(offset) > CLOCK_NOISE_MS ? offset : 0,
+  };
+}
+
+function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
+  const caller = callerOf(runtime, route, request);
+  const transact: Call['transact'] = (work) =>
+    asMember(runtime, caller, (ctx) => {
+      if (typeof route.audience !== 'string' && !hasRole(ctx.me, route.audience)) throw forbidden();
+      ctx.live.changed(...(route.changes ?? []));
+      return work(ctx);
+    });
+  return { runtime, caller, request, transact };
+}
+
+function inputOf(route: Route, { request, caller }: Call): unknown {
+  const { query, body, params } = request as Record<'query' | 'body' | 'params', object>;
+  const given = { ...query, ...(typeof body === 'object' && body), ...params };
+  const result = route.input.safeParse(given, { error: issueWording(translator(caller.language)) });
+  if (!result.success) throw new BadInput(result.error.issues);
+  return result.data;
+}
+
+function run(route: Route, handler: AnyHandler, call: Call): Promise<unknown> {
+  if ('detached' in handler) return handler.detached(call, inputOf(route, call));
+  if (typeof route.audience === 'string') return handler(call, inputOf(route, call));
+  return call.transact((ctx) => handler(ctx, inputOf(route, call)));
+}
+
+export function mountRoute(
+  app: FastifyInstance,
+  runtime: Runtime,
+  route: Route,
+  handler: AnyHandler,
+): void {
+  app.route({
+    method: route.method,
+    url: route.path,
+    async handler(request, reply) {
+      const result = await run(route, handler, callOf(runtime, route, request));
+      reply.header('cache-control', 'no-store');
+      if (route.output === download) return sendFile(request, reply, result as StoredFile);
+      // Parsing drops every field that the route does not promise.
+      return route.output === nothing ? {} : route.output.parse(result);
+    },
+  });
+}
