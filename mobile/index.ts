@@ -5,12 +5,14 @@ import { CameraCodeReader } from '@/components/device/CameraCodeReader';
 import { createApp } from '@/lib/createApp';
 import { devicePosition } from '@/lib/services/devicePosition';
 import { builtInServerUrl } from '@/lib/services/serverUrl';
+import { registerServiceWorker } from '@/lib/services/serviceWorker';
 
+registerServiceWorker();
 registerRootComponent(
   createApp(ctx, {
     serverUrl: builtInServerUrl(),
     position: devicePosition,
     CodeReader: CameraCodeReader,
-    tileFolders: [require.context('./assets/tiles', true, /\.(png|json)$/)],
+    tileContexts: [require.context('./assets/tiles', true, /\.(png|json)$/)],
   }),
 );

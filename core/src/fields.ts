@@ -34,6 +34,9 @@ export const instant = z.iso
 /** A calendar day in the company's zone. */
 export const day = z.iso.date().refine(isPlausible, because('field.invalid'));
 
+/** A wall-clock time, HH:mm, in the company's zone. */
+export const timeOfDay = z.iso.time({ precision: -1 }).meta({ examples: ['08:00'] });
+
 /** A yes or no that survives a query string. */
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE, SECOND, timeFormats } from './time';
+import { between, DAY, HOUR, MINUTE, SECOND, timeFormats } from './time';
 import { translator, type Language, type Translate } from './translate';
 
 function duration(t: Translate, ms: number): string {
@@ -13,8 +13,13 @@ function duration(t: Translate, ms: number): string {
 /** How screens, PDFs and messages write times and measures. */
 export function formats(zone: string, language: Language) {
   const t = translator(language);
+  const times = timeFormats(zone, language);
   return {
-    ...timeFormats(zone, language),
+    ...times,
+    period: (start: string, end: string) =>
+      `${times.dateTime(start)} – ${(between(start, end) < DAY ? times.time : times.dateTime)(end)}`,
+    percent: (part: number, total: number) =>
+      total ? `${Math.round((100 * part) / total)}%` : '–',
     duration: (ms: number) => duration(t, ms),
     age: (ms: number) => t('common.ago', { time: duration(t, ms) }),
     distance: (metres: number) =>

@@ -11,6 +11,8 @@ export interface Route {
   /** Each `:name` is a field of the input. The other fields are the query or the JSON body. */
   path: string;
   audience: Audience;
+  /** The route deliberately serves records of other companies, such as published articles. */
+  isCrossCompany?: boolean;
   input: z.ZodType<object, object>;
   output: z.ZodType;
   reads?: readonly Topic[];

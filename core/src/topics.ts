@@ -1,17 +1,7 @@
+import type { AccountTopic } from './api/account';
+import type { DutyTopic } from './api/duty';
+import type { OfficeTopic } from './api/office';
+import type { PatrolTopic } from './api/patrol';
+
 /** What a route reads or changes. A change refreshes every read of the same topic. */
-export type Topic =
-  | 'attendance'
-  | 'audit'
-  | 'company'
-  | 'credit'
-  | 'duty'
-  | 'faces'
-  | 'inbox'
-  | 'incidents'
-  | 'invites'
-  | 'media'
-  | 'members'
-  | 'posts'
-  | 'routes'
-  | 'runs'
-  | 'shifts';
+export type Topic = AccountTopic | DutyTopic | OfficeTopic | PatrolTopic;

@@ -17,7 +17,7 @@ function resourceOf(language: Language): Record<string, string> {
   const column = languages.indexOf(language);
   return Object.fromEntries(
     Object.entries(texts).flatMap(([area, entries]) =>
-      Object.entries(entries).map(([key, pair]) => [`${area}.${key}`, pair[column]]),
+      Object.entries(entries).map(([key, pair]) => [`${area}.${key}`, pair[column]!]),
     ),
   );
 }

@@ -78,6 +78,14 @@ export const groupsOf = (role: Role): Group[] =>
     }))
     .filter((group) => group.sections.length > 0);
 
+/** Returns the roles that may open screens under `name`: all roles if it is not a section. */
+export function getSectionRoles(name: string): readonly Role[] {
+  const sections = groups
+    .flatMap((group) => group.sections)
+    .filter((section) => section.name === name);
+  return sections.length > 0 ? sections.flatMap((section) => section.roles) : roles;
+}
+
 /** Each needs a screen in `app/(member)/(tabs)`. */
 const tabNames: Record<Role, string[]> = {
   guard: ['duty', 'patrol', 'incidents', 'inbox'],

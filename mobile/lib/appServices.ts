@@ -27,11 +27,12 @@ export interface PositionSource {
 }
 
 export interface CodeReaderProps {
+  isTorchOn: boolean;
   onCode(code: string): void;
 }
 
-/** A bundled folder, as `require.context` gives it. */
-export interface AssetFolder {
+/** The return value of `require.context`. */
+export interface AssetContext {
   keys(): string[];
   (key: string): unknown;
 }
@@ -41,7 +42,7 @@ export interface AppServices {
   serverUrl: string;
   position: PositionSource;
   CodeReader: ComponentType<CodeReaderProps>;
-  tileFolders: AssetFolder[];
+  tileContexts: AssetContext[];
 }
 
 /** Not a React context, since tracking also runs with no screen mounted. */

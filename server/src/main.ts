@@ -29,7 +29,7 @@ function realServices(): Services {
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : null,
     mediaStore: diskMediaStore(settings.MEDIA_DIR),
-    faceEngine: threadedFaceEngine(new URL('faceWorker.js', import.meta.url), settings.FACE_MODEL),
+    faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
   };
 }
 

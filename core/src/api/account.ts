@@ -1,0 +1,24 @@
+import { auditRoutes } from '../routes/audit';
+import { authRoutes } from '../routes/auth';
+import { companyRoutes } from '../routes/companies';
+import { faceRoutes } from '../routes/faces';
+import { inboxRoutes } from '../routes/inbox';
+import { inviteRoutes } from '../routes/invites';
+import { mediaRoutes } from '../routes/media';
+import { memberRoutes } from '../routes/members';
+import { setupRoutes } from '../routes/setup';
+
+export const accountApi = {
+  audit: auditRoutes,
+  auth: authRoutes,
+  companies: companyRoutes,
+  faces: faceRoutes,
+  inbox: inboxRoutes,
+  invites: inviteRoutes,
+  media: mediaRoutes,
+  members: memberRoutes,
+  setup: setupRoutes,
+};
+
+export type AccountTopic =
+  'audit' | 'company' | 'faces' | 'inbox' | 'invites' | 'media' | 'members';

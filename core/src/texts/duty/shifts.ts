@@ -1,0 +1,28 @@
+import type { TextTable } from '../textTable';
+
+export const shifts = {
+  cancelled: ['Shift removed', '班次已取消'],
+  cancelledNotice: [
+    'Your shift at {{post}} on {{time}} is cancelled',
+    '您 {{time}} 在{{post}}的班次已取消',
+  ],
+  empty: ['No shifts on this day', '当天没有班次'],
+  emptyHint: ['Plan who stands at which post.', '请安排各岗点的值勤人员。'],
+  ends: ['Ends', '结束'],
+  endsHint: ['A time before the start means the next day.', '早于开始时间即表示次日。'],
+  leaverNotice: [
+    '{{name}} has left. Coming shifts that now need cover: {{count}}',
+    '{{name}}已离职，有 {{count}} 个后续班次需要补位',
+  ],
+  new: ['Plan a shift', '安排班次'],
+  notFieldStaff: ['This role does not work shifts', '该角色不参与排班'],
+  overlap: ['{{name}} already has a shift at {{post}} then', '{{name}}该时段已在{{post}}有班次'],
+  planned: ['Shift planned', '班次已安排'],
+  plannedNotice: ['New shift at {{post}} on {{time}}', '新班次：{{time}}，{{post}}'],
+  remove: ['Remove shift', '取消班次'],
+  removeText: ['{{name}} is told that the shift is cancelled.', '将通知{{name}}该班次已取消。'],
+  starts: ['Starts', '开始'],
+  title: ['Shifts', '排班'],
+  tooLong: ['A shift may last at most one day', '一个班次最长为一天'],
+  who: ['Who works it?', '由谁值勤？'],
+} satisfies TextTable;

@@ -1,0 +1,3 @@
+import { credit } from './office/credit';
+
+export const officeTexts = { credit };

@@ -1,0 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import { IncidentScreen } from '@/components/incidents/IncidentScreen';
+
+export default function IncidentRoute() {
+  return <IncidentScreen {...useLocalSearchParams<{ incidentId: string }>()} />;
+}

@@ -1,0 +1,1 @@
+export { RouteFormScreen as default } from '@/components/routes/RouteFormScreen';

@@ -1,0 +1,43 @@
+import type { Attendance } from '@watchround/core/routes/attendance';
+import { validityOf } from '@watchround/core/rules/attendance';
+import { Row } from '@/components/ui/Layout';
+import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
+import { Pill, StatePill } from '@/components/ui/Pill';
+import type { StateLook } from '@/constants/states';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/hooks/useText';
+
+const validityStates: Record<ReturnType<typeof validityOf>, StateLook> = {
+  valid: { text: 'attendance.validity.valid', icon: 'check', tone: 'solid' },
+  invalid: { text: 'attendance.validity.invalid', icon: 'close', tone: 'danger' },
+  checking: { text: 'attendance.validity.checking', icon: 'hourglass-empty', tone: 'quiet' },
+};
+
+export function AttendanceCard({ record, ...selection }: SelectionProps & { record: Attendance }) {
+  const t = useText();
+  const formats = useFormats();
+  const isOwn = record.memberId === useMe().id;
+  const type = t(`attendance.type.${record.type}`);
+  return (
+    <ListCard
+      title={isOwn ? type : record.memberName}
+      details={[
+        !isOwn && type,
+        formats.dateTime(record.at),
+        record.postName,
+        record.workedMs !== null && formats.duration(record.workedMs),
+      ]}
+      accessory={<StatePill state={validityStates[validityOf(record)]} />}
+      {...selection}
+    >
+      {record.flags.length > 0 && (
+        <Row wrap>
+          {record.flags.map((flag) => (
+            <Pill key={flag} tone="outline" icon="flag" label={t(`attendance.flag.${flag}`)} />
+          ))}
+        </Row>
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,56 @@
+import { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { MapView } from '@/components/map/MapView';
+import { AttachmentList } from '@/components/media/AttachmentList';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { AttendanceCard } from './AttendanceCard';
+
+export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
+  const t = useText();
+  const formats = useFormats();
+  return (
+    <Screen title={t('attendance.title')}>
+      <QueryView query={useRead(attendanceRoutes.get, { attendanceId })}>
+        {({ position, post, selfie, ...record }) => (
+          <>
+            <AttendanceCard record={record} />
+            <Card title={t('attendance.evidence')}>
+              <AttachmentList attachments={selfie ? [selfie] : []} />
+              <DetailRow
+                label={t('faces.check')}
+                value={record.face && t(`faces.verdict.${record.face}`)}
+              />
+              <DetailRow
+                label={t('attendance.distance')}
+                value={record.distanceM === null ? null : formats.distance(record.distanceM)}
+              />
+              <DetailRow
+                label={t('device.accuracy')}
+                value={position && `±${formats.distance(position.accuracyM)}`}
+              />
+              <DetailRow
+                label={t('attendance.deviceTime')}
+                value={formats.dateTime(record.deviceAt)}
+              />
+              <DetailRow label={t('common.received')} value={formats.dateTime(record.receivedAt)} />
+            </Card>
+            {position && (
+              <MapView
+                height={280}
+                fences={post ? [post] : []}
+                markers={[
+                  { id: record.id, kind: 'self', location: position, label: record.memberName },
+                ]}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
+import type { Incident } from '@watchround/core/routes/incidents';
+import { postRoutes } from '@watchround/core/routes/posts';
+import { router } from 'expo-router';
+import { useMemo } from 'react';
+import { MapView } from '@/components/map/MapView';
+import { listShapeLocations, type MapMarker } from '@/components/map/shapes';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { hasRecentFix } from './GuardCard';
+
+interface Props {
+  guards: GuardOnDuty[] | undefined;
+  incidents: Incident[] | undefined;
+  now: string;
+  selectedGuardId: string | undefined;
+  onSelectGuard(id: string | undefined): void;
+}
+
+const getInitials = (name: string): string =>
+  name
+    .split(/\s+/)
+    .slice(0, 2)
+    .map(([letter]) => letter)
+    .join('');
+
+export function DispatchMap({ guards, incidents, now, selectedGuardId, onSelectGuard }: Props) {
+  const t = useText();
+  const fences = useRead(postRoutes.list, {}).data;
+  const markers = useMemo(() => {
+    const guardMarkers = (guards ?? []).flatMap((guard): MapMarker[] =>
+      guard.fix
+        ? [
+            {
+              id: guard.id,
+              location: guard.fix,
+              kind: hasRecentFix(guard, now) ? 'person' : 'stale',
+              symbol: getInitials(guard.name),
+              label: guard.name,
+              isSelected: guard.id === selectedGuardId,
+              onPress: () => onSelectGuard(guard.id),
+            },
+          ]
+        : [],
+    );
+    const incidentMarkers = (incidents ?? []).flatMap(({ id, place, category }): MapMarker[] =>
+      place
+        ? [
+            {
+              id,
+              location: place,
+              kind: 'alert',
+              symbol: '!',
+              label: t(`incidents.category.${category}`),
+              onPress: () => router.push(`/incidents/${id}`),
+            },
+          ]
+        : [],
+    );
+    return [...guardMarkers, ...incidentMarkers];
+  }, [guards, incidents, now, selectedGuardId, onSelectGuard, t]);
+
+  const selectedFix = guards?.find(({ id }) => id === selectedGuardId)?.fix;
+  // Moving guards are left out of the fit, or the map would shift with every fix.
+  const fixedLocations = listShapeLocations({
+    fences,
+    markers: markers.filter(({ kind }) => kind === 'alert'),
+  });
+  const overviewLocations = fixedLocations.length > 0 ? fixedLocations : undefined;
+  return (
+    <MapView
+      fences={fences}
+      markers={markers}
+      fitKey={selectedGuardId}
+      fitLocations={selectedFix ? [selectedFix] : overviewLocations}
+      onPress={() => onSelectGuard(undefined)}
+    />
+  );
+}

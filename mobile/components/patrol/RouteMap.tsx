@@ -1,0 +1,35 @@
+import type { Place } from '@watchround/core/fields';
+import type { TrackPoint } from '@watchround/core/routes/tracks';
+import { splitAtGaps } from '@watchround/core/rules/track';
+import { MapView } from '@/components/map/MapView';
+import type { MapMarker } from '@/components/map/shapes';
+
+interface Props {
+  points: (Place & { name: string; hitAt?: string | null })[];
+  nextIndex?: number;
+  track?: TrackPoint[];
+  position?: Place | null;
+}
+
+export function RouteMap({ points, nextIndex, track = [], position }: Props) {
+  const markers = points.map((point, index): MapMarker => ({
+    id: String(index),
+    location: point,
+    kind: point.hitAt ? 'done' : 'pending',
+    symbol: String(index + 1),
+    isSelected: index === nextIndex,
+    label: index === nextIndex ? point.name : undefined,
+  }));
+  if (position) markers.push({ id: 'self', kind: 'self', location: position });
+  return (
+    <MapView
+      height={260}
+      markers={markers}
+      fitLocations={[...points, ...track]}
+      paths={[
+        { points, isDashed: true },
+        ...splitAtGaps(track).map((segment) => ({ points: segment })),
+      ]}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { Run } from '@watchround/core/routes/runs';
+import { between } from '@watchround/core/time';
+import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
+import { StatePill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import type { StateLook } from '@/constants/states';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useText } from '@/lib/hooks/useText';
+
+const runStates: Record<Run['state'], StateLook> = {
+  running: { text: 'patrol.state.running', icon: 'directions-walk', tone: 'solid' },
+  done: { text: 'patrol.state.done', icon: 'check', tone: 'quiet' },
+};
+
+export function RunCard({ run, ...selection }: SelectionProps & { run: Run }) {
+  const t = useText();
+  const formats = useFormats();
+  return (
+    <ListCard
+      title={run.routeName}
+      details={[
+        run.memberName,
+        formats.dateTime(run.startedAt),
+        run.endedAt && formats.duration(between(run.startedAt, run.endedAt)),
+      ]}
+      accessory={<StatePill state={runStates[run.state]} />}
+      {...selection}
+    >
+      <Text>{t('patrol.progress', { done: run.hitCount, total: run.pointCount })}</Text>
+    </ListCard>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Role } from '@watchround/core/roles';
+import { memberRoutes, type Member } from '@watchround/core/routes/members';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chips } from '@/components/ui/Chips';
+import { Row } from '@/components/ui/Layout';
+import { useAction } from '@/lib/hooks/useAction';
+import { useDialog } from '@/lib/hooks/useDialog';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { ask } from '@/lib/stores/questionStore';
+import { InviteDialog, useRoleOptions } from './InviteDialog';
+
+export function AccessCard({ member }: { member: Member }) {
+  const t = useText();
+  const roleOptions = useRoleOptions();
+  const inviteDialog = useDialog();
+  const setRole = useWrite(memberRoutes.setRole, 'common.saved');
+  const removeMember = useWrite(memberRoutes.remove, 'common.saved');
+  const { id: memberId, name } = member;
+  const isActive = member.status === 'active';
+
+  const confirmRole = useAction(async (role: Role) => {
+    const text = t('people.changeRoleText', { name, role: t(`people.role.${role}`) });
+    if (
+      role !== member.role &&
+      (await ask({ title: t('people.changeRole'), text, yes: t('people.changeRole') }))
+    )
+      await setRole({ memberId, role });
+  }).runAction;
+
+  async function confirmRemoval(): Promise<void> {
+    if (
+      await ask({
+        title: t('people.markLeft'),
+        text: t('people.markLeftText', { name }),
+        yes: t('people.markLeft'),
+      })
+    )
+      await removeMember({ memberId });
+  }
+
+  return (
+    <Card title={t('people.access')}>
+      {isActive && (
+        <Chips
+          label={t('people.role')}
+          options={roleOptions}
+          value={member.role}
+          onChange={confirmRole}
+        />
+      )}
+      <Row wrap>
+        <Button
+          grow
+          icon="vpn-key"
+          label={t(isActive ? 'people.reinvite' : 'people.rehire')}
+          onPress={inviteDialog.open}
+        />
+        {isActive && (
+          <Button grow icon="person-remove" label={t('people.markLeft')} onPress={confirmRemoval} />
+        )}
+      </Row>
+      {inviteDialog.isOpen && <InviteDialog member={member} onClose={inviteDialog.close} />}
+    </Card>
+  );
+}

@@ -1,0 +1,37 @@
+import { postRoutes } from '@watchround/core/routes/posts';
+import { router } from 'expo-router';
+import { MapView } from '@/components/map/MapView';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+
+export function PostScreen({ postId }: { postId: string }) {
+  const t = useText();
+  const formats = useFormats();
+  return (
+    <Screen title={t('posts.post')}>
+      <QueryView query={useRead(postRoutes.get, { postId })}>
+        {(post) => (
+          <Card
+            title={post.name}
+            accessory={
+              <IconButton
+                icon="edit"
+                label={t('posts.edit')}
+                onPress={() => router.push(`/posts/${postId}/edit`)}
+              />
+            }
+          >
+            <MapView height={300} fences={[post]} />
+            <DetailRow label={t('posts.geofence')} value={formats.distance(post.radiusM)} />
+          </Card>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { postRoutes } from '@watchround/core/routes/posts';
+import { router } from 'expo-router';
+import { Button } from '@/components/ui/Button';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { PostScreen } from './PostScreen';
+
+export function PostsScreen() {
+  const t = useText();
+  const formats = useFormats();
+  return (
+    <ListDetailScreen
+      title={t('posts.title')}
+      basePath="/posts"
+      query={useRead(postRoutes.list, {})}
+      empty={{ icon: 'location-city', title: t('posts.empty'), hint: t('posts.emptyHint') }}
+      renderItem={(post, selection) => (
+        <ListCard
+          icon="location-city"
+          title={post.name}
+          details={[t('posts.geofence'), formats.distance(post.radiusM)]}
+          {...selection}
+        />
+      )}
+      renderDetail={(id) => <PostScreen postId={id} />}
+      footer={
+        <Button
+          kind="main"
+          icon="add"
+          label={t('posts.new')}
+          onPress={() => router.push('/posts/new')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Stack } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { Column } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { ShellContext } from '@/components/ui/ScreenHeader';
+import { useDutyPrefetch } from '@/lib/hooks/useDutyPrefetch';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
+import { ProfileContext } from '@/lib/hooks/useMe';
+import { useNotices } from '@/lib/hooks/useNotices';
+import { useProfile } from '@/lib/hooks/useProfile';
+import { SectionGate } from './RoleGate';
+import { Sidebar } from './Sidebar';
+
+const shell = { banners: <SyncBanner /> };
+
+/** Hooks that run on every screen. A separate component, so that their updates render nothing else. */
+function BackgroundHooks() {
+  useNotices();
+  useDutyPrefetch();
+  return null;
+}
+
+export function MemberLayout() {
+  const profile = useProfile();
+  const isDesktop = useIsDesktop();
+  if (!profile.data)
+    return (
+      <Column grow centered>
+        <QueryView query={profile}>{() => null}</QueryView>
+      </Column>
+    );
+  return (
+    <ProfileContext value={profile.data}>
+      <BackgroundHooks />
+      <ShellContext value={shell}>
+        <View style={styles.columns}>
+          {isDesktop && <Sidebar />}
+          <Column gap="none" grow role="main">
+            <Stack
+              screenOptions={{ headerShown: false }}
+              screenLayout={({ route, children }) => (
+                <SectionGate routeName={route.name}>{children}</SectionGate>
+              )}
+            />
+          </Column>
+        </View>
+      </ShellContext>
+    </ProfileContext>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { flex: 1, flexDirection: 'row' } });

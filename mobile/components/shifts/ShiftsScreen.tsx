@@ -1,0 +1,68 @@
+import { shiftRoutes, type Shift } from '@watchround/core/routes/shifts';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { DayStepper } from '@/components/ui/DayStepper';
+import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useToday } from '@/lib/hooks/useNow';
+import { usePages } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { ask } from '@/lib/stores/questionStore';
+
+function ShiftCard({ shift }: { shift: Shift }) {
+  const t = useText();
+  const formats = useFormats();
+  const cancelShift = useWrite(shiftRoutes.cancel, 'shifts.cancelled');
+
+  async function confirmCancellation(): Promise<void> {
+    if (
+      await ask({
+        title: t('shifts.remove'),
+        text: t('shifts.removeText', { name: shift.memberName }),
+        yes: t('common.remove'),
+      })
+    )
+      await cancelShift({ shiftId: shift.id });
+  }
+
+  return (
+    <ListCard
+      title={shift.memberName}
+      details={[shift.postName, formats.period(shift.startsAt, shift.endsAt)]}
+      accessory={
+        <IconButton icon="event-busy" label={t('shifts.remove')} onPress={confirmCancellation} />
+      }
+    />
+  );
+}
+
+export function ShiftsScreen() {
+  const t = useText();
+  const [day, setDay] = useState(useToday());
+  return (
+    <Screen
+      title={t('shifts.title')}
+      layout="fill"
+      footer={
+        <Button
+          kind="main"
+          icon="add"
+          label={t('shifts.new')}
+          onPress={() => router.push(`/shifts/new?day=${day}`)}
+        />
+      }
+    >
+      <List
+        query={usePages(shiftRoutes.list, { day })}
+        header={<DayStepper day={day} onChange={setDay} />}
+        empty={{ icon: 'calendar-month', title: t('shifts.empty'), hint: t('shifts.emptyHint') }}
+        renderItem={(shift) => <ShiftCard shift={shift} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space, themed, touch } from '@/constants/theme';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
+import { useText } from '@/lib/hooks/useText';
+import { goBack } from '@/lib/utils/navigation';
+import { HeaderButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+/** Content that the shell adds to every screen: header `actions`, and `banners` below the header. */
+export const ShellContext = createContext<{ actions?: ReactNode; banners?: ReactNode }>({});
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  tabs?: ReactNode;
+}
+
+/** Tab screens have no back button, and on desktop neither have the sidebar's sections. */
+function useHasBackButton(): boolean {
+  const navigation = useNavigation();
+  const isDesktop = useIsDesktop();
+  const [stateAtMount] = useState(() => navigation.getState());
+  const routeName = stateAtMount?.routes[stateAtMount.index]?.name ?? '';
+  const isSectionRoot = !routeName.replace(/\/index$/, '').includes('/');
+  return stateAtMount?.type !== 'tab' && !(isDesktop && isSectionRoot);
+}
+
+export function ScreenHeader({ title, subtitle, leading, actions, tabs }: ScreenHeaderProps) {
+  const t = useText();
+  const styles = useStyles();
+  const shell = useContext(ShellContext);
+  const hasBackButton = useHasBackButton();
+  return (
+    <>
+      <View style={[styles.band, { paddingTop: useSafeAreaInsets().top }]}>
+        <Row gap="tight" style={[styles.row, !hasBackButton && styles.rootRow]}>
+          {hasBackButton && (
+            <HeaderButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
+          )}
+          {leading && <View style={styles.leading}>{leading}</View>}
+          <Column gap="none" grow>
+            <Text variant="title" colour="onBand" role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {!!subtitle && (
+              <Text variant="detail" colour="onBandMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {actions}
+          {shell.actions}
+        </Row>
+        {tabs && <View>{tabs}</View>}
+      </View>
+      {shell.banners}
+    </>
+  );
+}
+
+const useStyles = themed((colours) => ({
+  band: { backgroundColor: colours.band },
+  row: {
+    minHeight: touch.main + space.small,
+    paddingLeft: space.tight,
+    paddingRight: space.small,
+    paddingVertical: space.tight,
+  },
+  rootRow: { paddingLeft: space.page },
+  leading: { marginRight: space.small },
+}));

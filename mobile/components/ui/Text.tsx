@@ -1,0 +1,39 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+import { type, usePalette, type Colour } from '@/constants/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof type;
+  colour?: Colour;
+  centered?: boolean;
+  /** Takes the remaining width of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  colour = 'text',
+  centered,
+  grow,
+  style,
+  ...props
+}: Props) {
+  const palette = usePalette();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        type[variant],
+        { color: palette[colour], flexShrink: 1 },
+        centered && { textAlign: 'center' },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Secondary text: times, hints and metadata. */
+export function Caption(props: Props) {
+  return <Text variant="detail" colour="muted" {...props} />;
+}

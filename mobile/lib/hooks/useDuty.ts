@@ -1,0 +1,21 @@
+import { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { shiftFor } from '@watchround/core/rules/attendance';
+import { MINUTE } from '@watchround/core/time';
+import { lastClocking, openClockIn } from '@/lib/stores/dutyStore';
+import { useNow } from './useNow';
+import { useRead } from './useRead';
+
+/** `currentShift` is the one that a clock-in now would belong to; `shift` falls back to the next one. */
+export function useDuty() {
+  const now = useNow(MINUTE);
+  const query = useRead(attendanceRoutes.mine, {});
+  const shifts = query.data?.shifts.filter(({ endsAt }) => endsAt > now) ?? [];
+  const currentShift = shiftFor(shifts, now);
+  return {
+    query,
+    shifts,
+    currentShift,
+    shift: currentShift ?? shifts[0],
+    clockIn: openClockIn(lastClocking.useValue(), now),
+  };
+}

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+export default defineConfig({
+  globalSetup: './test/support/templateDatabase.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reporter: 'list',
+  use: {
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--use-fake-device-for-media-stream',
+        '--allow-loopback-in-peer-connection',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        '--autoplay-policy=no-user-gesture-required',
+      ],
+    },
+  },
+  projects: [
+    { name: 'journeys', testDir: 'test/journeys', outputDir: 'test-results/journeys' },
+    {
+      name: 'screens',
+      testDir: 'test/screens',
+      outputDir: 'test-results/sweep',
+      timeout: 1_200_000,
+    },
+  ],
+});

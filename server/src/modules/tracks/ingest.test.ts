@@ -1,0 +1,52 @@
+import { dispatchRoutes } from '@watchround/core/routes/dispatch';
+import { memberRoutes } from '@watchround/core/routes/members';
+import { trackRoutes } from '@watchround/core/routes/tracks';
+import { MINUTE, plus } from '@watchround/core/time';
+import { expect } from 'vitest';
+import { createPosition, sendPosition, submitClocking } from '../../../../dev/actions/duty';
+import { START_TIME, test } from '../../../../test/support/serverTest';
+
+const listStoredTimes = async (server) =>
+  (await server.querySql('select at from track_points order by at')).map(({ at }) =>
+    at.toISOString(),
+  );
+const createPoints = (location, minutes) =>
+  minutes.map((minute) => ({ ...createPosition(location), at: plus(START_TIME, minute * MINUTE) }));
+
+test('keeps only points whose own time is on duty', async ({
+  server,
+  company: { guard, post },
+}) => {
+  await submitClocking(guard, 'in', post);
+  await server.advanceTime(10 * MINUTE);
+  await submitClocking(guard, 'out', post);
+  await server.advanceTime(10 * MINUTE);
+  await guard.call(trackRoutes.send, { points: createPoints(post, [-1, 5, 11]) });
+  expect(await listStoredTimes(server)).toEqual([plus(START_TIME, 5 * MINUTE)]);
+});
+
+test('stores a repeated point once', async ({ server, company: { guard, post } }) => {
+  await submitClocking(guard, 'in', post);
+  await Promise.all([sendPosition(guard, post), sendPosition(guard, post)]);
+  expect(await listStoredTimes(server)).toEqual([START_TIME]);
+});
+
+test('stores no points without consent', async ({ server, company: { guard, post } }) => {
+  await submitClocking(guard, 'in', post);
+  await guard.call(memberRoutes.consent, { faceConsent: true, trackConsent: false });
+  await sendPosition(guard, post);
+  expect(await listStoredTimes(server)).toEqual([]);
+});
+
+test('an older point does not replace the last fix', async ({
+  server,
+  company: { supervisor, guard, post },
+}) => {
+  await submitClocking(guard, 'in', post);
+  await server.advanceTime(10 * MINUTE);
+  await sendPosition(guard, post);
+  await guard.call(trackRoutes.send, { points: createPoints(post, [5]) });
+  expect(await supervisor.call(dispatchRoutes.guards, {})).toMatchObject([
+    { id: guard.id, fix: { at: server.getTime() } },
+  ]);
+});

@@ -1,0 +1,17 @@
+import { selfieJob } from '../modules/attendance/clocking';
+import { attendanceHandlers } from '../modules/attendance/handlers';
+import { dispatchHandlers } from '../modules/dispatch';
+import { postHandlers } from '../modules/posts';
+import { shiftHandlers } from '../modules/shifts';
+import { trackHandlers } from '../modules/tracks/ingest';
+import type { Job } from '../platform/jobs';
+
+export const dutyAreaHandlers = {
+  attendance: attendanceHandlers,
+  dispatch: dispatchHandlers,
+  posts: postHandlers,
+  shifts: shiftHandlers,
+  tracks: trackHandlers,
+};
+
+export const dutyAreaJobs: Job[] = [selfieJob];
