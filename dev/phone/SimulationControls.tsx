@@ -9,7 +9,6 @@ import { List } from '@/components/ui/List';
 import { ListCard } from '@/components/ui/ListCard';
 import { space, usePalette } from '@/constants/theme';
 import type { CodeReaderProps } from '@/lib/appServices';
-import { samplePosts } from '../sample/sites';
 import { getDevServerUrl } from './devServer';
 import { useSimulatedLocation } from './switchablePosition';
 
@@ -55,8 +54,11 @@ function SimulationSwitch() {
         <CheckboxRow
           label="Simulate position and scanner"
           isChecked={useSimulatedLocation() !== null}
-          onChange={(isOn) =>
-            useSimulatedLocation.setState(isOn ? samplePosts[0]!.place : null, true)
+          onChange={async (isOn) =>
+            useSimulatedLocation.setState(
+              isOn ? ((await fetchPrintedCodes())[0] ?? null) : null,
+              true,
+            )
           }
         />
       </Column>

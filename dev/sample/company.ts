@@ -1,4 +1,5 @@
 import { faceRoutes } from '@watchround/core/routes/faces';
+import { inviteRoutes } from '@watchround/core/routes/invites';
 import { postRoutes, type Post } from '@watchround/core/routes/posts';
 import { DAY, plus } from '@watchround/core/time';
 import { readdir } from 'node:fs/promises';
@@ -68,6 +69,8 @@ export async function loadSampleCompany(server: ControlledServer): Promise<Sampl
   const now = server.getTime();
   server.setTime(plus(now, -COMPANY_AGE_MS));
   const company = await createSampleCompany(server, now);
+  server.setTime(now);
+  await company.admin.call(inviteRoutes.create, { name: 'Lauri Heikkinen', role: 'guard' });
   const seederDirectory = new URL('seeders/', import.meta.url);
   for (const file of (await readdir(seederDirectory)).sort()) {
     server.setTime(now);

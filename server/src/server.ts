@@ -22,9 +22,9 @@ async function openRuntime(services: Services): Promise<Runtime> {
 }
 
 /** Migrates the database and assembles the server. Nothing listens or runs until `start`. */
-export async function createServer(services: Services, webAppFolder?: string) {
+export async function createServer(services: Services, webAppDirectory?: string) {
   const runtime = await openRuntime(services);
-  const app = await createHttpServer(runtime, webAppFolder);
+  const app = await createHttpServer(runtime, webAppDirectory);
   await mountFeed(app, runtime);
   const byTable = handlers as unknown as Record<string, Record<string, AnyHandler>>;
   for (const [table, routes] of Object.entries(api)) {
@@ -50,5 +50,3 @@ export async function createServer(services: Services, webAppFolder?: string) {
     },
   };
 }
-
-export type Server = Awaited<ReturnType<typeof createServer>>;

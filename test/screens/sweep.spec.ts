@@ -7,12 +7,15 @@ import { pathFields } from '@watchround/core/route';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { texts } from '@watchround/core/texts';
 import { languages } from '@watchround/core/translate';
+import { createRequire } from 'node:module';
 import { loadSampleCompany } from '../../dev/sample/company';
 import { loadRecordIds } from '../../dev/server/recordIds';
-import { getSectionRoles } from '../../mobile/constants/sections';
 import { test, viewports } from '../support/browser/browserTest';
 import { createStubFaceEngine } from '../support/faceStub';
 import { listScreenPaths } from '../support/screenPaths';
+
+// The mobile workspace is CommonJS.
+const { getSectionRoles } = createRequire(import.meta.url)('../../mobile/constants/sections.ts');
 
 const RAW_VALUE = new RegExp(
   `\\b(${Object.keys(texts).join('|')})\\.(?!pdf|csv|docx)[a-z]\\w+|\\{\\{|\\d{4}-\\d\\d-\\d\\dT|\\b(undefined|NaN)\\b`,

@@ -13,6 +13,9 @@ import { createStubFaceEngine } from '../support/faceStub';
 import { START_TIME } from '../support/serverTest';
 import { createTestServer } from '../support/testServer';
 
+// Ids of new records and of media, which refer to no existing row.
+const CLIENT_GENERATED_ID = /^id$|(selfie|photo|clip|video|file)Id$/i;
+
 const server = await createTestServer({
   startTime: START_TIME,
   overrides: { faceEngine: createStubFaceEngine() },
@@ -35,7 +38,7 @@ const companyTables = await server.querySql(`
 /** An input whose ids are the sample company's. An id field that names no table is taken as a member. */
 function createInput(route) {
   const getId = (name) =>
-    name === 'id' ? randomUUID() : (listIds(name)[0] ?? sample.guards[0].id);
+    CLIENT_GENERATED_ID.test(name) ? randomUUID() : (listIds(name)[0] ?? sample.guards[0].id);
   return createExample(route.input, { io: 'input', now: START_TIME, getId });
 }
 
@@ -91,7 +94,9 @@ describe.for(allRoutes.filter((route) => Array.isArray(route.audience)))(
       );
 
       expect(response.statusCode).toBeLessThan(500);
-      const hasForeignId = Object.keys(input).some((name) => name.endsWith('Id'));
+      const hasForeignId = Object.keys(input).some(
+        (name) => name.endsWith('Id') && !CLIENT_GENERATED_ID.test(name),
+      );
       if (hasForeignId && !route.isCrossCompany)
         expect(response.statusCode, response.body).toBeOneOf([403, 404, 409, 422]);
       for (const memberId of listIds('memberId')) expect(response.body).not.toContain(memberId);

@@ -55,7 +55,7 @@ async function seedIncidents({
     const incidentId = await reportIncident(guard, {
       ...details,
       photoIds,
-      position: createPosition(moved(posts[index]!, 60, -70)),
+      position: createPosition(moved(posts[index]!, -40, -110)),
     });
     if (index === 0)
       await supervisor.call(incidentRoutes.move, { incidentId, from: 'open', to: 'handling' });

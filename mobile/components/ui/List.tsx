@@ -37,7 +37,13 @@ export function List<Item extends { id: string }>({
         </Column>
       }
       ListEmptyComponent={
-        query.data ? <EmptyState {...empty} /> : <QueryView query={query}>{() => null}</QueryView>
+        <View style={styles.row}>
+          {query.data ? (
+            <EmptyState {...empty} />
+          ) : (
+            <QueryView query={query}>{() => null}</QueryView>
+          )}
+        </View>
       }
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"

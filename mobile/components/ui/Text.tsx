@@ -24,7 +24,7 @@ export function Text({
       style={[
         type[variant],
         { color: palette[colour], flexShrink: 1 },
-        centered && { textAlign: 'center' },
+        centered && { textAlign: 'center', maxWidth: '100%' },
         grow && { flex: 1 },
         style,
       ]}

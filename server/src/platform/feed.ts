@@ -5,7 +5,6 @@ import {
   FEED_PATH,
   HEARTBEAT_MS,
   subscription,
-  type FeedEvent,
 } from '@watchround/core/events';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';

@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import serveStatic from '@fastify/static';
 import { SERVER_TIME_HEADER } from '@watchround/core/route';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import path from 'node:path';
 import { replyWithError } from './errorReplies';
 import { openApiDocument } from './openapi';
@@ -23,9 +23,12 @@ const contentSecurityPolicy = {
   },
 };
 
-async function serveWebApp(app: FastifyInstance, { folder }: { folder: string }): Promise<void> {
+async function serveWebApp(
+  app: FastifyInstance,
+  { directory }: { directory: string },
+): Promise<void> {
   await app.register(helmet, { contentSecurityPolicy });
-  await app.register(serveStatic, { root: folder, preCompressed: true });
+  await app.register(serveStatic, { root: directory, preCompressed: true });
   // The app has one page, and routes by itself.
   app.setNotFoundHandler((request, reply) =>
     path.extname(request.url.split('?')[0] ?? '')
@@ -35,11 +38,11 @@ async function serveWebApp(app: FastifyInstance, { folder }: { folder: string })
 }
 
 /** The HTTP server with everything but the modules' routes. */
-export async function createHttpServer(runtime: Runtime, webAppFolder?: string) {
+export async function createHttpServer(runtime: Runtime, webAppDirectory?: string) {
   const app = Fastify({
     loggerInstance: runtime.log as FastifyBaseLogger,
     // Addresses hold signed media tickets and search words.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: runtime.settings.TRUSTED_PROXIES,
     routerOptions: { maxParamLength: 300 },
   });
@@ -56,9 +59,9 @@ export async function createHttpServer(runtime: Runtime, webAppFolder?: string) 
   app.get('/healthz', async () => ({ ok: true }));
   let document: object | undefined;
   app.get('/openapi.json', async () => (document ??= openApiDocument(runtime.settings.PUBLIC_URL)));
-  if (webAppFolder) {
+  if (webAppDirectory) {
     app.get('/', (_, reply) => reply.redirect('/app/'));
-    await app.register(serveWebApp, { prefix: '/app', folder: webAppFolder });
+    await app.register(serveWebApp, { prefix: '/app', directory: webAppDirectory });
   }
   return app;
 }

@@ -67,6 +67,8 @@ export async function startJobs(runtime: Runtime, jobs: Job[]): Promise<() => Pr
       noHandleSignals: true,
       pollInterval: SECOND,
       crontab: '',
+      // Unbatched, a job's result is written by an unawaited promise whose rejection ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     };
     return run({ ...common, concurrency, taskList: taskList(runtime, lane) });
   };

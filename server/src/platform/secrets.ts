@@ -20,7 +20,6 @@ export function createSecrets(appSecret: string, clock: Clock) {
     algorithms: ['HS256'],
     ignoreExpiration: true,
     cache: 50_000,
-    cacheKeyBuilder: (token) => token,
   });
 
   return {

@@ -37,6 +37,8 @@ const human = new Human({
   gesture: off,
 });
 
+await human.load();
+
 /** The five landmarks of the largest face. */
 export async function findLandmarks({ rgb, width, height }: Picture): Promise<Point[] | null> {
   const tensor = tf.tensor4d(rgb, [1, height, width, 3], 'float32');

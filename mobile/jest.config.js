@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+function createProject(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babelOptions = {
+    configFile: path.join(__dirname, 'babel.config.js'),
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    ...preset,
+    displayName: platform,
+    rootDir: path.join(__dirname, '..'),
+    roots: ['<rootDir>/test/app'],
+    testMatch: ['**/*.test.ts?(x)'],
+    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@noble|@shopify))',
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.js'],
+  };
+}
+
+module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 180_000 };

@@ -1,0 +1,21 @@
+const mockGrantPermission = async () => ({ status: 'granted' });
+const mockPlayer = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), seekTo: async () => {} };
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: {
+    getCameraPermissionsAsync: mockGrantPermission,
+    requestCameraPermissionsAsync: mockGrantPermission,
+  },
+}));
+
+jest.mock('expo-audio', () => ({
+  RecordingPresets: {},
+  createAudioPlayer: () => mockPlayer,
+  useAudioPlayer: () => mockPlayer,
+  useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 1 }),
+  useAudioRecorder: () => ({}),
+  setAudioModeAsync: async () => {},
+  getRecordingPermissionsAsync: mockGrantPermission,
+  requestRecordingPermissionsAsync: mockGrantPermission,
+}));
