@@ -3,8 +3,8 @@ const { version } = require('./package.json');
 
 const BLACK = '#000000';
 const cameraPermission =
-  'Watchround uses the camera to scan checkpoints, check your face and photograph incidents.';
-const microphonePermission = 'Watchround uses the microphone for voice clips in your reports.';
+  'Watchround uses the camera to scan checkpoints, check your face, photograph incidents and join video calls.';
+const microphonePermission = 'Watchround uses the microphone for voice clips and calls.';
 
 module.exports = ({ projectRoot }) => {
   const image = (name) => path.relative(projectRoot, path.join(__dirname, 'assets/images', name));
@@ -28,6 +28,10 @@ module.exports = ({ projectRoot }) => {
     plugins: [
       'expo-router',
       'expo-localization',
+      'expo-video',
+      '@config-plugins/react-native-blob-util',
+      '@config-plugins/react-native-pdf',
+      ['@config-plugins/react-native-webrtc', { cameraPermission, microphonePermission }],
       '@react-native-community/datetimepicker',
       ['expo-splash-screen', { image: image('mark.png'), imageWidth: 220, backgroundColor: BLACK }],
       ['expo-camera', { cameraPermission, microphonePermission }],

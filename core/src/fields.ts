@@ -17,6 +17,8 @@ const trimmed = (max: number) =>
 export const text = (max: number) => trimmed(max).min(1);
 export const optionalText = (max: number) => trimmed(max).default('');
 
+export const reason = text(1000);
+
 /** A code as people type it: full-width characters, spaces, dashes and letter case don't matter. */
 export const typedCode = z
   .string()
@@ -33,6 +35,18 @@ export const instant = z.iso
 
 /** A calendar day in the company's zone. */
 export const day = z.iso.date().refine(isPlausible, because('field.invalid'));
+
+const MAX_PERIOD_MS = 366 * 24 * 3_600_000;
+
+/** Inclusive days, at most a year. Add fields with `safeExtend`. */
+export const period = z
+  .object({ from: day, to: day })
+  .refine(({ from, to }) => from <= to, because('field.endBeforeStart', 'to'))
+  .refine(
+    ({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_PERIOD_MS,
+    because('field.periodTooLong', 'to'),
+  );
+export type Period = z.infer<typeof period>;
 
 /** A wall-clock time, HH:mm, in the company's zone. */
 export const timeOfDay = z.iso.time({ precision: -1 }).meta({ examples: ['08:00'] });

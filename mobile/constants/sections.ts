@@ -41,6 +41,7 @@ const groups: Group[] = [
       { name: 'patrol', title: 'patrol.title', icon: 'directions-walk', roles: patrollers },
       { name: 'report', title: 'incidents.report', icon: 'add-alert', roles: fieldStaff },
       { name: 'record', title: 'credit.myRecord', icon: 'workspace-premium', roles },
+      { name: 'tasks', title: 'tasks.title', icon: 'task-alt', roles },
     ],
   },
   {

@@ -7,6 +7,7 @@ import { inviteRoutes } from '../routes/invites';
 import { mediaRoutes } from '../routes/media';
 import { memberRoutes } from '../routes/members';
 import { setupRoutes } from '../routes/setup';
+import { taskRoutes } from '../routes/tasks';
 
 export const accountApi = {
   audit: auditRoutes,
@@ -18,7 +19,8 @@ export const accountApi = {
   media: mediaRoutes,
   members: memberRoutes,
   setup: setupRoutes,
+  tasks: taskRoutes,
 };
 
 export type AccountTopic =
-  'audit' | 'company' | 'faces' | 'inbox' | 'invites' | 'media' | 'members';
+  'audit' | 'company' | 'faces' | 'inbox' | 'invites' | 'media' | 'members' | 'tasks';

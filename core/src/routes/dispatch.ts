@@ -40,7 +40,8 @@ export const dispatchRoutes = {
       pointsDue: z.number(),
       pointsHit: z.number(),
       openIncidents: z.number(),
+      openTasks: z.number(),
     }),
-    reads: ['attendance', 'shifts', 'runs', 'incidents'],
+    reads: ['attendance', 'shifts', 'runs', 'incidents', 'tasks'],
   },
 } as const satisfies RouteTable;

@@ -6,5 +6,16 @@ import { faces } from './account/faces';
 import { inbox } from './account/inbox';
 import { people } from './account/people';
 import { settings } from './account/settings';
+import { tasks } from './account/tasks';
 
-export const accountTexts = { audit, auth, company, consent, faces, inbox, people, settings };
+export const accountTexts = {
+  audit,
+  auth,
+  company,
+  consent,
+  faces,
+  inbox,
+  people,
+  settings,
+  tasks,
+};

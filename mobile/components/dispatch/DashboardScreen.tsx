@@ -26,7 +26,7 @@ function DashboardCounts({ day }: { day: string }) {
   return (
     <QueryView query={useRead(dispatchRoutes.dashboard, { day })}>
       {(counts) => (
-        <Grid minColumnWidth={isDesktop ? 240 : 140}>
+        <Grid minColumnWidth={isDesktop ? 200 : 140}>
           <StatTile
             icon="how-to-reg"
             value={`${counts.clockedIn} / ${counts.shifts}`}
@@ -50,6 +50,12 @@ function DashboardCounts({ day }: { day: string }) {
             value={counts.openIncidents}
             label={t('dashboard.openIncidents')}
             onPress={() => router.push('/incidents')}
+          />
+          <StatTile
+            icon="task-alt"
+            value={counts.openTasks}
+            label={t('tasks.openCount')}
+            onPress={() => router.push('/tasks')}
           />
         </Grid>
       )}

@@ -2,6 +2,7 @@ import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { IconButton } from '@/components/ui/IconButton';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { useText } from '@/lib/hooks/useText';
+import { useAudioActivity } from '@/lib/stores/audioActivity';
 
 interface Props {
   uri: string | undefined;
@@ -13,6 +14,7 @@ function ClipPlayerRow({ uri, seconds, onRemove }: Props) {
   const t = useText();
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
+  useAudioActivity(playing);
   const shownSeconds = Math.round(playing ? currentTime : (seconds ?? duration));
 
   async function togglePlayback(): Promise<void> {

@@ -1,26 +1,34 @@
 import { toRequest, type Input, type Route } from '@watchround/core/route';
 import type { Attachment } from '@watchround/core/routes/media';
 import { client, serverUrl } from '@/lib/api/client';
+import { translate } from '@/lib/utils/text';
 import { offerFile } from './files';
 
 export const mediaUri = ({ url }: Attachment): string | undefined =>
   url ? serverUrl() + url : undefined;
 
-/** Saves or shares the answer of a route whose path ends in a file extension. */
-export async function saveDownload<R extends Route>(
-  route: R,
-  input: Input<R>,
-  title: string,
-): Promise<void> {
-  const { data, headers } = await client.get<ArrayBuffer>(toRequest(route, input).url, {
+async function saveResponse(url: string, fileName: string): Promise<void> {
+  const { data, headers } = await client.get<ArrayBuffer>(url, {
     responseType: 'arraybuffer',
     timeout: 0,
-    // A refusal is JSON, and its message is still wanted.
-    transformResponse: (bytes, replyHeaders) =>
-      String(replyHeaders['content-type']).includes('json')
+    // An error response is JSON, and its message is shown to the user.
+    transformResponse: (bytes, responseHeaders) =>
+      String(responseHeaders['content-type']).includes('json')
         ? JSON.parse(new TextDecoder().decode(bytes))
         : bytes,
   });
-  const name = `${title.replace(/[\\/:*?"<>|%#]/g, ' ')}.${route.path.split('.').at(-1)}`;
-  await offerFile(name, data, String(headers['content-type']));
+  await offerFile(fileName.replace(/[\\/:*?"<>|%#]/g, ' '), data, String(headers['content-type']));
+}
+
+/** Saves or shares the response of a route whose path ends in a file extension. */
+export const saveDownload = <R extends Route>(
+  route: R,
+  input: Input<R>,
+  title: string,
+): Promise<void> =>
+  saveResponse(toRequest(route, input).url, `${title}.${route.path.split('.').at(-1)}`);
+
+export async function saveAttachment({ url }: Attachment, fileName: string): Promise<void> {
+  if (!url) throw new Error(translate('media.onItsWay'));
+  await saveResponse(url, fileName);
 }

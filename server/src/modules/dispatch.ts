@@ -4,6 +4,7 @@ import { countAttendance } from './attendance/queries';
 import { countUnclosedIncidents, unclosedIncidents } from './incidents';
 import { countRunPoints } from './patrol/runs';
 import { countShifts } from './shifts';
+import { countOpenTasks } from './tasks';
 import { guardsOnDuty } from './tracks/duty';
 
 export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
@@ -14,5 +15,6 @@ export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
     ...(await countAttendance(ctx, day)),
     ...(await countRunPoints(ctx, day)),
     ...(await countUnclosedIncidents(ctx)),
+    ...(await countOpenTasks(ctx)),
   }),
 };

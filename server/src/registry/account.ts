@@ -9,6 +9,7 @@ import { eraseFileJob } from '../modules/media/attachments';
 import { mediaHandlers } from '../modules/media/handlers';
 import { memberHandlers } from '../modules/members/handlers';
 import { setupHandlers } from '../modules/setup';
+import { taskHandlers } from '../modules/tasks';
 import type { Job } from '../platform/jobs';
 
 export const accountAreaHandlers = {
@@ -21,6 +22,7 @@ export const accountAreaHandlers = {
   media: mediaHandlers,
   members: memberHandlers,
   setup: setupHandlers,
+  tasks: taskHandlers,
 };
 
 export const accountAreaJobs: Job[] = [eraseFileJob, letterJob];

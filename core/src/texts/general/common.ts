@@ -1,6 +1,7 @@
 import type { TextTable } from '../textTable';
 
 export const common = {
+  addPerson: ['Add a person', '添加人员'],
   ago: ['{{time}} ago', '{{time}}前'],
   all: ['All', '全部'],
   back: ['Back', '返回'],
@@ -16,8 +17,14 @@ export const common = {
   discardText: ['What you entered here has not been saved.', '您在此填写的内容尚未保存。'],
   discardTitle: ['Discard your changes?', '放弃修改？'],
   done: ['Done', '完成'],
+  download: ['Download', '下载'],
+  edit: ['Edit', '编辑'],
   editNamed: ['Edit {{name}}', '编辑{{name}}'],
+  event: ['Event', '事项'],
   exportCsv: ['Export as CSV', '导出 CSV'],
+  filters: ['Filters', '筛选'],
+  from: ['From', '开始'],
+  history: ['History', '处理记录'],
   hours: ['{{hours}} h', '{{hours}}小时'],
   hoursMinutes: ['{{hours}} h {{minutes}} min', '{{hours}}小时{{minutes}}分钟'],
   kilometres: ['{{value}} km', '{{value}}公里'],
@@ -29,7 +36,10 @@ export const common = {
   nextDay: ['Next day', '后一天'],
   no: ['No', '否'],
   nothingSelected: ['Nothing selected', '尚未选择'],
+  now: ['Now', '现在'],
+  openLinked: ['Open linked record', '查看关联记录'],
   previousDay: ['Previous day', '前一天'],
+  reason: ['Reason', '原因'],
   received: ['Received', '接收时间'],
   remove: ['Remove', '移除'],
   removeNamed: ['Remove {{name}}', '移除{{name}}'],
@@ -44,6 +54,8 @@ export const common = {
   ],
   showMore: ['Show more', '显示更多'],
   state: ['Status', '状态'],
+  statistics: ['Statistics', '统计'],
   time: ['Time', '时间'],
+  to: ['To', '结束'],
   yes: ['Yes', '是'],
 } satisfies TextTable;

@@ -2,6 +2,7 @@ import type { TextTable } from '../textTable';
 
 export const media = {
   attachments: ['Photos and voice', '照片与语音'],
+  chooseFile: ['Choose a file', '选择文件'],
   choosePhotos: ['Choose photos', '从相册选择'],
   clips: ['Voice clips', '语音'],
   clipTooLong: ['A voice clip may last at most {{limit}} s', '每段语音最长 {{limit}} 秒'],

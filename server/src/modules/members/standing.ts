@@ -5,7 +5,10 @@ import { conflict } from '../../platform/refusal';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
 import { notify } from '../inbox';
+import { reassignMeetings } from '../meetings/leavers';
+import { reassignOfficeWork } from '../office/leavers';
 import { cancelComingShifts } from '../shifts';
+import { reassignOpenTasks } from '../tasks';
 import { endAllDuty } from '../tracks/duty';
 import {
   activeMember,
@@ -33,9 +36,15 @@ export async function changeRole(ctx: MemberContext, memberId: string, role: Rol
   dropSockets(ctx, memberId);
 }
 
-/** Each module that gives people work takes it back here. */
-async function handOnWork(ctx: MemberContext, leaver: { id: string; name: string }): Promise<void> {
+/** Every module that assigns work reassigns or cancels the leaver's here. */
+async function reassignOpenWork(
+  ctx: MemberContext,
+  leaver: { id: string; name: string },
+): Promise<void> {
   await endAllDuty(ctx, leaver.id);
+  await reassignOpenTasks(ctx, leaver.id);
+  await reassignOfficeWork(ctx, leaver.id);
+  await reassignMeetings(ctx, leaver.id);
   const count = await cancelComingShifts(ctx, leaver.id);
   if (count > 0) {
     const params = { name: leaver.name, count };
@@ -52,7 +61,7 @@ export async function markAsLeft(ctx: MemberContext, memberId: string): Promise<
   await assertAnotherAdmin(ctx, memberId);
   await updateMember(ctx, memberId, { status: 'left' });
   if (member.accountId) await endAllSessions(ctx, member.accountId);
-  await handOnWork(ctx, member);
+  await reassignOpenWork(ctx, member);
   await audit(ctx, 'audit.markedLeft', { name: member.name });
   dropSockets(ctx, memberId);
 }

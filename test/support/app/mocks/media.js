@@ -1,6 +1,8 @@
 const mockGrantPermission = async () => ({ status: 'granted' });
 const mockPlayer = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), seekTo: async () => {} };
 
+jest.mock('react-native-pdf', () => 'Pdf');
+
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
   Camera: {

@@ -1,0 +1,3 @@
+export const emergencyApi = {};
+
+export type EmergencyTopic = never;

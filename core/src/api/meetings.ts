@@ -1,0 +1,3 @@
+export const meetingsApi = {};
+
+export type MeetingsTopic = never;

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { created, id, instant, pageOf, paging, queryFlag, text } from '../fields';
+import { historyEntry } from '../history';
+import { overseers, roles } from '../roles';
+import { nothing, type RouteTable } from '../route';
+
+export const taskStates = ['todo', 'doing', 'done'] as const;
+
+export const task = z.object({
+  id,
+  title: z.string(),
+  state: z.enum(taskStates),
+  assigneeId: id,
+  assigneeName: z.string(),
+  dueAt: z.string(),
+});
+export type Task = z.infer<typeof task>;
+
+export const taskDetails = z.object({ title: text(200), assigneeId: id, dueAt: instant });
+
+export const taskRoutes = {
+  list: {
+    summary: "List open or done tasks: a member's own, or everyone's for a supervisor",
+    method: 'GET',
+    path: '/tasks',
+    audience: roles,
+    input: z.object({ ...paging, done: queryFlag.default(false) }),
+    output: pageOf(task),
+    reads: ['tasks'],
+  },
+  get: {
+    summary: 'Read one task with its history',
+    method: 'GET',
+    path: '/tasks/:taskId',
+    audience: roles,
+    input: z.object({ taskId: id }),
+    output: task.extend({ sourceLink: z.string().nullable(), history: z.array(historyEntry) }),
+    reads: ['tasks'],
+  },
+  create: {
+    summary: 'Assign a task',
+    method: 'POST',
+    path: '/tasks',
+    audience: overseers,
+    input: taskDetails,
+    output: created,
+    changes: ['tasks'],
+  },
+  advance: {
+    summary: 'Move a task forward. A state that it has already reached changes nothing',
+    method: 'POST',
+    path: '/tasks/:taskId/state',
+    audience: roles,
+    input: z.object({ taskId: id, state: z.enum(['doing', 'done']), at: instant }),
+    output: nothing,
+    changes: ['tasks'],
+  },
+} as const satisfies RouteTable;

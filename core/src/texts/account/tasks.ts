@@ -1,0 +1,30 @@
+import type { TextTable } from '../textTable';
+
+export const tasks = {
+  assign: ['Assign a task', '指派任务'],
+  assigned: ['Task assigned', '任务已指派'],
+  assignedNotice: ['New task: {{title}}', '新任务：{{title}}'],
+  assigneeQuestion: ['Who does it?', '由谁负责？'],
+  dueAt: ['Due {{time}}', '截止 {{time}}'],
+  dueQuestion: ['By when?', '何时完成？'],
+  empty: ['No tasks', '暂无任务'],
+  emptyHint: [
+    'Tasks from dispatch, incidents and meetings appear here.',
+    '来自调度、事件和会议的任务会显示在这里。',
+  ],
+  'moveTo.doing': ['Start task', '开始任务'],
+  'moveTo.done': ['Mark as done', '标记为完成'],
+  open: ['Open', '未完成'],
+  openCount: ['Open tasks', '未完成任务'],
+  overdueSince: ['Overdue since {{time}}', '已于 {{time}} 逾期'],
+  'state.doing': ['Doing', '进行中'],
+  'state.done': ['Done', '已完成'],
+  'state.todo': ['To do', '待处理'],
+  'step.assigned': ['Task for {{name}}: {{title}}', '指派给{{name}}：{{title}}'],
+  'step.doing': ['{{name}} started: {{title}}', '{{name}}已开始：{{title}}'],
+  'step.done': ['{{name}} finished: {{title}}', '{{name}}已完成：{{title}}'],
+  submit: ['Assign', '指派'],
+  task: ['Task', '任务'],
+  title: ['Tasks', '任务'],
+  titleQuestion: ['What needs doing?', '需要做什么？'],
+} satisfies TextTable;

@@ -1,0 +1,50 @@
+import type { Task } from '@watchround/core/routes/tasks';
+import { MINUTE } from '@watchround/core/time';
+import { Button } from '@/components/ui/Button';
+import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
+import { StatePill } from '@/components/ui/Pill';
+import type { StateLook } from '@/constants/states';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useNow } from '@/lib/hooks/useNow';
+import { useText } from '@/lib/hooks/useText';
+import { advanceTask, useTaskState } from '@/lib/services/tasks';
+
+const taskStateStyles: Record<Task['state'], StateLook> = {
+  todo: { text: 'tasks.state.todo', icon: 'radio-button-unchecked', tone: 'solid' },
+  doing: { text: 'tasks.state.doing', icon: 'directions-run', tone: 'outline' },
+  done: { text: 'tasks.state.done', icon: 'check', tone: 'quiet' },
+};
+
+export function TaskCard({ task, ...selection }: SelectionProps & { task: Task }) {
+  const t = useText();
+  const formats = useFormats();
+  const state = useTaskState(task);
+  const isOverdue = task.dueAt < useNow(MINUTE) && state !== 'done';
+  return (
+    <ListCard
+      title={task.title}
+      details={[
+        task.assigneeName,
+        t(isOverdue ? 'tasks.overdueSince' : 'tasks.dueAt', { time: formats.dateTime(task.dueAt) }),
+      ]}
+      accessory={<StatePill state={taskStateStyles[state]} />}
+      {...selection}
+    />
+  );
+}
+
+/** Moves the task to its next state, offline too. */
+export function AdvanceTaskButton({ task }: { task: Task }) {
+  const t = useText();
+  const state = useTaskState(task);
+  if (state === 'done') return null;
+  const nextState = state === 'todo' ? 'doing' : 'done';
+  return (
+    <Button
+      kind="main"
+      icon={taskStateStyles[nextState].icon}
+      label={t(`tasks.moveTo.${nextState}`)}
+      onPress={() => advanceTask(task, nextState)}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import { taskStates, type Task, type taskRoutes } from '@watchround/core/routes/tasks';
+import { correctedTime, oversees, type Context, type MemberContext } from '../platform/context';
+import type { Handlers } from '../platform/handlers';
+import { page } from '../platform/paging';
+import { found } from '../platform/refusal';
+import { addHistoryEntry, listHistory, type NewHistoryEntry } from './history';
+import { notify } from './inbox';
+import { activeMember, memberById, supervisorIds } from './members/directory';
+
+type NewTask = Pick<Task, 'title' | 'assigneeId' | 'dueAt'> & {
+  sourceId?: string;
+  sourceLink?: string;
+};
+
+const selectTasks = ({ db }: Context) =>
+  db
+    .selectFrom('tasks')
+    .innerJoin('members', 'members.id', 'assigneeId')
+    .selectAll('tasks')
+    .select('members.name as assigneeName');
+
+function selectVisibleTask(ctx: MemberContext, taskId: string) {
+  const query = selectTasks(ctx).where('tasks.id', '=', taskId);
+  return oversees(ctx)
+    ? query
+    : query.where((eb) => eb.or({ assigneeId: ctx.me.id, creatorId: ctx.me.id }));
+}
+
+/** Adds `entry` to the history of the task and of its source record. */
+async function recordTaskStep(
+  ctx: Context,
+  task: { id: string; sourceId: string | null },
+  entry: NewHistoryEntry,
+): Promise<void> {
+  await addHistoryEntry(ctx, task.id, entry);
+  if (task.sourceId) await addHistoryEntry(ctx, task.sourceId, entry);
+  ctx.live.changed('tasks');
+}
+
+async function announceAssignment(
+  ctx: Context,
+  task: Omit<Task, 'assigneeName'> & { sourceId: string | null },
+): Promise<void> {
+  const params = { title: task.title, name: (await memberById(ctx, task.assigneeId)).name };
+  await recordTaskStep(ctx, task, { text: 'tasks.step.assigned', params });
+  await notify(ctx, [task.assigneeId], {
+    text: 'tasks.assignedNotice',
+    params,
+    link: `/tasks/${task.id}`,
+  });
+}
+
+export async function createTask(ctx: MemberContext, details: NewTask): Promise<{ id: string }> {
+  await activeMember(ctx, details.assigneeId);
+  const task = await found(
+    ctx.db
+      .insertInto('tasks')
+      .values({ ...details, creatorId: ctx.me.id, createdAt: ctx.now })
+      .returningAll(),
+  );
+  await announceAssignment(ctx, task);
+  return task;
+}
+
+export async function listTasksOfSources(ctx: Context, sourceIds: string[]) {
+  return sourceIds.length > 0
+    ? selectTasks(ctx).where('sourceId', 'in', sourceIds).orderBy('dueAt').execute()
+    : [];
+}
+
+export const countOpenTasks = ({ db }: Context) =>
+  found(
+    db
+      .selectFrom('tasks')
+      .select(db.fn.countAll<number>().as('openTasks'))
+      .where('state', 'in', ['todo', 'doing']),
+  );
+
+/** Passes a leaver's open tasks to a supervisor. */
+export async function reassignOpenTasks(ctx: Context, leaverId: string): Promise<void> {
+  const [assigneeId] = await supervisorIds(ctx);
+  const tasks = await ctx.db
+    .updateTable('tasks')
+    .set({ assigneeId })
+    .where('assigneeId', '=', leaverId)
+    .where('state', '!=', 'done')
+    .returningAll()
+    .execute();
+  for (const task of tasks) await announceAssignment(ctx, task);
+}
+
+export const taskHandlers: Handlers<typeof taskRoutes> = {
+  create: createTask,
+
+  list(ctx, input) {
+    const inState = selectTasks(ctx).where(
+      'state',
+      'in',
+      input.done ? ['done'] : ['todo', 'doing'],
+    );
+    return page(
+      oversees(ctx) ? inState : inState.where('assigneeId', '=', ctx.me.id),
+      ['tasks.dueAt', input.done ? 'desc' : 'asc'],
+      input,
+    );
+  },
+
+  get: async (ctx, { taskId }) => ({
+    ...(await found(selectVisibleTask(ctx, taskId))),
+    history: await listHistory(ctx, taskId),
+  }),
+
+  async advance(ctx, { taskId, state, at }) {
+    const task = await found(selectVisibleTask(ctx, taskId).forUpdate('tasks'));
+    if (taskStates.indexOf(state) <= taskStates.indexOf(task.state)) return;
+    await ctx.db.updateTable('tasks').set({ state }).where('id', '=', taskId).execute();
+    const message = {
+      text: `tasks.step.${state}`,
+      params: { title: task.title, name: ctx.me.name },
+    } as const;
+    await recordTaskStep(ctx, task, { ...message, at: correctedTime(ctx, at) });
+    ctx.live.involve(task.assigneeId, task.creatorId);
+    if (state === 'done' && task.creatorId !== ctx.me.id)
+      await notify(ctx, [task.creatorId], { ...message, link: `/tasks/${taskId}` });
+  },
+};

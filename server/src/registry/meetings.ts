@@ -1,0 +1,5 @@
+import type { Job } from '../platform/jobs';
+
+export const meetingsAreaHandlers = {};
+
+export const meetingsAreaJobs: Job[] = [];
