@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { CallHost } from '@/components/calls/CallHost';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -8,6 +9,7 @@ import { useDutyPrefetch } from '@/lib/hooks/useDutyPrefetch';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { ProfileContext } from '@/lib/hooks/useMe';
 import { useNotices } from '@/lib/hooks/useNotices';
+import { useOfficePrefetch } from '@/lib/hooks/useOfficePrefetch';
 import { useProfile } from '@/lib/hooks/useProfile';
 import { SectionGate } from './RoleGate';
 import { Sidebar } from './Sidebar';
@@ -18,6 +20,7 @@ const shell = { banners: <SyncBanner /> };
 function BackgroundHooks() {
   useNotices();
   useDutyPrefetch();
+  useOfficePrefetch();
   return null;
 }
 
@@ -46,6 +49,7 @@ export function MemberLayout() {
           </Column>
         </View>
       </ShellContext>
+      <CallHost />
     </ProfileContext>
   );
 }

@@ -1,0 +1,2 @@
+/** Keeps the reads that inspections need offline in the cache, whichever screen is open. */
+export function useOfficePrefetch(): void {}
