@@ -1,19 +1,25 @@
 import { accountApi } from './api/account';
+import { contractsApi } from './api/contracts';
 import { dutyApi } from './api/duty';
 import { emergencyApi } from './api/emergency';
+import { gateApi } from './api/gate';
 import { meetingsApi } from './api/meetings';
 import { officeApi } from './api/office';
 import { patrolApi } from './api/patrol';
+import { workforceApi } from './api/workforce';
 import type { Route } from './route';
 
 /** Every route table. The server does not compile without a handler for each entry. */
 export const api = {
   ...accountApi,
+  ...contractsApi,
   ...dutyApi,
   ...emergencyApi,
+  ...gateApi,
   ...meetingsApi,
   ...officeApi,
   ...patrolApi,
+  ...workforceApi,
 };
 
 export const allRoutes: Route[] = Object.values(api).flatMap((table) =>

@@ -1,17 +1,23 @@
 import { accountTexts } from './texts/account';
+import { contractsTexts } from './texts/contracts';
 import { dutyTexts } from './texts/duty';
 import { emergencyTexts } from './texts/emergency';
+import { gateTexts } from './texts/gate';
 import { generalTexts } from './texts/general';
 import { meetingsTexts } from './texts/meetings';
 import { officeTexts } from './texts/office';
 import { patrolTexts } from './texts/patrol';
+import { workforceTexts } from './texts/workforce';
 
 export const texts = {
   ...accountTexts,
+  ...contractsTexts,
   ...dutyTexts,
   ...emergencyTexts,
+  ...gateTexts,
   ...generalTexts,
   ...meetingsTexts,
   ...officeTexts,
   ...patrolTexts,
+  ...workforceTexts,
 };

@@ -40,6 +40,7 @@ export function createDevServices(
     clock: systemClock,
     mailer: { send: async (mail) => onMessage({ channel: 'mail', ...mail }) },
     sms: { send: async (sms) => onMessage({ channel: 'sms', ...sms }) },
+    pushSender: null,
     mediaStore: diskMediaStore(mediaDirectory),
     faceEngine: realFaceEngine,
   };

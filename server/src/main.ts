@@ -5,6 +5,7 @@ import { diskMediaStore } from './adapters/diskMediaStore';
 import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
 import { smsGateway } from './adapters/smsGateway';
 import { smtpMailer } from './adapters/smtpMailer';
+import { createWebPushSender } from './adapters/webPushSender';
 import { systemClock } from './platform/clock';
 import type { Services } from './platform/runtime';
 import { readSettings, settingsSchema } from './platform/settings';
@@ -16,11 +17,16 @@ const schema = settingsSchema.extend({
   MEDIA_DIR: z.string(),
   SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
   SMS_TOKEN: z.string().optional(),
+  PUSH_ORIGINS: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin)))
+    .optional(),
   FACE_MODEL: z.string().optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 
-function realServices(): Services {
+function createServices(): Services {
   const settings = readSettings(schema, process.env);
   return {
     settings,
@@ -28,6 +34,13 @@ function realServices(): Services {
     clock: systemClock,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: settings.SMS_URL ? smsGateway(settings.SMS_URL, settings.SMS_TOKEN) : null,
+    pushSender: settings.PUSH_ORIGINS
+      ? createWebPushSender({
+          allowedOrigins: settings.PUSH_ORIGINS,
+          appSecret: settings.APP_SECRET,
+          publicUrl: settings.PUBLIC_URL,
+        })
+      : null,
     mediaStore: diskMediaStore(settings.MEDIA_DIR),
     faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
   };
@@ -35,7 +48,7 @@ function realServices(): Services {
 
 try {
   const webApp = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
-  const server = await createServer(realServices(), webApp);
+  const server = await createServer(createServices(), webApp);
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => server.stop().then(() => process.exit()));
   }

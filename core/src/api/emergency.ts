@@ -1,3 +1,5 @@
-export const emergencyApi = {};
+import { pushRoutes } from '../routes/push';
 
-export type EmergencyTopic = never;
+export const emergencyApi = { push: pushRoutes };
+
+export type EmergencyTopic = 'alarms' | 'alerts' | 'checkCalls' | 'emergencies' | 'plans' | 'push';

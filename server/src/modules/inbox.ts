@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
+import { enqueuePush } from './push';
 
 export interface Message {
   text: TextKey;
@@ -12,7 +13,7 @@ export interface Message {
   link: string;
 }
 
-/** Puts a message in each member's inbox and on their open screens, which also refresh. */
+/** Sends `message` to each member's inbox, open screens and push subscriptions. */
 export async function notify(ctx: Context, memberIds: string[], message: Message): Promise<void> {
   if (memberIds.length === 0) return;
   const notices = await ctx.db
@@ -27,6 +28,10 @@ export async function notify(ctx: Context, memberIds: string[], message: Message
     ctx.live.send({ memberIds: [memberId] }, { type: 'notice', notice });
     ctx.live.involve(memberId);
   }
+  await enqueuePush(ctx, memberIds, {
+    link: message.link,
+    createBody: (t) => t(message.text, message.params),
+  });
 }
 
 export const inboxHandlers: Handlers<typeof inboxRoutes> = {

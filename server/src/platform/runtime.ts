@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { FaceEngine } from '../ports/faceEngine';
 import type { MediaStore } from '../ports/mediaStore';
 import type { Mailer, SmsSender } from '../ports/messages';
+import type { PushSender } from '../ports/pushSender';
 import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Database } from './database';
@@ -15,6 +16,7 @@ export interface Services {
   clock: Clock;
   mailer: Mailer;
   sms: SmsSender | null;
+  pushSender: PushSender | null;
   mediaStore: MediaStore;
   faceEngine: FaceEngine;
 }

@@ -1,0 +1,3 @@
+export const contractsApi = {};
+
+export type ContractsTopic = never;

@@ -1,0 +1,3 @@
+export const gateApi = {};
+
+export type GateTopic = never;

@@ -1,0 +1,3 @@
+export const workforceApi = {};
+
+export type WorkforceTopic = never;

@@ -1,0 +1,85 @@
+import { plus, SECOND } from '@watchround/core/time';
+import { translator } from '@watchround/core/translate';
+import type { Selectable } from 'kysely';
+import type { Context } from '../../platform/context';
+import { loggable } from '../../platform/errorReplies';
+import { enqueue, type Job } from '../../platform/jobs';
+import type { Tables } from '../../platform/tables';
+import { reachableContacts, sendLetter, type Contact } from '../auth/contacts';
+import type { Message } from '../inbox';
+
+// Escalation repeats anyway, so a message is not retried for longer than this.
+const RETRY_DELAYS_MS = [5 * SECOND, 15 * SECOND, 30 * SECOND];
+const MAX_LISTED_ATTEMPTS = 100;
+
+interface Alert {
+  recordId: string;
+  memberId: string;
+  letter: { to: Contact; subject: string; text: string };
+  retryCount: number;
+}
+
+/** A job that sends one SMS or mail while `isUnanswered`, records the result, and retries a failure. */
+export function createAlertJob(
+  name: string,
+  isUnanswered: (ctx: Context, alert: Alert) => Promise<boolean>,
+): Job<Alert> {
+  return {
+    name,
+    async run({ runtime, transact }, alert) {
+      if (!(await transact((ctx) => isUnanswered(ctx, alert)))) return;
+      const { recordId, memberId, letter, retryCount } = alert;
+      let isSent = true;
+      await sendLetter(runtime, letter).catch((error) => {
+        isSent = false;
+        runtime.log.warn(loggable(error), 'alert not sent');
+      });
+      await transact(async (ctx) => {
+        await ctx.db
+          .insertInto('alertAttempts')
+          .values({ recordId, memberId, channel: letter.to.kind, isSent, at: ctx.now })
+          .execute();
+        ctx.live.changed('alerts');
+        const delayMs = RETRY_DELAYS_MS[retryCount];
+        if (!isSent && delayMs)
+          await enqueue(
+            ctx,
+            { name },
+            { ...alert, retryCount: retryCount + 1 },
+            { at: plus(ctx.now, delayMs) },
+          );
+      });
+    },
+  };
+}
+
+/** Queues `message` to each contact of `member` that this server can reach. */
+export async function enqueueAlerts(
+  ctx: Context,
+  job: Job<Alert>,
+  recordId: string,
+  member: Selectable<Tables['members']>,
+  message: Message,
+): Promise<void> {
+  const subject = translator(member.language)(message.text, message.params);
+  const text = `${subject}\n${new URL(`/app${message.link}`, ctx.runtime.settings.PUBLIC_URL)}`;
+  for (const to of reachableContacts(ctx.runtime, member)) {
+    await enqueue(ctx, job, {
+      recordId,
+      memberId: member.id,
+      letter: { to, subject, text },
+      retryCount: 0,
+    });
+  }
+}
+
+/** Newest first. */
+export const listAlertAttempts = ({ db }: Context, recordId: string) =>
+  db
+    .selectFrom('alertAttempts')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['alertAttempts.id', 'channel', 'isSent', 'at', 'members.name as memberName'])
+    .where('recordId', '=', recordId)
+    .orderBy('at', 'desc')
+    .limit(MAX_LISTED_ATTEMPTS)
+    .execute();

@@ -1,0 +1,5 @@
+import type { Job } from '../platform/jobs';
+
+export const gateAreaHandlers = {};
+
+export const gateAreaJobs: Job[] = [];
