@@ -1,8 +1,10 @@
 import type { Place } from '@watchround/core/fields';
 import type { Input } from '@watchround/core/route';
+import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { runRoutes } from '@watchround/core/routes/runs';
+import type { CategoryKey } from '@watchround/core/rules/incident';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../server/apiClient';
 import type { ControlledServer } from '../server/controlledServer';
@@ -44,14 +46,18 @@ export const scanCheckpoint = (
     position: createPosition(location),
   });
 
-/** Returns the incident's id. */
+/** Returns the incident's id. `category` is the key of a built-in category. */
 export async function reportIncident(
   reporter: ApiClient,
-  details: Partial<Input<typeof incidentRoutes.report>> = {},
+  {
+    category,
+    ...details
+  }: Partial<Input<typeof incidentRoutes.report>> & { category?: CategoryKey } = {},
 ): Promise<string> {
+  const categories = category ? await reporter.call(incidentCategoryRoutes.list, {}) : [];
   const report = {
     id: randomUUID(),
-    category: 'other' as const,
+    categoryId: categories.find(({ key }) => key === category)?.id,
     at: reporter.server.getTime(),
     position: null,
     ...details,

@@ -1,43 +1,94 @@
 import { z } from 'zod';
-import { id, instant, optionalText, pageOf, paging, place, position } from '../fields';
+import {
+  because,
+  created,
+  day,
+  id,
+  instant,
+  optionalText,
+  pageOf,
+  paging,
+  place,
+  position,
+  searching,
+} from '../fields';
+import { historyEntry } from '../history';
 import { fieldStaff, overseers } from '../roles';
-import { nothing, type RouteTable } from '../route';
+import { download, nothing, type RouteTable } from '../route';
+import { severities } from '../rules/incident';
+import { languages } from '../translate';
+import { incidentCategory } from './incidentCategories';
 import { attachment } from './media';
+import { task, taskDetails } from './tasks';
 
 export const MAX_PHOTOS = 9;
 export const MAX_CLIPS = 3;
-
-export const incidentCategories = [
-  'intrusion',
-  'theft',
-  'fire',
-  'medical',
-  'damage',
-  'disturbance',
-  'hazard',
-  'other',
-] as const;
 export const incidentStates = ['open', 'handling', 'closed'] as const;
 
-export const incident = z.object({
-  id,
-  category: z.enum(incidentCategories),
+const incidentReference = z.object({ id, number: z.number(), category: incidentCategory });
+
+export const incident = incidentReference.extend({
+  severity: z.enum(severities),
   note: z.string(),
   state: z.enum(incidentStates),
-  reporterName: z.string(),
+  reporterId: id.nullable(),
+  reporterName: z.string().nullable(),
   postName: z.string().nullable(),
   /** Where to show it: the reported position, or else the reporter's post. */
   place: place.nullable(),
   reportedAt: z.string(),
+  acknowledgedAt: z.string().nullable(),
 });
 export type Incident = z.infer<typeof incident>;
 
-export const incidentDetails = z.object({
-  category: z.enum(incidentCategories),
+const incidentRecord = incident.extend({
+  position: position.nullable(),
+  locationNote: z.string(),
+  occurredAt: z.string(),
+  receivedAt: z.string(),
+  closedAt: z.string().nullable(),
+  outcome: z.string().nullable(),
+  runId: id.nullable(),
+  original: incidentReference.nullable(),
+  duplicates: z.array(incidentReference),
+  media: z.array(attachment),
+  tasks: z.array(task),
+  history: z.array(historyEntry),
+});
+export type IncidentRecord = z.infer<typeof incidentRecord>;
+
+const noteWithMedia = z.object({
   note: optionalText(5000),
   photoIds: z.array(id).max(MAX_PHOTOS).default([]),
   clipIds: z.array(id).max(MAX_CLIPS).default([]),
 });
+
+export const incidentDetails = noteWithMedia.extend({
+  /** Null means the built-in "other", for a phone that has no cached categories. */
+  categoryId: id.nullable().default(null),
+  severity: z.enum(severities).default('medium'),
+  /** Null means the time of the report. */
+  occurredAt: instant.nullable().default(null),
+  locationNote: optionalText(200),
+});
+
+export const followUpDetails = noteWithMedia.refine(
+  ({ note, photoIds, clipIds }) => note !== '' || photoIds.length + clipIds.length > 0,
+  because('field.required', 'note'),
+);
+
+const incidentFilter = z.object({
+  ...searching,
+  state: z.enum(incidentStates).optional(),
+  severity: z.enum(severities).optional(),
+  categoryId: id.optional(),
+  postId: id.optional(),
+  from: day.optional(),
+  to: day.optional(),
+});
+export type IncidentFilter = z.input<typeof incidentFilter>;
+
+const incidentKey = z.object({ incidentId: id });
 
 export const incidentRoutes = {
   report: {
@@ -54,29 +105,118 @@ export const incidentRoutes = {
     method: 'GET',
     path: '/incidents',
     audience: fieldStaff,
-    input: z.object({ ...paging, state: z.enum(incidentStates).optional() }),
+    input: incidentFilter.extend(paging),
     output: pageOf(incident),
     reads: ['incidents'],
   },
+  getStatistics: {
+    summary: 'Count incidents, with the mean times from receipt to acknowledgement and to closing',
+    method: 'GET',
+    path: '/incidents/statistics',
+    audience: overseers,
+    input: incidentFilter,
+    output: z.object({
+      count: z.number(),
+      meanAcknowledgeMs: z.number().nullable(),
+      meanCloseMs: z.number().nullable(),
+    }),
+    reads: ['incidents'],
+  },
+  exportCsv: {
+    summary: 'Export incidents',
+    method: 'GET',
+    path: '/incidents.csv',
+    audience: overseers,
+    input: incidentFilter,
+    output: download,
+  },
   get: {
-    summary: 'Read one incident with its media',
+    summary: 'Read one incident, as its reporter, the assignee of one of its tasks or a supervisor',
     method: 'GET',
     path: '/incidents/:incidentId',
     audience: fieldStaff,
-    input: z.object({ incidentId: id }),
-    output: incident.extend({
-      position: position.nullable(),
-      receivedAt: z.string(),
-      media: z.array(attachment),
-    }),
-    reads: ['incidents', 'media'],
+    input: incidentKey,
+    output: incidentRecord,
+    reads: ['incidents', 'media', 'tasks'],
+  },
+  exportPdf: {
+    summary: 'Print one incident with its photos and history',
+    method: 'GET',
+    path: '/incidents/:incidentId/report.pdf',
+    audience: overseers,
+    input: incidentKey.extend({ language: z.enum(languages) }),
+    output: download,
+  },
+  acknowledge: {
+    summary: 'Acknowledge an incident. The first acknowledgement stands',
+    method: 'POST',
+    path: '/incidents/:incidentId/acknowledgement',
+    audience: overseers,
+    input: incidentKey,
+    output: nothing,
+    changes: ['incidents'],
   },
   move: {
-    summary: 'Move an incident from the state that the caller saw to another',
+    summary:
+      'Move an incident from the state that the caller saw. Closing needs the outcome as `note`',
     method: 'POST',
     path: '/incidents/:incidentId/state',
     audience: overseers,
-    input: z.object({ incidentId: id, from: z.enum(incidentStates), to: z.enum(incidentStates) }),
+    input: incidentKey
+      .extend({
+        from: z.enum(incidentStates),
+        to: z.enum(incidentStates),
+        note: optionalText(1000),
+      })
+      .refine(({ to, note }) => to !== 'closed' || note !== '', because('field.required', 'note')),
+    output: nothing,
+    changes: ['incidents'],
+  },
+  addNote: {
+    summary: 'Add a follow-up note. Sending the same id again changes nothing',
+    method: 'POST',
+    path: '/incidents/:incidentId/notes',
+    audience: fieldStaff,
+    input: followUpDetails.safeExtend({
+      id,
+      incidentId: id,
+      at: instant,
+      note: optionalText(5000).unwrap(),
+    }),
+    output: nothing,
+    changes: ['incidents'],
+  },
+  listNearestGuards: {
+    summary: 'List the staff on duty who are nearest to an incident',
+    method: 'GET',
+    path: '/incidents/:incidentId/nearest-guards',
+    audience: overseers,
+    input: incidentKey,
+    output: z.array(
+      z.object({
+        id,
+        name: z.string(),
+        distanceM: z.number().nullable(),
+        fixAt: z.string().nullable(),
+      }),
+    ),
+    reads: ['duty'],
+  },
+  assignTask: {
+    summary: 'Give someone a task on an incident, which starts its handling',
+    method: 'POST',
+    path: '/incidents/:incidentId/tasks',
+    audience: overseers,
+    input: taskDetails.extend({ incidentId: id }),
+    output: created,
+    changes: ['incidents', 'tasks'],
+  },
+  linkDuplicate: {
+    summary: 'Close an incident as a duplicate of another. Reopening removes the link',
+    method: 'POST',
+    path: '/incidents/:incidentId/original',
+    audience: overseers,
+    input: incidentKey.extend({ originalId: id }),
     output: nothing,
     changes: ['incidents'],
   },

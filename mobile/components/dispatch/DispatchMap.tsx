@@ -1,6 +1,7 @@
 import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
 import type { Incident } from '@watchround/core/routes/incidents';
 import { postRoutes } from '@watchround/core/routes/posts';
+import { getCategoryLabel } from '@watchround/core/rules/incident';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { MapView } from '@/components/map/MapView';
@@ -51,7 +52,7 @@ export function DispatchMap({ guards, incidents, now, selectedGuardId, onSelectG
               location: place,
               kind: 'alert',
               symbol: '!',
-              label: t(`incidents.category.${category}`),
+              label: getCategoryLabel(t, category),
               onPress: () => router.push(`/incidents/${id}`),
             },
           ]

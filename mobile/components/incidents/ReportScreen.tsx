@@ -1,9 +1,7 @@
-import {
-  incidentCategories,
-  incidentDetails,
-  MAX_CLIPS,
-  MAX_PHOTOS,
-} from '@watchround/core/routes/incidents';
+import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
+import { getCategoryLabel, isSystemCategory } from '@watchround/core/rules/incident';
+import { useRead } from '@/lib/hooks/useRead';
+import { incidentDetails, MAX_CLIPS, MAX_PHOTOS } from '@watchround/core/routes/incidents';
 import type { z } from 'zod';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { ClipsField } from '@/components/forms/ClipsField';
@@ -34,6 +32,7 @@ export function ReportScreen() {
     clipIds: [],
   });
   const { control } = form;
+  const categories = useRead(incidentCategoryRoutes.list, {}).data ?? [];
 
   async function submitReport(details: z.output<typeof incidentDetails>): Promise<void> {
     await fileReport(details);
@@ -53,12 +52,11 @@ export function ReportScreen() {
     >
       <ChipsField
         control={control}
-        name="category"
+        name="categoryId"
         label={t('incidents.categoryQuestion')}
-        options={incidentCategories.map((value) => ({
-          value,
-          label: t(`incidents.category.${value}`),
-        }))}
+        options={categories
+          .filter((category) => !category.isRetired && !isSystemCategory(category))
+          .map((category) => ({ value: category.id, label: getCategoryLabel(t, category) }))}
       />
       <TextField control={control} name="note" label={t('incidents.noteQuestion')} multiline />
       <PhotosField

@@ -3,10 +3,11 @@ import { SECOND } from '@watchround/core/time';
 import type { z } from 'zod';
 import { deviceNow } from '@/lib/utils/clock';
 import { newId } from '@/lib/utils/ids';
-import { translate } from '@/lib/utils/text';
 import { filesOf } from './outbox/item';
 import { enqueueWrite } from './outbox/queue';
 import { currentPosition } from './position';
+
+const SUMMARY_LENGTH = 60;
 
 export async function fileReport(details: z.output<typeof incidentDetails>): Promise<void> {
   const id = newId();
@@ -16,7 +17,7 @@ export async function fileReport(details: z.output<typeof incidentDetails>): Pro
     {
       id,
       label: 'incidents.queued',
-      detail: translate(`incidents.category.${details.category}`),
+      detail: details.note.slice(0, SUMMARY_LENGTH),
       files: [...filesOf('photo', details.photoIds), ...filesOf('voice', details.clipIds)],
     },
   );

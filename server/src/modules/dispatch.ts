@@ -1,7 +1,7 @@
 import type { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import type { Handlers } from '../platform/handlers';
 import { countAttendance } from './attendance/queries';
-import { countUnclosedIncidents, unclosedIncidents } from './incidents';
+import { countUnclosedIncidents, listUnclosedIncidents } from './incidents/queries';
 import { countRunPoints } from './patrol/runs';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
@@ -9,7 +9,7 @@ import { guardsOnDuty } from './tracks/duty';
 
 export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
   guards: guardsOnDuty,
-  incidents: unclosedIncidents,
+  incidents: listUnclosedIncidents,
   dashboard: async (ctx, { day }) => ({
     ...(await countShifts(ctx, day)),
     ...(await countAttendance(ctx, day)),

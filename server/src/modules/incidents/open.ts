@@ -1,0 +1,111 @@
+import type { Position } from '@watchround/core/fields';
+import type { IncidentCategory } from '@watchround/core/routes/incidentCategories';
+import type { Incident } from '@watchround/core/routes/incidents';
+import type { AlarmCategoryKey } from '@watchround/core/rules/incident';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context';
+import { takeTurn } from '../../platform/database';
+import { postIdAt } from '../attendance/clocking';
+import { addHistoryEntry } from '../history';
+import { notify } from '../inbox';
+import { memberById, supervisorIds } from '../members/directory';
+import { postById } from '../posts';
+import { getCategoryByKey } from './categories';
+
+interface IncidentOrigin {
+  id: string;
+  reporterId: string | null;
+  note?: string;
+  position: Position | null;
+  /** Defaults to the post where the reporter was working at `at`. */
+  postId?: string | null;
+  at: string;
+}
+
+interface NewIncident extends IncidentOrigin {
+  category: IncidentCategory;
+  severity: Incident['severity'];
+  occurredAt?: string;
+  locationNote?: string;
+  mediaIds?: string[];
+  runId?: string;
+}
+
+/** Also locks `id` until the transaction ends, so that concurrent repeats are serialized. */
+export async function isIncidentStored({ db }: Context, id: string): Promise<boolean> {
+  await takeTurn(db, `incident ${id}`);
+  return (
+    (await db.selectFrom('incidents').select('id').where('id', '=', id).executeTakeFirst()) !==
+    undefined
+  );
+}
+
+async function announceIncident(
+  ctx: Context,
+  { id, reporterId, category, at }: NewIncident,
+): Promise<void> {
+  await addHistoryEntry(ctx, id, { text: 'incidents.step.reported', actorId: reporterId, at });
+  await notify(ctx, await supervisorIds(ctx), {
+    text: reporterId ? 'incidents.reportedNotice' : 'incidents.openedNotice',
+    params: {
+      name: reporterId ? (await memberById(ctx, reporterId)).name : '',
+      // Separate parameters, so that a custom name is never interpreted as a text key.
+      builtInCategory: category.key ? `incidents.category.${category.key}` : '',
+      customCategory: category.name ?? '',
+    },
+    link: `/incidents/${id}`,
+  });
+  ctx.live.changed('incidents');
+  if (reporterId) ctx.live.involve(reporterId);
+}
+
+/** Call only after `isIncidentStored` has returned false. */
+export async function insertIncident(ctx: Context, incident: NewIncident): Promise<void> {
+  const { at, category, ...columns } = incident;
+  const postId =
+    incident.postId ?? (incident.reporterId && (await postIdAt(ctx, incident.reporterId, at)));
+  const location = incident.position ?? (postId ? await postById(ctx, postId) : null);
+  await takeTurn(ctx.db, `incident numbers of ${ctx.company.id}`);
+  await ctx.db
+    .insertInto('incidents')
+    .values({
+      ...columns,
+      number: sql`(select coalesce(max(number), 0) + 1 from incidents)`,
+      categoryId: category.id,
+      postId,
+      place: location && { lat: location.lat, lng: location.lng },
+      occurredAt: incident.occurredAt ?? at,
+      reportedAt: at,
+      receivedAt: ctx.now,
+    })
+    .execute();
+  await announceIncident(ctx, incident);
+}
+
+/** Opens a critical incident for an alarm, without ringing. Returns false if `id` already exists. */
+export async function openIncident(
+  ctx: Context,
+  {
+    id,
+    reporterId,
+    categoryKey,
+    note,
+    position,
+    postId,
+    at,
+  }: IncidentOrigin & { categoryKey: AlarmCategoryKey },
+): Promise<boolean> {
+  if (await isIncidentStored(ctx, id)) return false;
+  const category = await getCategoryByKey(ctx, categoryKey);
+  await insertIncident(ctx, {
+    id,
+    reporterId,
+    note,
+    position,
+    postId,
+    at,
+    category,
+    severity: 'critical',
+  });
+  return true;
+}
