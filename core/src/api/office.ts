@@ -1,7 +1,11 @@
 import { creditRoutes } from '../routes/credit';
+import { approvalRoutes } from '../routes/approvals';
+import { waitingRoutes } from '../routes/waiting';
 
 export const officeApi = {
+  waiting: waitingRoutes,
+  approvals: approvalRoutes,
   credit: creditRoutes,
 };
 
-export type OfficeTopic = 'credit';
+export type OfficeTopic = 'approvals' | 'credit' | 'officeSettings';

@@ -24,6 +24,8 @@ const attendance = z.object({
   flags: z.array(z.enum(attendanceFlags)),
   /** On a clock-out: the time since its clock-in. */
   workedMs: z.number().nullable(),
+  /** The latest approved correction. `at` above stays as it was recorded. */
+  correction: z.object({ approvalId: id, at: z.string() }).nullable(),
 });
 export type Attendance = z.infer<typeof attendance>;
 

@@ -15,6 +15,8 @@ export const shift = z.object({
   memberName: z.string(),
   startsAt: z.string(),
   endsAt: z.string(),
+  /** Its member has approved leave, and nobody has taken it over. */
+  isUncovered: z.boolean(),
 });
 export type Shift = z.infer<typeof shift>;
 
@@ -41,6 +43,15 @@ export const shiftRoutes = {
         because('shifts.tooLong', 'endsAt'),
       ),
     output: created,
+    changes: ['shifts'],
+  },
+  cover: {
+    summary: 'Assign an uncovered shift to another member',
+    method: 'PUT',
+    path: '/shifts/:shiftId/member',
+    audience: overseers,
+    input: z.object({ shiftId: id, memberId: id }),
+    output: nothing,
     changes: ['shifts'],
   },
   cancel: {

@@ -1,12 +1,13 @@
 import { fieldStaff, hasRole } from '@watchround/core/roles';
 import { LONGEST_SHIFT_MS, type Shift, type shiftRoutes } from '@watchround/core/routes/shifts';
 import { DAY, dayBounds, plus, timeFormats } from '@watchround/core/time';
-import type { TextKey } from '@watchround/core/translate';
+import type { TextKey, TextParams } from '@watchround/core/translate';
 import type { Context } from '../platform/context';
 import { takeTurn } from '../platform/database';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
 import { found, invalid } from '../platform/refusal';
+import { listApprovedLeave } from './approvals/periods';
 import { notify } from './inbox';
 import { activeMember, memberById } from './members/directory';
 import { postById } from './posts';
@@ -23,7 +24,8 @@ const withNames = (shifts: ReturnType<typeof standing>) =>
     .innerJoin('posts', 'posts.id', 'postId')
     .innerJoin('members', 'members.id', 'memberId')
     .select(['shifts.id', 'postId', 'memberId', 'startsAt', 'endsAt'])
-    .select(['posts.name as postName', 'members.name as memberName']);
+    .select(['posts.name as postName', 'members.name as memberName'])
+    .select((eb) => eb('leaveId', 'is not', null).$castTo<boolean>().as('isUncovered'));
 
 /** A member's shifts that overlap a period, earliest first. */
 export const shiftsOf = (
@@ -40,8 +42,25 @@ export const shiftsOf = (
     .orderBy('startsAt')
     .execute();
 
-export const comingShiftsOf = (ctx: Context, memberId: string): Promise<Shift[]> =>
-  shiftsOf(ctx, memberId, ctx.now, plus(ctx.now, 7 * DAY));
+export async function comingShiftsOf(ctx: Context, memberId: string): Promise<Shift[]> {
+  const shifts = await shiftsOf(ctx, memberId, ctx.now, plus(ctx.now, 7 * DAY));
+  return shifts.filter((shift) => !shift.isUncovered);
+}
+
+export const listShiftsStartingIn = async (
+  ctx: Context,
+  memberId: string,
+  from: string,
+  to: string,
+): Promise<Shift[]> =>
+  (await shiftsOf(ctx, memberId, from, to)).filter((shift) => shift.startsAt >= from);
+
+/** Cancelled shifts are omitted. */
+export const listShiftsByIds = (ctx: Context, shiftIds: string[]): Promise<Shift[]> =>
+  withNames(standing(ctx)).where('shifts.id', 'in', shiftIds).orderBy('startsAt').execute();
+
+export const findShift = async (ctx: Context, shiftId: string): Promise<Shift | undefined> =>
+  (await listShiftsByIds(ctx, [shiftId]))[0];
 
 export const countShifts = (ctx: Context, day: string) =>
   found(startingOn(ctx, day).select(ctx.db.fn.countAll<number>().as('shifts')));
@@ -74,19 +93,64 @@ async function tellMember(
   await notify(ctx, [shift.memberId], { text, params, link: '/duty' });
 }
 
+type ShiftPeriod = Pick<Shift, 'startsAt' | 'endsAt'>;
+
+export const lockMemberShifts = (ctx: Context, memberId: string): Promise<void> =>
+  takeTurn(ctx.db, `shifts of ${memberId}`);
+
+/** Returns why `memberId` cannot work the period, or null. `releasedShiftId` is one that they give up. */
+export async function findScheduleConflict(
+  ctx: Context,
+  memberId: string,
+  { startsAt, endsAt }: ShiftPeriod,
+  releasedShiftId?: string,
+): Promise<{ text: TextKey; params: TextParams } | null> {
+  const member = await activeMember(ctx, memberId);
+  const params = { name: member.name };
+  if (!hasRole(member, fieldStaff)) return { text: 'shifts.notFieldStaff', params };
+  const leave = await listApprovedLeave(ctx, { memberId, from: startsAt, to: plus(startsAt, 1) });
+  if (leave.length > 0) return { text: 'shifts.onLeave', params };
+  const overlap = (await shiftsOf(ctx, memberId, startsAt, endsAt)).find(
+    ({ id }) => id !== releasedShiftId,
+  );
+  return overlap ? { text: 'shifts.overlap', params: { ...params, post: overlap.postName } } : null;
+}
+
+async function assertAvailable(ctx: Context, memberId: string, period: ShiftPeriod): Promise<void> {
+  await lockMemberShifts(ctx, memberId);
+  const scheduleConflict = await findScheduleConflict(ctx, memberId, period);
+  if (scheduleConflict) throw invalid('memberId', scheduleConflict.text, scheduleConflict.params);
+}
+
+export async function setShiftMember(ctx: Context, shift: Shift, memberId: string): Promise<void> {
+  await ctx.db
+    .updateTable('shifts')
+    .set({ memberId, leaveId: null })
+    .where('id', '=', shift.id)
+    .execute();
+  await tellMember(ctx, 'shifts.plannedNotice', { ...shift, memberId });
+  ctx.live.changed('shifts');
+}
+
 export const shiftHandlers: Handlers<typeof shiftRoutes> = {
   list: (ctx, input) =>
     page(withNames(startingOn(ctx, input.day)), ['shifts.startsAt', 'asc'], input),
 
   async create(ctx, input) {
-    const member = await activeMember(ctx, input.memberId);
-    if (!hasRole(member, fieldStaff)) throw invalid('memberId', 'shifts.notFieldStaff');
-    await takeTurn(ctx.db, `shifts of ${member.id}`);
-    const [clash] = await shiftsOf(ctx, member.id, input.startsAt, input.endsAt);
-    if (clash)
-      throw invalid('memberId', 'shifts.overlap', { name: member.name, post: clash.postName });
+    await assertAvailable(ctx, input.memberId, input);
     await tellMember(ctx, 'shifts.plannedNotice', input);
     return ctx.db.insertInto('shifts').values(input).returning('id').executeTakeFirstOrThrow();
+  },
+
+  async cover(ctx, { shiftId, memberId }) {
+    const shift = await found(
+      withNames(standing(ctx))
+        .where('shifts.id', '=', shiftId)
+        .where('leaveId', 'is not', null)
+        .forUpdate('shifts'),
+    );
+    await assertAvailable(ctx, memberId, shift);
+    await setShiftMember(ctx, shift, memberId);
   },
 
   async cancel(ctx, { shiftId }) {

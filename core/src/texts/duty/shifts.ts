@@ -6,6 +6,7 @@ export const shifts = {
     'Your shift at {{post}} on {{time}} is cancelled',
     '您 {{time}} 在{{post}}的班次已取消',
   ],
+  cover: ['Assign cover', '安排补位'],
   empty: ['No shifts on this day', '当天没有班次'],
   emptyHint: ['Plan who stands at which post.', '请安排各岗点的值勤人员。'],
   ends: ['Ends', '结束'],
@@ -16,6 +17,7 @@ export const shifts = {
   ],
   new: ['Plan a shift', '安排班次'],
   notFieldStaff: ['This role does not work shifts', '该角色不参与排班'],
+  onLeave: ['{{name}} is on leave then', '{{name}}该时段已请假'],
   overlap: ['{{name}} already has a shift at {{post}} then', '{{name}}该时段已在{{post}}有班次'],
   planned: ['Shift planned', '班次已安排'],
   plannedNotice: ['New shift at {{post}} on {{time}}', '新班次：{{time}}，{{post}}'],
@@ -24,5 +26,6 @@ export const shifts = {
   starts: ['Starts', '开始'],
   title: ['Shifts', '排班'],
   tooLong: ['A shift may last at most one day', '一个班次最长为一天'],
+  uncovered: ['Uncovered', '待补位'],
   who: ['Who works it?', '由谁值勤？'],
 } satisfies TextTable;

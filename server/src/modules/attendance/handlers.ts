@@ -46,6 +46,7 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
           ['posts.post', (row) => row.postName],
           ['attendance.record', (row, { t }) => t(`attendance.type.${row.type}`)],
           ['common.time', (row, { time }) => time(row.at)],
+          ['approvals.kind.correction', (row, { time }) => time(row.correction?.at ?? null)],
           ['common.state', (row, { t }) => t(`attendance.validity.${validityOf(row)}`)],
           [
             'attendance.flags',

@@ -5,13 +5,23 @@ import { found } from '../../platform/refusal';
 
 const isFlagged = sql<boolean>`attendance.flags <> '{}'`;
 
+const latestCorrection = sql<{ approvalId: string; at: string } | null>`(
+  select jsonb_build_object('approvalId', id, 'at', details->>'at') from approvals
+  where shift_id = attendance.shift_id and requester_id = attendance.member_id
+    and state = 'approved' and details->>'type' = attendance.type
+  order by decided_at desc limit 1)`;
+
 export const records = ({ db }: Context) =>
   db
     .selectFrom('attendance')
     .innerJoin('members', 'members.id', 'attendance.memberId')
     .leftJoin('posts', 'posts.id', 'attendance.postId')
     .selectAll('attendance')
-    .select(['members.name as memberName', 'posts.name as postName'])
+    .select([
+      'members.name as memberName',
+      'posts.name as postName',
+      latestCorrection.as('correction'),
+    ])
     .select(
       sql<number | null>`(select extract(epoch from attendance.at - clock_in.at) * 1000
         from attendance clock_in where clock_in.id = attendance.clock_in_id)`.as('workedMs'),

@@ -1,0 +1,26 @@
+import type { TextTable } from '../textTable';
+
+export const office = {
+  allPosts: ['All posts', '全部岗点'],
+  byPost: ['By post', '按岗点'],
+  noData: ['No data', '暂无数据'],
+  settingsChanged: ['Changed the settings: {{what, text}}', '修改了设置：{{what, text}}'],
+} satisfies TextTable;
+
+export const waiting = {
+  appeal: ['Hear the appeal of {{name}}', '审理{{name}}的申诉'],
+  approval: ['Decide for {{name}}: {{kind, text}}', '审批{{name}}的申请：{{kind, text}}'],
+  creditEntry: ['Acknowledge a change to your score', '确认一项信用分变动'],
+  empty: ['Nothing waits for you', '没有待办事项'],
+  emptyHint: [
+    'Decisions, inspections, issues and tasks that need you appear here.',
+    '需要您处理的审批、检查、问题和任务会显示在这里。',
+  ],
+  feedback: ['Review feedback about {{name}}', '核实关于{{name}}的反馈'],
+  inspection: ['Inspect {{post}}', '检查{{post}}'],
+  issue: ['Resolve: {{title}}', '解决问题：{{title}}'],
+  returnedApproval: ['Change your request: {{kind, text}}', '修改您的申请：{{kind, text}}'],
+  since: ['Since {{time}}', '自 {{time}} 起'],
+  task: ['Task: {{title}}', '任务：{{title}}'],
+  title: ['Waiting for me', '我的待办'],
+} satisfies TextTable;

@@ -1,0 +1,35 @@
+import type { TextTable } from '../textTable';
+
+export const scoring = {
+  addEntry: ['Add a reward or penalty', '添加奖惩项目'],
+  automatic: ['Standard points', '固定分值'],
+  catalogue: ['Rewards and penalties', '奖惩目录'],
+  'default.absent': ['Left the post without relief', '擅自离岗'],
+  'default.asleep': ['Asleep on duty', '值勤时睡岗'],
+  'default.cover': ['Covered a shift at short notice', '临时顶班'],
+  'default.emergency': ['Commended for an emergency response', '应急处置表现突出'],
+  'default.late': ['Late without notice', '无故迟到'],
+  'default.prevention': ['Prevented loss or injury', '及时避免损失或伤害'],
+  'default.uniform': ['Uniform or equipment not in order', '着装或装备不规范'],
+  'delta.complaint': ['Upheld complaint', '投诉成立'],
+  'delta.evaluation': ['Monthly evaluation reward', '月度考核奖励'],
+  'delta.inspectionFailed': ['On duty at a failed inspection', '当班期间检查不合格'],
+  'delta.inspectionPassed': ['On duty at a passed inspection', '当班期间检查合格'],
+  'delta.praise': ['Confirmed praise', '表扬属实'],
+  entryPoints: ['Points for entry {{number}}', '第 {{number}} 项的分值'],
+  entryTitle: ['Entry {{number}}', '第 {{number}} 项'],
+  formula: [
+    'The score is {{base}} plus all points given and taken, kept between 0 and {{max}}. Every deduction can be appealed once.',
+    '信用分为 {{base}} 分加上所有加减分，范围 0 至 {{max}} 分。每项扣分均可申诉一次。',
+  ],
+  missedPoint: ['Missed checkpoint', '漏巡一个巡更点'],
+  passMark: ['Inspection pass mark', '检查合格分'],
+  rewardMark: ['Evaluation mark for a reward', '考核奖励分数线'],
+  title: ['Scoring rules', '评分规则'],
+  weights: ['Evaluation weights', '考核权重'],
+  weightSum: ['The five weights must add up to 100', '五项权重之和必须为 100'],
+  zeroPoints: [
+    'Enter a plus number for a reward, a minus number for a penalty',
+    '奖励请填正数，处罚请填负数',
+  ],
+} satisfies TextTable;

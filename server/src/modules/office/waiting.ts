@@ -1,0 +1,60 @@
+import {
+  MAX_WAITING_PER_SOURCE,
+  type WaitingItem,
+  type waitingRoutes,
+} from '@watchround/core/routes/waiting';
+import type { MemberContext } from '../../platform/context';
+import type { Handlers } from '../../platform/handlers';
+
+type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
+
+const listWaitingApprovals: WaitingSource = async ({ db, me }) => {
+  const rows = await db
+    .selectFrom('approvals')
+    .innerJoin('members', 'members.id', 'requesterId')
+    .select(['approvals.id', 'kind', 'state', 'name', 'createdAt'])
+    .where((eb) =>
+      eb('approverId', '=', me.id).or(eb.and({ requesterId: me.id, state: 'returned' })),
+    )
+    .orderBy('createdAt')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, kind, state, name, createdAt }) => ({
+    id,
+    text: state === 'returned' ? 'waiting.returnedApproval' : 'waiting.approval',
+    params: { name, kind: `approvals.kind.${kind}` },
+    link: `/approvals/${id}`,
+    at: createdAt,
+    hasDeadline: false,
+  }));
+};
+
+const listWaitingTasks: WaitingSource = async ({ db, me }) => {
+  const rows = await db
+    .selectFrom('tasks')
+    .select(['id', 'title', 'dueAt'])
+    .where('assigneeId', '=', me.id)
+    .where('state', '!=', 'done')
+    .orderBy('dueAt')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, title, dueAt }) => ({
+    id,
+    text: 'waiting.task',
+    params: { title },
+    link: `/tasks/${id}`,
+    at: dueAt,
+    hasDeadline: true,
+  }));
+};
+
+/** A new source also needs its topic in the `reads` of `waitingRoutes.list`. */
+const sources: WaitingSource[] = [listWaitingApprovals, listWaitingTasks];
+
+export const waitingHandlers: Handlers<typeof waitingRoutes> = {
+  async list(ctx) {
+    const items: WaitingItem[] = [];
+    for (const listItems of sources) items.push(...(await listItems(ctx)));
+    return items.sort((a, b) => a.at.localeCompare(b.at));
+  },
+};
