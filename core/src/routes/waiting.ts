@@ -24,6 +24,6 @@ export const waitingRoutes = {
     audience: roles,
     input: nothing,
     output: z.array(waitingItem),
-    reads: ['approvals', 'tasks'],
+    reads: ['approvals', 'credit', 'feedback', 'tasks'],
   },
 } as const satisfies RouteTable;

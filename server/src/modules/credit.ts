@@ -1,31 +1,64 @@
-import type { CreditEvent, creditRoutes } from '@watchround/core/routes/credit';
+import { getCreditEventLink, type CreditEvent } from '@watchround/core/routes/credit';
 import { creditScore } from '@watchround/core/rules/credit';
 import type { TextKey } from '@watchround/core/translate';
-import { assertMaySee, type Context, type MemberContext } from '../platform/context';
-import type { Handlers } from '../platform/handlers';
-import { page } from '../platform/paging';
+import { randomUUID } from 'node:crypto';
+import type { Context, MemberContext } from '../platform/context';
 import { found } from '../platform/refusal';
-import { memberById } from './members/directory';
+import { notify } from './inbox';
 
 /** `cause` names what an entry is for, such as one point of one run. */
 interface Cause {
   memberId: string;
   cause: string;
 }
-type Entry = Cause & Omit<CreditEvent, 'id' | 'at'>;
 
-async function append(ctx: Context, entry: Entry, isReversal: boolean): Promise<void> {
-  await ctx.db
+export interface NewCreditEvent
+  extends Cause, Pick<CreditEvent, 'kind' | 'delta' | 'text' | 'params' | 'link'> {
+  id?: string;
+  issuerId?: string;
+  note?: string;
+  mediaIds?: string[];
+}
+
+async function appendEvent(
+  ctx: Context,
+  event: NewCreditEvent,
+  isReversal: boolean,
+): Promise<boolean> {
+  const inserted = await ctx.db
     .insertInto('creditEvents')
-    .values({ ...entry, isReversal, at: ctx.now })
+    .values({ ...event, isReversal, at: ctx.now })
     .onConflict((row) => row.doNothing())
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
   ctx.live.changed('credit');
-  ctx.live.involve(entry.memberId);
+  ctx.live.involve(event.memberId);
+  return inserted !== undefined;
 }
 
 /** Does nothing if the cause has been entered already. */
-export const addCredit = (ctx: Context, entry: Entry): Promise<void> => append(ctx, entry, false);
+export async function addCredit(ctx: Context, event: NewCreditEvent): Promise<void> {
+  await appendEvent(ctx, event, false);
+}
+
+/**
+ * Adds an event that the caller decided, and notifies its member. `link` defaults to the event's
+ * own screen. Returns the event's id, or null if the cause has been entered already.
+ */
+export async function issueCredit(
+  ctx: MemberContext,
+  event: Omit<NewCreditEvent, 'link'> & { link?: string },
+): Promise<string | null> {
+  const id = randomUUID();
+  const link = getCreditEventLink(id);
+  if (!(await appendEvent(ctx, { link, ...event, id, issuerId: ctx.me.id }, false))) return null;
+  await notify(ctx, [event.memberId], {
+    text: event.delta > 0 ? 'credit.notice.gained' : 'credit.notice.lost',
+    params: { points: Math.abs(event.delta), kind: `credit.kind.${event.kind}` },
+    link,
+  });
+  return id;
+}
 
 /** Offsets a cause's entry, once. Does nothing if it has none. */
 export async function reverseCredit(ctx: Context, { memberId, cause }: Cause, text: TextKey) {
@@ -36,28 +69,16 @@ export async function reverseCredit(ctx: Context, { memberId, cause }: Cause, te
     .where('cause', '=', cause)
     .where('isReversal', '=', false)
     .executeTakeFirst();
-  if (entry) await append(ctx, { ...entry, text, delta: -entry.delta }, true);
+  if (entry) await appendEvent(ctx, { ...entry, text, delta: -entry.delta }, true);
 }
 
-async function assertMayReadLedger(ctx: MemberContext, memberId: string): Promise<void> {
-  assertMaySee(ctx, memberId);
-  await memberById(ctx, memberId);
+/** Does not check who is asking. */
+export async function getCreditScore({ db }: Context, memberId: string): Promise<number> {
+  const { sum } = await found(
+    db
+      .selectFrom('creditEvents')
+      .select(db.fn.sum<number | null>('delta').as('sum'))
+      .where('memberId', '=', memberId),
+  );
+  return creditScore(sum ?? 0);
 }
-
-const entriesOf = ({ db }: Context, memberId: string) =>
-  db.selectFrom('creditEvents').where('memberId', '=', memberId);
-
-export const creditHandlers: Handlers<typeof creditRoutes> = {
-  async score(ctx, { memberId }) {
-    await assertMayReadLedger(ctx, memberId);
-    const { sum } = await found(
-      entriesOf(ctx, memberId).select(({ fn }) => fn.sum<number | null>('delta').as('sum')),
-    );
-    return { score: creditScore(sum ?? 0) };
-  },
-
-  async ledger(ctx, input) {
-    await assertMayReadLedger(ctx, input.memberId);
-    return page(entriesOf(ctx, input.memberId).selectAll(), ['creditEvents.at', 'desc'], input);
-  },
-};

@@ -10,7 +10,7 @@ export const office = {
 export const waiting = {
   appeal: ['Hear the appeal of {{name}}', '审理{{name}}的申诉'],
   approval: ['Decide for {{name}}: {{kind, text}}', '审批{{name}}的申请：{{kind, text}}'],
-  creditEntry: ['Acknowledge a change to your score', '确认一项信用分变动'],
+  creditEntry: ['Acknowledge a score change: {{kind, text}}', '确认信用分变动：{{kind, text}}'],
   empty: ['Nothing waits for you', '没有待办事项'],
   emptyHint: [
     'Decisions, inspections, issues and tasks that need you appear here.',

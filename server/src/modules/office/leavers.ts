@@ -1,8 +1,12 @@
 import type { MemberContext } from '../../platform/context';
 import { reassignApprovals } from '../approvals/assignment';
 import { withdrawLeaverRequests } from '../approvals/workflow';
+import { reassignFeedback } from '../feedback';
+import { reassignAppeals } from '../scoring/appeals';
 
 export async function reassignOfficeWork(ctx: MemberContext, leaverId: string): Promise<void> {
   await withdrawLeaverRequests(ctx, leaverId);
   await reassignApprovals(ctx, leaverId);
+  await reassignAppeals(ctx, leaverId);
+  await reassignFeedback(ctx, leaverId);
 }

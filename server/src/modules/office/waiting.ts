@@ -1,3 +1,4 @@
+import { getCreditEventLink } from '@watchround/core/routes/credit';
 import {
   MAX_WAITING_PER_SOURCE,
   type WaitingItem,
@@ -5,6 +6,7 @@ import {
 } from '@watchround/core/routes/waiting';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
+import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
 
@@ -24,6 +26,62 @@ const listWaitingApprovals: WaitingSource = async ({ db, me }) => {
     text: state === 'returned' ? 'waiting.returnedApproval' : 'waiting.approval',
     params: { name, kind: `approvals.kind.${kind}` },
     link: `/approvals/${id}`,
+    at: createdAt,
+    hasDeadline: false,
+  }));
+};
+
+const listWaitingAppeals: WaitingSource = async (ctx) => {
+  const rows = await selectCreditEvents(ctx)
+    .select('respondedAt')
+    .where('state', '=', 'appealed')
+    .where('reviewerId', '=', ctx.me.id)
+    .orderBy('respondedAt')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, memberName, respondedAt }) => ({
+    id,
+    text: 'waiting.appeal',
+    params: { name: memberName },
+    link: getCreditEventLink(id),
+    at: respondedAt!,
+    hasDeadline: false,
+  }));
+};
+
+const listUnacknowledgedCredit: WaitingSource = async (ctx) => {
+  const rows = await selectCreditEvents(ctx)
+    .where('memberId', '=', ctx.me.id)
+    .where('issuerId', 'is not', null)
+    .where('state', 'is', null)
+    .orderBy('at')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, kind, at }) => ({
+    id,
+    text: 'waiting.creditEntry',
+    params: { kind: `credit.kind.${kind}` },
+    link: getCreditEventLink(id),
+    at,
+    hasDeadline: false,
+  }));
+};
+
+const listWaitingFeedback: WaitingSource = async ({ db, me }) => {
+  const rows = await db
+    .selectFrom('feedback')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['feedback.id', 'name', 'createdAt'])
+    .where('state', '=', 'pending')
+    .where('reviewerId', '=', me.id)
+    .orderBy('createdAt')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, name, createdAt }) => ({
+    id,
+    text: 'waiting.feedback',
+    params: { name },
+    link: `/feedback/${id}`,
     at: createdAt,
     hasDeadline: false,
   }));
@@ -49,7 +107,13 @@ const listWaitingTasks: WaitingSource = async ({ db, me }) => {
 };
 
 /** A new source also needs its topic in the `reads` of `waitingRoutes.list`. */
-const sources: WaitingSource[] = [listWaitingApprovals, listWaitingTasks];
+const sources: WaitingSource[] = [
+  listWaitingApprovals,
+  listWaitingAppeals,
+  listUnacknowledgedCredit,
+  listWaitingFeedback,
+  listWaitingTasks,
+];
 
 export const waitingHandlers: Handlers<typeof waitingRoutes> = {
   async list(ctx) {
