@@ -24,6 +24,6 @@ export const waitingRoutes = {
     audience: roles,
     input: nothing,
     output: z.array(waitingItem),
-    reads: ['approvals', 'credit', 'feedback', 'tasks'],
+    reads: ['approvals', 'credit', 'evaluations', 'feedback', 'inspections', 'issues', 'tasks'],
   },
 } as const satisfies RouteTable;

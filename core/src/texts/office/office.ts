@@ -5,6 +5,10 @@ export const office = {
   byPost: ['By post', '按岗点'],
   noData: ['No data', '暂无数据'],
   settingsChanged: ['Changed the settings: {{what, text}}', '修改了设置：{{what, text}}'],
+  stateChanged: [
+    'This has changed meanwhile. It is now: {{state, text}}',
+    '该记录已有变动，当前状态：{{state, text}}',
+  ],
 } satisfies TextTable;
 
 export const waiting = {
@@ -20,6 +24,7 @@ export const waiting = {
   inspection: ['Inspect {{post}}', '检查{{post}}'],
   issue: ['Resolve: {{title}}', '解决问题：{{title}}'],
   returnedApproval: ['Change your request: {{kind, text}}', '修改您的申请：{{kind, text}}'],
+  rewards: ['Decide proposed rewards: {{count}}', '待决定的考核奖励：{{count}} 项'],
   since: ['Since {{time}}', '自 {{time}} 起'],
   task: ['Task: {{title}}', '任务：{{title}}'],
   title: ['Waiting for me', '我的待办'],

@@ -39,7 +39,7 @@ export const listApprovedOvertime = (ctx: Context, filter: PeriodFilter) =>
   selectOverlapping(ctx, 'overtime', filter).execute();
 
 /** The latest correction of each clock-in and clock-out, for the shifts that start in the period. */
-export function listApprovedCorrections(ctx: Context, { from, to, memberId }: PeriodFilter) {
+export function selectApprovedCorrections(ctx: Context, { from, to, memberId }: PeriodFilter) {
   const type = sql<'in' | 'out'>`details->>'type'`;
   return selectApproved(ctx, 'correction', memberId)
     .innerJoin('shifts', 'shifts.id', 'shiftId')
@@ -50,6 +50,8 @@ export function listApprovedCorrections(ctx: Context, { from, to, memberId }: Pe
     .orderBy('shifts.id')
     .orderBy(type)
     .orderBy('decidedAt', 'desc')
-    .$narrowType<{ at: NotNull }>()
-    .execute();
+    .$narrowType<{ at: NotNull }>();
 }
+
+export const listApprovedCorrections = (ctx: Context, filter: PeriodFilter) =>
+  selectApprovedCorrections(ctx, filter).execute();

@@ -4,11 +4,14 @@ import {
   type WaitingItem,
   type waitingRoutes,
 } from '@watchround/core/routes/waiting';
+import { instantAt } from '@watchround/core/time';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
+
+const END_OF_DAY = '23:59';
 
 const listWaitingApprovals: WaitingSource = async ({ db, me }) => {
   const rows = await db
@@ -87,6 +90,72 @@ const listWaitingFeedback: WaitingSource = async ({ db, me }) => {
   }));
 };
 
+const listWaitingRewards: WaitingSource = async ({ db, me }) => {
+  if (me.role !== 'admin') return [];
+  const rows = await db
+    .selectFrom('evaluations')
+    .distinctOn('month')
+    .select(({ fn }) => [
+      'id',
+      'month',
+      'publishedAt',
+      fn
+        .countAll<number>()
+        .over((window) => window.partitionBy('month'))
+        .as('count'),
+    ])
+    .where('reward', '=', 'proposed')
+    .where('memberId', '!=', me.id)
+    .execute();
+  return rows.map(({ id, month, publishedAt, count }) => ({
+    id,
+    text: 'waiting.rewards',
+    params: { count },
+    link: `/evaluations?month=${month}`,
+    at: publishedAt!,
+    hasDeadline: false,
+  }));
+};
+
+const listWaitingInspections: WaitingSource = async ({ db, me, company }) => {
+  const rows = await db
+    .selectFrom('inspections')
+    .innerJoin('posts', 'posts.id', 'postId')
+    .select(['inspections.id', 'name', 'plannedOn'])
+    .where('inspectorId', '=', me.id)
+    .where('state', '=', 'planned')
+    .orderBy('plannedOn')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, name, plannedOn }) => ({
+    id,
+    text: 'waiting.inspection',
+    params: { post: name },
+    link: `/inspections/${id}`,
+    at: instantAt(plannedOn, END_OF_DAY, company.timeZone),
+    hasDeadline: true,
+  }));
+};
+
+const listWaitingIssues: WaitingSource = async ({ db, me, company }) => {
+  const rows = await db
+    .selectFrom('issues')
+    .select(['id', 'title', 'dueOn'])
+    .where('ownerId', '=', me.id)
+    .where('state', '!=', 'resolved')
+    .orderBy('dueOn')
+    .limit(MAX_WAITING_PER_SOURCE)
+    .execute();
+  return rows.map(({ id, title, dueOn }) => ({
+    id,
+    text: 'waiting.issue',
+    params: { title },
+    link: `/issues/${id}`,
+    at: instantAt(dueOn, END_OF_DAY, company.timeZone),
+    hasDeadline: true,
+  }));
+};
+
 const listWaitingTasks: WaitingSource = async ({ db, me }) => {
   const rows = await db
     .selectFrom('tasks')
@@ -112,6 +181,9 @@ const sources: WaitingSource[] = [
   listWaitingAppeals,
   listUnacknowledgedCredit,
   listWaitingFeedback,
+  listWaitingRewards,
+  listWaitingInspections,
+  listWaitingIssues,
   listWaitingTasks,
 ];
 
