@@ -5,6 +5,7 @@ create table posts (
   lat float8 not null,
   lng float8 not null,
   radius_m int not null,
+  orders text not null default '',
   primary key (company_id, id)
 );
 call company_table('posts', 'select, insert, update');

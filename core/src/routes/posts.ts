@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { created, id, place, text } from '../fields';
+import { created, id, optionalText, place, text } from '../fields';
 import { overseers, roles } from '../roles';
 import { nothing, type RouteTable } from '../route';
 
@@ -12,6 +12,7 @@ export const postDetails = z.object({
   name: text(80),
   place,
   radiusM: z.number().int().min(10).max(5000),
+  orders: optionalText(10_000),
 });
 
 export const postRoutes = {
@@ -25,12 +26,12 @@ export const postRoutes = {
     reads: ['posts'],
   },
   get: {
-    summary: 'Read one post',
+    summary: 'Read one post with its orders',
     method: 'GET',
     path: '/posts/:postId',
-    audience: roles,
+    audience: overseers,
     input: z.object({ postId: id }),
-    output: post,
+    output: post.extend({ orders: z.string() }),
     reads: ['posts'],
   },
   create: {

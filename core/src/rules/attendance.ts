@@ -12,12 +12,15 @@ export const attendanceFlags = [
   'wrong_clock',
   'no_shift',
   'no_consent',
+  'no_clock_out',
 ] as const;
 export type AttendanceFlag = (typeof attendanceFlags)[number];
 
 const POOR_ACCURACY_M = 100;
 const WRONG_CLOCK_MS = 2 * MINUTE;
 export const EARLIEST_CLOCK_IN_MS = 2 * HOUR;
+/** This long after the end of the shift or of overtime, a clock-out counts as forgotten. */
+export const CLOCK_OUT_GRACE_MS = 4 * HOUR;
 
 interface Circumstances {
   position: Position;

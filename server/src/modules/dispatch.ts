@@ -2,7 +2,7 @@ import type { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import type { Handlers } from '../platform/handlers';
 import { countAttendance } from './attendance/queries';
 import { countUnclosedIncidents, listUnclosedIncidents } from './incidents/queries';
-import { countRunPoints } from './patrol/runs';
+import { countRunPoints } from './patrol/statistics';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
 import { guardsOnDuty } from './tracks/duty';

@@ -1,4 +1,6 @@
 import { MAX_POSTS, type Post, type postRoutes } from '@watchround/core/routes/posts';
+import { LONGEST_SHIFT_MS } from '@watchround/core/routes/shifts';
+import { plus } from '@watchround/core/time';
 import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { conflict, found } from '../platform/refusal';
@@ -10,9 +12,26 @@ export const allPosts = (ctx: Context): Promise<Post[]> => posts(ctx).orderBy('n
 export const postById = (ctx: Context, id: string): Promise<Post> =>
   found(posts(ctx).where('id', '=', id));
 
+export const getPostWithOrders = (ctx: Context, id: string): Promise<Post & { orders: string }> =>
+  found(posts(ctx).select('orders').where('id', '=', id));
+
+/** The members whose shift at the post overlaps the period, both ends included. */
+export const listStaffOnShift = ({ db }: Context, postId: string, from: string, to: string) =>
+  db
+    .selectFrom('shifts')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['members.id', 'role'])
+    .where('postId', '=', postId)
+    .where('cancelledAt', 'is', null)
+    .where('members.status', '=', 'active')
+    .where('startsAt', '>=', plus(from, -LONGEST_SHIFT_MS))
+    .where('startsAt', '<=', to)
+    .where('endsAt', '>=', from)
+    .execute();
+
 export const postHandlers: Handlers<typeof postRoutes> = {
   list: allPosts,
-  get: (ctx, { postId }) => postById(ctx, postId),
+  get: (ctx, { postId }) => getPostWithOrders(ctx, postId),
 
   async create(ctx, { place, ...details }) {
     if ((await allPosts(ctx)).length >= MAX_POSTS)

@@ -16,6 +16,7 @@ export const attendance = {
   evidence: ['Evidence', '打卡凭证'],
   'flag.doubtful_face': ['Uncertain face', '人脸存疑'],
   'flag.mocked_position': ['Simulated position', '模拟定位'],
+  'flag.no_clock_out': ['No clock-out', '未打下班卡'],
   'flag.no_consent': ['No consent', '未授权'],
   'flag.no_face': ['No face', '无人脸'],
   'flag.no_shift': ['No shift', '无排班'],

@@ -7,7 +7,6 @@ import {
   flagsOnArrival,
   isValid,
   shiftFor,
-  type AttendanceFlag,
 } from '@watchround/core/rules/attendance';
 import type { FaceVerdict } from '@watchround/core/rules/face';
 import { distanceM, isInsideFence, nearest } from '@watchround/core/rules/geo';
@@ -18,12 +17,13 @@ import { takeTurn } from '../../platform/database';
 import type { Job } from '../../platform/jobs';
 import { found } from '../../platform/refusal';
 import { checkFace } from '../faces';
-import { notify } from '../inbox';
 import { claimMedia, whenStored } from '../media/attachments';
-import { memberById, supervisorIds } from '../members/directory';
+import { memberById } from '../members/directory';
 import { allPosts, postById } from '../posts';
 import { shiftsOf } from '../shifts';
-import { beginDuty, endDuty } from '../tracks/duty';
+import { endDuty } from '../tracks/duty';
+import { beginShiftDuty, isClockOutOverdue } from './dutyEnd';
+import { raiseFlags, setMissingClockOut } from './flags';
 
 type Clocking = Parsed<typeof attendanceRoutes.clock>;
 
@@ -31,7 +31,7 @@ const recordById = ({ db }: Context, id: string) =>
   db.selectFrom('attendance').selectAll().where('id', '=', id);
 
 /** The clock-in that was in force at a moment. */
-async function openClockIn({ db }: Context, memberId: string, at: string) {
+export async function openClockIn({ db }: Context, memberId: string, at: string) {
   const last = await db
     .selectFrom('attendance')
     .selectAll()
@@ -60,20 +60,6 @@ async function assignmentAt(ctx: MemberContext, at: string, place: Place) {
     postId: shift?.postId ?? nearest(await allPosts(ctx), place)?.id ?? null,
     day: dayOf(shift?.startsAt ?? at, ctx.company.timeZone),
   };
-}
-
-async function raiseFlags(
-  ctx: Context,
-  record: { id: string; memberId: string },
-  [flag]: AttendanceFlag[],
-) {
-  if (!flag) return;
-  const { name } = await memberById(ctx, record.memberId);
-  await notify(ctx, await supervisorIds(ctx), {
-    text: 'attendance.flagNotice',
-    params: { name, flag: `attendance.flag.${flag}` },
-    link: `/attendance/${record.id}`,
-  });
 }
 
 async function recordFace(ctx: Context, id: string, face: FaceVerdict): Promise<void> {
@@ -141,13 +127,18 @@ export async function clock(ctx: MemberContext, input: Clocking): Promise<void> 
     await whenStored(ctx, selfieId, selfieJob, { id, memberId, selfieId });
   }
   const times = { day, at, deviceAt: input.at, receivedAt: ctx.now };
-  const links = { memberId, shiftId, postId, selfieId, clockInId: clockIn?.id };
+  // An overdue clock-out is not paired, so that it adds no time worked.
+  const isPaired = clockIn !== undefined && !(await isClockOutOverdue(ctx, clockIn, at));
+  const links = { memberId, shiftId, postId, selfieId, clockInId: isPaired ? clockIn.id : null };
   await ctx.db
     .insertInto('attendance')
     .values({ id, type, position, source: 'app', ...links, ...times, ...verdict })
     .execute();
 
-  if (type === 'in') await beginDuty(ctx, id, memberId, at);
-  if (open) await endDuty(ctx, open.id, at);
+  if (type === 'in') await beginShiftDuty(ctx, { id, memberId, at }, shiftId);
+  if (open) {
+    await endDuty(ctx, open.id, at);
+    await setMissingClockOut(ctx, open, !isPaired);
+  }
   await raiseFlags(ctx, { id, memberId }, verdict.flags);
 }

@@ -4,15 +4,16 @@ import { hashCode } from '@watchround/core/rules/checkpoint';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
-import { contains } from '../../platform/database';
+import { asJson, contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
-import { found } from '../../platform/refusal';
+import { found, notFound } from '../../platform/refusal';
 import { randomCode } from '../../platform/secrets';
 import { audit } from '../audit';
 import { postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { codeSheet } from './codeSheet';
+import { lockRoute, replanRounds } from './rounds';
 
 interface Version {
   routeId: string;
@@ -52,26 +53,57 @@ async function withCheckpoints<R extends { id: string }>({ db }: Context, rows: 
   return [...byRoute.values()];
 }
 
-async function routeById(ctx: Context, routeId: string) {
+export async function getRoute(ctx: Context, routeId: string) {
   const route = await found(routes(ctx).where('routes.id', '=', routeId));
   return { ...route, checkpoints: await checkpointsOf(ctx, { routeId, version: route.version }) };
 }
 
 type Drafts = Parsed<typeof patrolRouteRoutes.create>['checkpoints'];
 
-async function saveVersion(ctx: Context, next: Version, drafts: Drafts): Promise<void> {
+const generateCode = (): string => `WR-${randomCode(20)}`;
+
+/** A draft keeps the code of the checkpoint with its id, unless that id is `replacedId`. */
+async function saveVersion(
+  ctx: Context,
+  next: Version,
+  drafts: Drafts,
+  replacedId?: string,
+): Promise<void> {
   const before = await checkpointsOf(ctx, { ...next, version: next.version - 1 });
   const unused = new Map(before.map((point) => [point.id, point]));
   const rows = drafts.map((draft, index) => {
-    const { id, code } = unused.get(draft.id ?? '') ?? {
-      id: randomUUID(),
-      code: `WR-${randomCode(20)}`,
-    };
+    const previous = unused.get(draft.id ?? '');
+    const id = previous?.id ?? randomUUID();
+    const code = previous && id !== replacedId ? previous.code : generateCode();
     unused.delete(id);
-    return { ...draft, ...next, id, code, codeHash: hashCode(code), seq: index + 1 };
+    return {
+      ...draft,
+      ...next,
+      id,
+      code,
+      codeHash: hashCode(code),
+      questions: asJson(draft.questions),
+      seq: index + 1,
+    };
   });
   await ctx.db.insertInto('checkpoints').values(rows).execute();
+  await replanRounds(ctx, next.routeId);
   ctx.live.involveEveryone();
+}
+
+async function incrementVersion(
+  ctx: Context,
+  routeId: string,
+  changes: { name?: string; postId?: string } = {},
+): Promise<Version> {
+  await lockRoute(ctx, routeId);
+  return found(
+    ctx.db
+      .updateTable('routes')
+      .set({ ...changes, version: sql`version + 1` })
+      .where('id', '=', routeId)
+      .returning(['id as routeId', 'version']),
+  );
 }
 
 export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
@@ -90,7 +122,7 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
     );
   },
 
-  get: (ctx, { routeId }) => routeById(ctx, routeId),
+  get: (ctx, { routeId }) => getRoute(ctx, routeId),
 
   async create(ctx, { checkpoints, ...details }) {
     await postById(ctx, details.postId);
@@ -106,18 +138,33 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
 
   async update(ctx, { routeId, checkpoints, ...details }) {
     await postById(ctx, details.postId);
-    const { version } = await found(
+    await saveVersion(ctx, await incrementVersion(ctx, routeId, details), checkpoints);
+  },
+
+  async setSchedules(ctx, { routeId, schedules }) {
+    await lockRoute(ctx, routeId);
+    await found(
       ctx.db
         .updateTable('routes')
-        .set({ ...details, version: sql`version + 1` })
+        .set({ schedules: asJson(schedules) })
         .where('id', '=', routeId)
-        .returning('version'),
+        .returning('id'),
     );
-    await saveVersion(ctx, { routeId, version }, checkpoints);
+    await replanRounds(ctx, routeId);
+    ctx.live.involveEveryone();
+  },
+
+  async replaceCode(ctx, { routeId, checkpointId }) {
+    const next = await incrementVersion(ctx, routeId);
+    const checkpoints = await checkpointsOf(ctx, { routeId, version: next.version - 1 });
+    const checkpoint = checkpoints.find(({ id }) => id === checkpointId);
+    if (!checkpoint) throw notFound();
+    await saveVersion(ctx, next, checkpoints, checkpointId);
+    await audit(ctx, 'routes.codeReplacedAudit', { name: checkpoint.name });
   },
 
   async codeSheet(ctx, { routeId }) {
-    const route = await routeById(ctx, routeId);
+    const route = await getRoute(ctx, routeId);
     await audit(ctx, 'audit.codesPrinted', { name: route.name });
     return codeSheet(ctx.company.name, route);
   },

@@ -1,81 +1,58 @@
 import type { runRoutes } from '@watchround/core/routes/runs';
-import { judgeScan } from '@watchround/core/rules/checkpoint';
-import { MISSED_POINT_DELTA } from '@watchround/core/rules/credit';
-import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
-import { dayBounds, plus } from '@watchround/core/time';
-import { sql } from 'kysely';
-import {
-  assertMaySee,
-  correctedTime,
-  oversees,
-  type Context,
-  type MemberContext,
-} from '../../platform/context';
+import { getRunDeadline } from '@watchround/core/rules/run';
+import { getRoundState } from '@watchround/core/rules/schedule';
+import { dayOf, MINUTE, plus } from '@watchround/core/time';
+import { correctedTime, type MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
-import { page } from '../../platform/paging';
-import { conflict, found, notFound } from '../../platform/refusal';
-import { addCredit, reverseCredit } from '../credit';
-import { beginDuty, endDuty, trackOf } from '../tracks/duty';
-import { checkpointsOf } from './routes';
+import { enqueue } from '../../platform/jobs';
+import { conflict, forbidden, notFound } from '../../platform/refusal';
+import { csvExport } from '../csvExport';
+import { idsInRole } from '../members/directory';
+import { shiftsOf } from '../shifts';
+import { beginDuty } from '../tracks/duty';
+import { reconcileRun, runDeadlineJob } from './reconcile';
+import { findStartableRound, satisfyRound } from './rounds';
+import { checkpointsOf, getRoute } from './routes';
+import { getRunRecord, listRuns, lockOwnRun, lockRun } from './runQueries';
+import { recordCodeScan, recordFaceScan } from './scans';
 
-const runs = ({ db }: Context) =>
-  db
-    .selectFrom('runs')
-    .innerJoin('routes', 'routes.id', 'routeId')
-    .innerJoin('members', 'members.id', 'memberId')
-    .selectAll('runs')
-    .select(['routes.name as routeName', 'members.name as memberName']);
+/** The time that a phone gets to send the rest of a run whose start has synced late. */
+const SYNC_ALLOWANCE_MS = 10 * MINUTE;
 
-const lockOwnRun = (ctx: MemberContext, id: string) =>
-  found(runs(ctx).where('runs.id', '=', id).where('memberId', '=', ctx.me.id).forUpdate('runs'));
-
-type Run = Awaited<ReturnType<typeof lockOwnRun>>;
-
-async function pointsOf(ctx: Context, run: Run) {
-  const hits = await ctx.db
-    .selectFrom('scans')
-    .select(['checkpointId', 'at'])
-    .where('runId', '=', run.id)
-    .where('outcome', '=', 'hit')
-    .execute();
-  const hitAt = new Map(hits.map((hit) => [hit.checkpointId, hit.at]));
-  return (await checkpointsOf(ctx, run)).map((point) => ({
-    ...point,
-    hitAt: hitAt.get(point.id) ?? null,
-  }));
+/** A run during a night shift belongs to the day on which the shift starts. */
+async function getShiftDay(ctx: MemberContext, at: string): Promise<string> {
+  const [shift] = await shiftsOf(ctx, ctx.me.id, at, at);
+  return dayOf(shift?.startsAt ?? at, ctx.company.timeZone);
 }
 
-const missOf = (run: Run, point: { id: string }) => ({
-  memberId: run.memberId,
-  cause: `missed:${run.id}:${point.id}`,
-});
-
-export function countRunPoints({ db, company }: Context, day: string) {
-  const { from, to } = dayBounds(day, company.timeZone);
-  return found(
-    db
-      .selectFrom('runs')
-      .select([
-        sql<number>`coalesce(sum(point_count), 0)`.as('pointsDue'),
-        sql<number>`coalesce(sum(hit_count), 0)`.as('pointsHit'),
-      ])
-      .where('startedAt', '>=', from)
-      .where('startedAt', '<', to)
-      .where('state', '!=', 'running'),
-  );
+async function assertMayExcuse(ctx: MemberContext, memberId: string): Promise<void> {
+  if (memberId !== ctx.me.id) return;
+  const overseerIds = [...(await idsInRole(ctx, 'supervisor')), ...(await idsInRole(ctx, 'admin'))];
+  if (overseerIds.some((id) => id !== memberId)) throw forbidden('patrol.ownExcuse');
 }
 
 export const runHandlers: Handlers<typeof runRoutes> = {
+  scan: recordCodeScan,
+  checkFace: recordFaceScan,
+  list: listRuns,
+  get: (ctx, { runId }) => getRunRecord(ctx, runId),
+
   async start(ctx, { at, ...run }) {
     const pointCount = (await checkpointsOf(ctx, run)).length;
     if (pointCount === 0) throw notFound();
+    const route = await getRoute(ctx, run.routeId);
     const startedAt = correctedTime(ctx, at);
-    const isNew = await ctx.db
+    const round = await findStartableRound(ctx, route.id, startedAt);
+    const inserted = await ctx.db
       .insertInto('runs')
       .values({
         ...run,
+        routeName: route.name,
+        postId: route.postId,
         memberId: ctx.me.id,
         state: 'running',
+        day: round?.day ?? (await getShiftDay(ctx, startedAt)),
+        isOnTime: round && getRoundState(round, startedAt) === 'due',
         startedAt,
         receivedAt: ctx.now,
         pointCount,
@@ -83,72 +60,67 @@ export const runHandlers: Handlers<typeof runRoutes> = {
       .onConflict((row) => row.doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (isNew) await beginDuty(ctx, run.id, ctx.me.id, startedAt);
+    if (!inserted) return;
+    if (round) await satisfyRound(ctx, round.id, run.id);
+    const deadline = getRunDeadline(startedAt);
+    const earliestCheck = plus(ctx.now, SYNC_ALLOWANCE_MS);
+    await beginDuty(ctx, run.id, ctx.me.id, startedAt, deadline);
+    await enqueue(
+      ctx,
+      runDeadlineJob,
+      { runId: run.id },
+      { at: deadline > earliestCheck ? deadline : earliestCheck },
+    );
   },
 
-  async scan(ctx, { code, ...scan }) {
-    const run = await lockOwnRun(ctx, scan.runId);
-    const earlier = await ctx.db
-      .selectFrom('scans')
-      .selectAll()
-      .where('id', '=', scan.id)
-      .executeTakeFirst();
-    if (earlier) return earlier;
-    const at = correctedTime(ctx, scan.at);
-    if (run.endedAt && at > run.endedAt) throw conflict('patrol.alreadyEnded');
-
-    const { point, ...verdict } = judgeScan(await pointsOf(ctx, run), code, scan.position);
-    await ctx.db
-      .insertInto('scans')
-      .values({ ...scan, ...verdict, checkpointId: point?.id, at, receivedAt: ctx.now })
-      .execute();
-    if (point && verdict.outcome === 'hit') {
-      await ctx.db
-        .updateTable('runs')
-        .set({ hitCount: run.hitCount + 1 })
-        .where('id', '=', run.id)
-        .execute();
-      await reverseCredit(ctx, missOf(run, point), 'credit.lateHit');
-    }
-    return verdict;
-  },
-
-  async end(ctx, { runId, at }) {
+  async end(ctx, { runId, at, reason }) {
     const run = await lockOwnRun(ctx, runId);
-    if (run.state !== 'running') return;
-    const endedAt = correctedTime(ctx, at);
+    if (run.stoppedAt) return;
     await ctx.db
       .updateTable('runs')
-      .set({ state: 'done', endedAt })
+      .set({ stoppedAt: correctedTime(ctx, at), endReason: reason })
       .where('id', '=', runId)
       .execute();
-    await endDuty(ctx, runId, endedAt);
-    for (const point of await pointsOf(ctx, run)) {
-      if (point.hitAt) continue;
-      await addCredit(ctx, {
-        ...missOf(run, point),
-        kind: 'patrol',
-        delta: MISSED_POINT_DELTA,
-        text: 'credit.missedPoint',
-        params: { point: point.name, route: run.routeName },
-        link: `/runs/${runId}`,
-      });
-    }
+    await reconcileRun(ctx, runId);
   },
 
-  list(ctx, input) {
-    const visible = oversees(ctx) ? runs(ctx) : runs(ctx).where('memberId', '=', ctx.me.id);
-    return page(visible, ['runs.startedAt', 'desc'], input);
+  async excusePoint(ctx, excuse) {
+    const run = await lockRun(ctx, excuse.runId);
+    await assertMayExcuse(ctx, run.memberId);
+    if (!run.missedCheckpointIds.includes(excuse.checkpointId)) throw conflict('patrol.notMissed');
+    await ctx.db
+      .insertInto('runExcuses')
+      .values({ ...excuse, excuserId: ctx.me.id, at: ctx.now })
+      .onConflict((row) => row.doNothing())
+      .execute();
+    await reconcileRun(ctx, run.id);
   },
 
-  async get(ctx, { runId }) {
-    const run = await found(runs(ctx).where('runs.id', '=', runId));
-    assertMaySee(ctx, run.memberId);
-    const until = run.endedAt ?? plus(run.startedAt, LONGEST_DUTY_MS);
-    return {
-      ...run,
-      points: await pointsOf(ctx, run),
-      track: await trackOf(ctx, run.memberId, run.startedAt, until),
-    };
+  exportCsv: {
+    detached: (call, filter) =>
+      csvExport(call, {
+        title: 'patrol.runs',
+        read: (ctx, paging) => listRuns(ctx, { ...filter, ...paging }),
+        columns: [
+          ['posts.post', (row) => row.postName],
+          ['routes.route', (row) => row.routeName],
+          ['common.name', (row) => row.memberName],
+          ['patrol.started', (row, { time }) => time(row.startedAt)],
+          ['patrol.ended', (row, { time }) => time(row.endedAt)],
+          ['common.state', (row, { t }) => t(`patrol.state.${row.state}`)],
+          ['patrolReports.pointsDue', (row) => row.pointCount],
+          ['patrolReports.pointsHit', (row) => row.hitCount],
+          [
+            'rounds.state.on_time',
+            (row, { t }) =>
+              row.isOnTime === null ? null : t(row.isOnTime ? 'common.yes' : 'common.no'),
+          ],
+          [
+            'attendance.flags',
+            (row, { t }) => row.flags.map((flag) => t(`patrol.flag.${flag}`)).join('; '),
+          ],
+          ['common.reason', (row) => row.endReason],
+        ],
+      }),
   },
 };

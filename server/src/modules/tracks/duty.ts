@@ -6,8 +6,13 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
 /** Positions are kept only inside these spans. `id` is that of the clock-in or run. */
-export async function beginDuty(ctx: Context, id: string, memberId: string, startsAt: string) {
-  const endsAt = plus(startsAt, LONGEST_DUTY_MS);
+export async function beginDuty(
+  ctx: Context,
+  id: string,
+  memberId: string,
+  startsAt: string,
+  endsAt = plus(startsAt, LONGEST_DUTY_MS),
+) {
   await ctx.db
     .insertInto('dutySpans')
     .values({ id, memberId, startsAt, endsAt })
@@ -15,6 +20,28 @@ export async function beginDuty(ctx: Context, id: string, memberId: string, star
     .execute();
   await sql`select ensure_track_month(${startsAt}), ensure_track_month(${endsAt})`.execute(ctx.db);
   ctx.live.changed('duty');
+}
+
+export async function extendDuty({ db, live }: Context, id: string, endsAt: string): Promise<void> {
+  const extended = await db
+    .updateTable('dutySpans')
+    .set({ endsAt })
+    .where('id', '=', id)
+    .where('endsAt', '<', endsAt)
+    .returning('id')
+    .executeTakeFirst();
+  if (!extended) return;
+  await sql`select ensure_track_month(${endsAt})`.execute(db);
+  live.changed('duty');
+}
+
+export async function findDutyEnd({ db }: Context, id: string): Promise<string | undefined> {
+  const span = await db
+    .selectFrom('dutySpans')
+    .select('endsAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return span?.endsAt;
 }
 
 export async function endDuty({ db, live }: Context, id: string, at: string): Promise<void> {

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { day, id, pageOf, paging } from '../fields';
+import { overseers, patrollers } from '../roles';
+import { nothing, type RouteTable } from '../route';
+
+const round = z.object({
+  id,
+  routeId: id,
+  routeName: z.string(),
+  postName: z.string(),
+  day,
+  dueAt: z.string(),
+  lateAt: z.string(),
+  closesAt: z.string(),
+  runId: id.nullable(),
+  startedAt: z.string().nullable(),
+  memberName: z.string().nullable(),
+});
+export type Round = z.infer<typeof round>;
+
+export const roundRoutes = {
+  listMine: {
+    summary: 'List the rounds of my current and coming shifts',
+    method: 'GET',
+    path: '/me/rounds',
+    audience: patrollers,
+    input: nothing,
+    output: z.array(round),
+    reads: ['rounds', 'routes', 'shifts'],
+  },
+  list: {
+    summary: "List a day's planned rounds",
+    method: 'GET',
+    path: '/rounds',
+    audience: overseers,
+    input: z.object({ ...paging, day, postId: id.optional() }),
+    output: pageOf(round),
+    reads: ['rounds', 'routes'],
+  },
+} as const satisfies RouteTable;

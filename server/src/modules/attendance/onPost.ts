@@ -1,0 +1,64 @@
+import type { onPostRoutes, PostBriefing } from '@watchround/core/routes/onPost';
+import { DAY, plus } from '@watchround/core/time';
+import type { Context, MemberContext } from '../../platform/context';
+import type { Handlers } from '../../platform/handlers';
+import { conflict, found } from '../../platform/refusal';
+import { getPostWithOrders, listStaffOnShift } from '../posts';
+import { comingShiftsOf } from '../shifts';
+import { openClockIn } from './clocking';
+import { extendShiftDuty, getDutyEnd } from './dutyEnd';
+
+const MAX_HANDOVER_NOTES = 5;
+const MAX_HANDOVER_AGE_MS = 7 * DAY;
+
+const getOwnRecord = ({ db, me }: MemberContext, id: string, type: 'in' | 'out') =>
+  found(
+    db
+      .selectFrom('attendance')
+      .selectAll()
+      .where('id', '=', id)
+      .where('memberId', '=', me.id)
+      .where('type', '=', type),
+  );
+
+async function getPostBriefing(ctx: Context, postId: string): Promise<PostBriefing> {
+  const handoverNotes = await ctx.db
+    .selectFrom('handoverNotes')
+    .innerJoin('members', 'members.id', 'authorId')
+    .select(['handoverNotes.id', 'note', 'at', 'members.name as authorName'])
+    .where('postId', '=', postId)
+    .where('at', '>', plus(ctx.now, -MAX_HANDOVER_AGE_MS))
+    .orderBy('at', 'desc')
+    .limit(MAX_HANDOVER_NOTES)
+    .execute();
+  return { ...(await getPostWithOrders(ctx, postId)), handoverNotes };
+}
+
+export const onPostHandlers: Handlers<typeof onPostRoutes> = {
+  async getBriefing(ctx) {
+    const clockIn = await openClockIn(ctx, ctx.me.id, ctx.now);
+    const postIds = new Set((await comingShiftsOf(ctx, ctx.me.id)).map((shift) => shift.postId));
+    if (clockIn?.postId) postIds.add(clockIn.postId);
+    const posts: PostBriefing[] = [];
+    for (const postId of postIds) posts.push(await getPostBriefing(ctx, postId));
+    return {
+      posts,
+      dutyEnd: clockIn ? { clockInId: clockIn.id, at: await getDutyEnd(ctx, clockIn) } : null,
+    };
+  },
+
+  async addHandoverNote(ctx, { attendanceId, note }) {
+    const { id, postId, at } = await getOwnRecord(ctx, attendanceId, 'out');
+    if (!postId) throw conflict('onPost.noPost');
+    await ctx.db
+      .insertInto('handoverNotes')
+      .values({ id, postId, at, note, authorId: ctx.me.id })
+      .onConflict((row) => row.doNothing())
+      .execute();
+    const nextStaff = await listStaffOnShift(ctx, postId, ctx.now, plus(ctx.now, DAY));
+    ctx.live.involve(...nextStaff.map((member) => member.id));
+  },
+
+  confirmOvertime: async (ctx, { attendanceId, until }) =>
+    extendShiftDuty(ctx, await getOwnRecord(ctx, attendanceId, 'in'), until),
+};
