@@ -37,6 +37,7 @@ export const scanCheckpoint = (
   runId: string,
   checkpoint: PrintedCode,
   location: Place = checkpoint,
+  overrides: Partial<Input<typeof runRoutes.scan>> = {},
 ) =>
   guard.call(runRoutes.scan, {
     id: randomUUID(),
@@ -44,6 +45,7 @@ export const scanCheckpoint = (
     code: checkpoint.code,
     at: guard.server.getTime(),
     position: createPosition(location),
+    ...overrides,
   });
 
 /** Returns the incident's id. `category` is the key of a built-in category. */

@@ -126,6 +126,7 @@ create table scans (
 create index on scans (company_id, run_id);
 call company_table('scans', 'select, insert, update (face)');
 comment on column scans.position is '@type fields.Position';
+comment on column scans.answers is '@type boolean[]';
 comment on column scans.last_fix is '@type rules/checkpoint.LastFix';
 
 create table run_excuses (

@@ -1,11 +1,13 @@
 import { expect } from '@playwright/test';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
-import sharp from 'sharp';
+import { moved } from '@watchround/core/rules/geo';
+import { sendPosition, submitClocking } from '../../dev/actions/duty';
 import { drawScenePhoto } from '../../dev/actions/photos';
 import { test } from '../support/browser/browserTest';
 import {
   choosePhotos,
   clickButton,
+  downloadFile,
   fillField,
   getButton,
   getText,
@@ -58,21 +60,61 @@ test('5: an offline report with two photos reaches the dispatch map after a rest
   expect((await company.supervisor.call(incidentRoutes.list, {})).items).toHaveLength(1);
 });
 
-test('a supervisor is notified of a report and plays its voice clip', async ({
+test('an incident with photos and voice goes from report to close', async ({
   company,
   openApp,
 }) => {
-  const page = await openApp({ member: company.guard, path: '/report' });
-  await page.getByRole('radio', { name: 'Fire' }).click();
-  await clickButton(page, 'Record a voice clip');
-  await clickButton(page, /^Stop recording \([3-9]/);
-  await expect(getButton(page, 'Play voice clip')).toBeVisible();
-  await clickButton(page, 'Submit report');
+  const { guard, secondGuard, supervisor, post } = company;
+  await submitClocking(secondGuard, 'in', post);
+  await sendPosition(secondGuard, moved(post, 40));
+  const reporter = await openApp({ member: guard, path: '/report' });
 
-  const inbox = await openApp({ member: company.supervisor, path: '/inbox' });
-  await clickButton(inbox, /^Gia Guard reported: Fire/);
-  await clickButton(inbox, 'Play voice clip');
-  await expect(getButton(inbox, 'Stop playing')).toBeVisible();
+  await test.step('the guard reports, with a restart during the draft', async () => {
+    await reporter.getByRole('radio', { name: 'Fire' }).click();
+    await reporter.getByRole('radio', { name: 'High' }).click();
+    await fillField(reporter, 'Where on site?', 'Boiler room');
+    await choosePhotos(reporter, [await drawScenePhoto(1), await drawScenePhoto(2)]);
+    await clickButton(reporter, 'Record a voice clip');
+    await clickButton(reporter, /^Stop recording \([3-9]/);
+    await expect(getButton(reporter, 'Play voice clip')).toBeVisible();
+    await reporter.reload();
+    await clickButton(reporter, 'Submit report');
+  });
+
+  const handler = await openApp({ member: supervisor, path: '/inbox' });
+  await test.step('the supervisor reviews it and assigns the nearest guard', async () => {
+    await clickButton(handler, /^Gia Guard reported: Fire/);
+    await expect(getText(handler, 'Boiler room')).toBeVisible();
+    await readShownPhotos(handler, 2);
+    await clickButton(handler, 'Play voice clip');
+    await expect(getButton(handler, 'Stop playing')).toBeVisible();
+    await clickButton(handler, 'Acknowledge');
+    await clickButton(handler, 'Assign a task');
+    await clickButton(handler, /^Otto Other.*40 m.*ago/);
+    await fillField(handler, 'What needs doing?', 'Meet the fire brigade');
+    await clickButton(handler, 'Assign');
+  });
+
+  await test.step('the assignee finishes the task and adds a note', async () => {
+    const assignee = await openApp({ member: secondGuard, path: '/tasks' });
+    await clickButton(assignee, /^Meet the fire brigade/);
+    await clickButton(assignee, 'Start task');
+    await clickButton(assignee, 'Mark as done');
+    await clickButton(assignee, 'Open linked record');
+    await clickButton(assignee, 'Add a note');
+    await fillField(assignee, 'What is new?', 'The fire is out');
+    await clickButton(assignee, 'Save');
+    await expect(getText(handler, 'Otto Other finished')).toBeVisible();
+    await expect(getText(handler, 'The fire is out')).toBeVisible();
+  });
+
+  await clickButton(handler, 'Close incident');
+  await fillField(handler, 'What was the outcome?', 'No damage');
+  await clickButton(handler, 'Close incident');
+  await reporter.getByRole('tab', { name: /Inbox/ }).click();
+  await clickButton(reporter, /^Your report #1: Closed/);
+  await expect(getText(reporter, 'No damage')).toBeVisible();
+  expect(String(await downloadFile(handler, 'PDF in Chinese'))).toMatch(/^%PDF/);
 });
 
 test('a large photo is downscaled on the device', async ({ company, openApp }) => {

@@ -15,6 +15,7 @@ import { download, nothing, type RouteTable } from '../route';
 
 export const MAX_QUESTIONS = 10;
 export const MAX_SCHEDULES = 10;
+export const MAX_SET_TIMES = 24;
 export const checkpointMethods = ['qr', 'face', 'either'] as const;
 
 const question = z.object({ text: text(200), expectedAnswer: z.boolean() });
@@ -28,7 +29,10 @@ const scheduleBase = z.object({
 });
 
 export const schedule = z.discriminatedUnion('mode', [
-  scheduleBase.extend({ mode: z.literal('times'), times: z.array(timeOfDay).min(1).max(24) }),
+  scheduleBase.extend({
+    mode: z.literal('times'),
+    times: z.array(timeOfDay).min(1).max(MAX_SET_TIMES),
+  }),
   scheduleBase.extend({
     mode: z.literal('interval'),
     startTime: timeOfDay,

@@ -1,81 +1,118 @@
-import { incidentRoutes } from '@watchround/core/routes/incidents';
+import type { Place } from '@watchround/core/fields';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { runRoutes } from '@watchround/core/routes/runs';
+import { trackRoutes } from '@watchround/core/routes/tracks';
 import { moved } from '@watchround/core/rules/geo';
-import { DAY, HOUR, MINUTE, plus } from '@watchround/core/time';
-import { createPosition, sendPosition } from '../../actions/duty';
-import { listPrintedCodes, reportIncident, scanCheckpoint, startRun } from '../../actions/patrol';
-import { drawScenePhoto } from '../../actions/photos';
+import { TRACK_INTERVAL_MS } from '@watchround/core/rules/track';
+import { DAY, HOUR, MINUTE, plus, timeOf } from '@watchround/core/time';
+import { createPosition } from '../../actions/duty';
+import { listPrintedCodes, scanCheckpoint, startRun } from '../../actions/patrol';
 import type { ApiClient } from '../../server/apiClient';
 import type { SampleCompany } from '../company';
 import { samplePosts } from '../sites';
 
+const ZONE = 'Europe/Helsinki';
+const ROUND_INTERVAL_MS = 2 * HOUR;
+const TRACK_POINTS_PER_LEG = 6;
+
+const firstCheckpointDetails = {
+  instructions: 'Try the handle and look for damage to the lock.',
+  method: 'either' as const,
+  questions: [{ text: 'Is the door locked?', expectedAnswer: true }],
+};
+
+interface SampleRun {
+  startedAt: string;
+  skipsLastPoint?: boolean;
+  hasFailedAnswer?: boolean;
+}
+
+/** Sends the track from `origin` to `target`, and moves the clock to the arrival. */
+async function walkLeg(guard: ApiClient, origin: Place, target: Place): Promise<void> {
+  const departedAt = guard.server.getTime();
+  const points = Array.from({ length: TRACK_POINTS_PER_LEG }, (_, index) => {
+    const fraction = (index + 1) / TRACK_POINTS_PER_LEG;
+    const location = {
+      lat: origin.lat + fraction * (target.lat - origin.lat),
+      lng: origin.lng + fraction * (target.lng - origin.lng),
+    };
+    return {
+      ...createPosition(moved(location, 5 * (index % 3), -7)),
+      at: plus(departedAt, (index + 1) * TRACK_INTERVAL_MS),
+    };
+  });
+  guard.server.setTime(points.at(-1)!.at);
+  await guard.call(trackRoutes.send, { points });
+}
+
 async function completeRun(
   guard: ApiClient,
   routeId: string,
-  startedAt: string,
-  skippedIndex?: number,
+  { startedAt, skipsLastPoint, hasFailedAnswer }: SampleRun,
 ): Promise<void> {
   const { server } = guard;
   server.setTime(startedAt);
   const runId = await startRun(guard, routeId);
-  for (const [index, checkpoint] of (await listPrintedCodes(server, routeId)).entries()) {
-    server.setTime(plus(startedAt, 2 * (index + 1) * MINUTE));
-    await sendPosition(guard, moved(checkpoint, 9, -7));
-    if (index !== skippedIndex)
-      await scanCheckpoint(guard, runId, checkpoint, moved(checkpoint, 9, -7));
+  const checkpoints = (await listPrintedCodes(server, routeId)).slice(
+    0,
+    skipsLastPoint ? -1 : undefined,
+  );
+  for (const [index, checkpoint] of checkpoints.entries()) {
+    await walkLeg(guard, checkpoints[index - 1] ?? moved(checkpoint, -30), checkpoint);
+    await scanCheckpoint(guard, runId, checkpoint, moved(checkpoint, 9, -7), {
+      answers: index === 0 ? [!hasFailedAnswer] : [],
+    });
   }
-  await guard.call(runRoutes.end, { runId, at: server.getTime() });
+  if (skipsLastPoint)
+    await guard.call(runRoutes.end, {
+      runId,
+      at: server.getTime(),
+      reason: 'Called to let a delivery in.',
+    });
 }
 
-async function seedIncidents({
+/** Each route has three rounds a day, of which today's second is due now. */
+export async function seedRecords({
   server,
   now,
   supervisor,
   guards,
   posts,
 }: SampleCompany): Promise<void> {
-  const reports = [
-    {
-      ageMs: DAY,
-      category: 'damage',
-      note: 'The lock of the loading bay door is bent and the door does not close. Secured it with a chain.',
-    },
-    {
-      ageMs: 40 * MINUTE,
-      category: 'intrusion',
-      note: 'Side door to the courtyard found open. Nobody inside on the ground floor.',
-    },
-    { ageMs: 15 * MINUTE, category: 'hazard', note: '温室门口路面结冰，已放置警示牌。' },
-  ] as const;
-  for (const [index, { ageMs, ...details }] of reports.entries()) {
-    server.setTime(plus(now, -ageMs));
-    const guard = guards[index]!;
-    const photoIds = [await guard.uploadFile(await drawScenePhoto(index))];
-    const incidentId = await reportIncident(guard, {
-      ...details,
-      photoIds,
-      position: createPosition(moved(posts[index]!, -40, -110)),
-    });
-    if (index === 0)
-      await supervisor.call(incidentRoutes.move, { incidentId, from: 'open', to: 'handling' });
-  }
-}
-
-export async function seedRecords(company: SampleCompany): Promise<void> {
-  const { now, supervisor, guards, posts } = company;
+  const firstRoundAt = plus(now, -ROUND_INTERVAL_MS);
   for (const [index, post] of posts.entries()) {
-    const route = await supervisor.call(patrolRouteRoutes.create, {
-      ...samplePosts[index]!.route,
+    server.setTime(plus(firstRoundAt, -DAY - HOUR));
+    const {
+      name,
+      checkpoints: [first, ...others],
+    } = samplePosts[index]!.route;
+    const { id: routeId } = await supervisor.call(patrolRouteRoutes.create, {
+      name,
       postId: post.id,
+      checkpoints: [{ ...first!, ...firstCheckpointDetails }, ...others],
     });
-    await completeRun(guards[index]!, route.id, plus(now, -DAY), index === 0 ? 2 : undefined);
-    await completeRun(
-      guards[index + posts.length]!,
-      route.id,
-      plus(now, -HOUR),
-      index === 1 ? 1 : undefined,
-    );
+    await supervisor.call(patrolRouteRoutes.setSchedules, {
+      routeId,
+      schedules: [
+        {
+          mode: 'interval',
+          weekdays: [0, 1, 2, 3, 4, 5, 6],
+          startTime: timeOf(firstRoundAt, ZONE),
+          endTime: timeOf(plus(now, ROUND_INTERVAL_MS), ZONE),
+          intervalMinutes: ROUND_INTERVAL_MS / MINUTE,
+          graceMinutes: 20,
+        },
+      ],
+    });
+    const [guard, colleague] = [guards[index]!, guards[index + posts.length]!];
+    await completeRun(guard, routeId, {
+      startedAt: plus(firstRoundAt, -DAY),
+      skipsLastPoint: index === 0,
+      hasFailedAnswer: index === 0,
+    });
+    await completeRun(colleague, routeId, { startedAt: plus(now, -DAY + 13 * index * MINUTE) });
+    if (index !== 1)
+      await completeRun(guard, routeId, { startedAt: plus(now, ROUND_INTERVAL_MS - DAY) });
+    await completeRun(colleague, routeId, { startedAt: firstRoundAt, skipsLastPoint: index !== 2 });
   }
-  await seedIncidents(company);
 }

@@ -4,6 +4,8 @@ import { router } from 'expo-router';
 import { PermissionGate } from '@/components/device/PermissionGate';
 import { PositionRow } from '@/components/device/PositionRow';
 import { TrackingRow } from '@/components/device/TrackingRow';
+import { OvertimePrompt } from '@/components/posts/OvertimePrompt';
+import { PostBriefingCards } from '@/components/posts/PostBriefingCards';
 import { ConsentGate } from '@/components/settings/Consent';
 import { PendingItems } from '@/components/sync/OutboxItemCard';
 import { SectionTitle } from '@/components/ui/Card';
@@ -24,7 +26,7 @@ function DutyStatus() {
   const t = useText();
   const formats = useFormats();
   const fix = useFix();
-  const { clockIn, currentShift, shift } = useDuty();
+  const { clockIn, currentShift, shift, shiftEnd } = useDuty();
   const posts = useRead(postRoutes.list, {}).data ?? [];
   const post =
     posts.find(({ id }) => id === currentShift?.postId) ?? (fix ? nearest(posts, fix) : undefined);
@@ -49,8 +51,10 @@ function DutyStatus() {
           </Text>
         </HeroCard>
       )}
+      {clockIn && !!shiftEnd && <OvertimePrompt clockInId={clockIn.id} shiftEnd={shiftEnd} />}
       <PositionRow fix={fix} post={post} />
       {clockIn && <TrackingRow />}
+      <PostBriefingCards postId={clockIn ? post?.id : shift?.postId} clockInId={clockIn?.id} />
     </>
   );
 }
@@ -89,7 +93,7 @@ function DutyHistory() {
 
 export function DutyScreen() {
   const t = useText();
-  const { clockIn } = useDuty();
+  const { clockIn, canClockIn } = useDuty();
   return (
     <Screen title={t('attendance.onDuty')} layout="fill">
       <PermissionGate kind="location">
@@ -100,7 +104,8 @@ export function DutyScreen() {
             <DutyHistory />
           </ScrollPage>
           <ActionBar>
-            <ClockButton type={clockIn ? 'out' : 'in'} />
+            {clockIn && <ClockButton type="out" />}
+            {canClockIn && <ClockButton type="in" />}
           </ActionBar>
         </ConsentGate>
       </PermissionGate>

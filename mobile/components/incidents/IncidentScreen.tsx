@@ -1,75 +1,123 @@
-import { overseers } from '@watchround/core/roles';
-import { incidentRoutes, type Incident } from '@watchround/core/routes/incidents';
+import { hasRole, overseers } from '@watchround/core/roles';
+import { incidentRoutes, type IncidentRecord } from '@watchround/core/routes/incidents';
+import type { Task } from '@watchround/core/routes/tasks';
+import { between } from '@watchround/core/time';
+import { router } from 'expo-router';
+import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { PdfLanguageButtons } from '@/components/media/PdfLanguageButtons';
+import { PendingItems } from '@/components/sync/OutboxItemCard';
+import { TaskCard } from '@/components/tasks/TaskCard';
+import { Card, SectionTitle } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
-import { useHasRole } from '@/lib/hooks/useMe';
+import { useHasRole, useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { useWrite } from '@/lib/hooks/useWrite';
+import { saveDownload } from '@/lib/services/downloads';
+import { FollowUpButton } from './FollowUpButton';
+import { HandlingButtons, NextStepButton } from './IncidentActions';
 import { IncidentCard } from './IncidentCard';
+import { IncidentLinks } from './IncidentLinks';
 
-const nextStates = { open: 'handling', handling: 'closed', closed: 'open' } as const;
-
-function TransitionButton({ incident }: { incident: Incident }) {
+function IncidentFacts({ incident }: { incident: IncidentRecord }) {
   const t = useText();
-  const moveIncident = useWrite(incidentRoutes.move, 'common.saved');
-  const to = nextStates[incident.state];
+  const formats = useFormats();
+  const { place, position, receivedAt } = incident;
+  const formatElapsed = (at: string | null) => at && formats.duration(between(receivedAt, at));
   return (
-    <Button
-      kind={to === 'open' ? 'outlined' : 'main'}
-      label={t(`incidents.moveTo.${to}`)}
-      onPress={() => moveIncident({ incidentId: incident.id, from: incident.state, to })}
-    />
+    <Card>
+      {place && (
+        <MapView
+          height={240}
+          markers={[{ id: 'incident', kind: 'alert', symbol: '!', location: place }]}
+        />
+      )}
+      <DetailRow label={t('incidents.location')} value={incident.locationNote} />
+      <DetailRow
+        label={t('device.position')}
+        value={
+          position
+            ? `±${formats.distance(position.accuracyM)}`
+            : t(place ? 'incidents.shownAtPost' : 'device.unknownPosition')
+        }
+      />
+      <DetailRow label={t('incidents.occurredAt')} value={formats.dateTime(incident.occurredAt)} />
+      <DetailRow label={t('common.received')} value={formats.dateTime(receivedAt)} />
+      <DetailRow
+        label={t('incidents.timeToAcknowledge')}
+        value={formatElapsed(incident.acknowledgedAt)}
+      />
+      <DetailRow label={t('incidents.timeToClose')} value={formatElapsed(incident.closedAt)} />
+    </Card>
+  );
+}
+
+function IncidentTasks({ tasks }: { tasks: Task[] }) {
+  const t = useText();
+  const me = useMe();
+  if (tasks.length === 0) return null;
+  const canOpen = (task: Task) => task.assigneeId === me.id || hasRole(me, overseers);
+  return (
+    <>
+      <SectionTitle title={t('tasks.title')} />
+      {tasks.map((task) => (
+        <TaskCard
+          key={task.id}
+          task={task}
+          onPress={canOpen(task) ? () => router.push(`/tasks/${task.id}`) : undefined}
+        />
+      ))}
+    </>
   );
 }
 
 export function IncidentScreen({ incidentId }: { incidentId: string }) {
   const t = useText();
-  const formats = useFormats();
   const canHandle = useHasRole(overseers);
   const query = useRead(incidentRoutes.get, { incidentId });
   return (
     <Screen
       title={t('incidents.incident')}
-      footer={canHandle && query.data && <TransitionButton incident={query.data} />}
+      footer={canHandle && query.data && <NextStepButton incident={query.data} />}
     >
       <QueryView query={query}>
-        {({ media, position, ...incident }) => (
+        {(incident) => (
           <>
             <IncidentCard incident={incident} />
-            {media.length > 0 && (
-              <Card title={t('media.attachments')}>
-                <AttachmentList attachments={media} />
+            {!!incident.outcome && (
+              <Card title={t('incidents.outcome')}>
+                <Text selectable>{incident.outcome}</Text>
               </Card>
             )}
-            <Card>
-              {incident.place && (
-                <MapView
-                  height={240}
-                  markers={[
-                    { id: 'incident', kind: 'alert', symbol: '!', location: incident.place },
-                  ]}
-                />
-              )}
-              <DetailRow
-                label={t('device.position')}
-                value={
-                  position
-                    ? `±${formats.distance(position.accuracyM)}`
-                    : t(incident.place ? 'incidents.shownAtPost' : 'device.unknownPosition')
+            <IncidentLinks incident={incident} />
+            {incident.media.length > 0 && (
+              <Card title={t('media.attachments')}>
+                <AttachmentList attachments={incident.media} />
+              </Card>
+            )}
+            <IncidentFacts incident={incident} />
+            <IncidentTasks tasks={incident.tasks} />
+            {canHandle && <HandlingButtons incident={incident} />}
+            <HistoryCard entries={incident.history}>
+              <FollowUpButton incident={incident} />
+            </HistoryCard>
+            <PendingItems labels={['incidents.step.note']} />
+            {canHandle && (
+              <PdfLanguageButtons
+                onPress={(language) =>
+                  saveDownload(
+                    incidentRoutes.exportPdf,
+                    { incidentId, language },
+                    `${t('incidents.incident')} ${incident.number}`,
+                  )
                 }
               />
-              <DetailRow
-                label={t('common.received')}
-                value={formats.dateTime(incident.receivedAt)}
-              />
-            </Card>
+            )}
           </>
         )}
       </QueryView>

@@ -5,9 +5,8 @@ import { HeaderButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { useText } from '@/lib/hooks/useText';
 import { localRun } from '@/lib/stores/dutyStore';
+import { ActiveRun } from './ActiveRun';
 import { RouteChooser } from './RouteChooser';
-import { RunInProgress } from './RunInProgress';
-import { RunSummary } from './RunSummary';
 
 export function PatrolScreen() {
   const t = useText();
@@ -25,10 +24,7 @@ export function PatrolScreen() {
       }
     >
       <PermissionGate kind="location">
-        <ConsentGate>
-          {!run && <RouteChooser />}
-          {run && (run.endedAt ? <RunSummary run={run} /> : <RunInProgress run={run} />)}
-        </ConsentGate>
+        <ConsentGate>{run ? <ActiveRun run={run} /> : <RouteChooser />}</ConsentGate>
       </PermissionGate>
     </Screen>
   );

@@ -2,16 +2,18 @@ import type { Place } from '@watchround/core/fields';
 import type { TrackPoint } from '@watchround/core/routes/tracks';
 import { splitAtGaps } from '@watchround/core/rules/track';
 import { MapView } from '@/components/map/MapView';
-import type { MapMarker } from '@/components/map/shapes';
+import { listShapeLocations, type MapFence, type MapMarker } from '@/components/map/shapes';
 
 interface Props {
   points: (Place & { name: string; hitAt?: string | null })[];
   nextIndex?: number;
   track?: TrackPoint[];
   position?: Place | null;
+  fence?: MapFence;
+  onPress?(location: Place): void;
 }
 
-export function RouteMap({ points, nextIndex, track = [], position }: Props) {
+export function RouteMap({ points, nextIndex, track = [], position, fence, onPress }: Props) {
   const markers = points.map((point, index): MapMarker => ({
     id: String(index),
     location: point,
@@ -21,11 +23,14 @@ export function RouteMap({ points, nextIndex, track = [], position }: Props) {
     label: index === nextIndex ? point.name : undefined,
   }));
   if (position) markers.push({ id: 'self', kind: 'self', location: position });
+  const fences = fence ? [fence] : [];
   return (
     <MapView
+      fences={fences}
+      onPress={onPress}
       height={260}
       markers={markers}
-      fitLocations={[...points, ...track]}
+      fitLocations={[...points, ...track, ...listShapeLocations({ fences })]}
       paths={[
         { points, isDashed: true },
         ...splitAtGaps(track).map((segment) => ({ points: segment })),

@@ -1,72 +1,39 @@
 import { distanceM } from '@watchround/core/rules/geo';
+import type { RunEvaluation } from '@watchround/core/rules/run';
 import { router } from 'expo-router';
 import { PositionRow } from '@/components/device/PositionRow';
-import { ScannerDialog } from '@/components/device/ScannerDialog';
 import { TrackingRow } from '@/components/device/TrackingRow';
+import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { Button } from '@/components/ui/Button';
 import { TimerCard } from '@/components/ui/HeroCard';
 import { Row } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
 import { ActionBar, ScrollPage } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
-import { useAction } from '@/lib/hooks/useAction';
-import { useDialog } from '@/lib/hooks/useDialog';
+import { Text } from '@/components/ui/Text';
 import { useFix } from '@/lib/hooks/useFix';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useText } from '@/lib/hooks/useText';
-import { announceFailure, announceSuccess } from '@/lib/services/outcome';
-import { endRun, recordScan } from '@/lib/services/runs';
+import { endRun } from '@/lib/services/runs';
 import type { LocalRun } from '@/lib/stores/dutyStore';
-import { ask } from '@/lib/stores/questionStore';
+import { AttemptsCard } from './AttemptsCard';
 import { RouteMap } from './RouteMap';
 import { RunPointsCard } from './RunPointsCard';
+import { ScanControls } from './ScanControls';
 
-function ScanButton({ run }: { run: LocalRun }) {
-  const t = useText();
-  const formats = useFormats();
-  const scanner = useDialog();
-  const { runAction: submitCode, isPending } = useAction(async (code: string) => {
-    const verdict = await recordScan(run, code);
-    const text = t(`patrol.outcome.${verdict.outcome}`, {
-      name: verdict.point?.name ?? '',
-      distance: formats.distance(verdict.distanceM ?? 0),
-    });
-    if (verdict.outcome === 'hit') announceSuccess(text);
-    else announceFailure(text);
-  });
-  return (
-    <>
-      <Button
-        kind="main"
-        icon="qr-code-scanner"
-        label={t('patrol.scan')}
-        disabled={isPending}
-        onPress={scanner.open}
-      />
-      {scanner.isOpen && (
-        <ScannerDialog title={t('patrol.scan')} onCode={submitCode} onClose={scanner.close} />
-      )}
-    </>
-  );
+export interface RunViewProps {
+  run: LocalRun;
+  evaluation: RunEvaluation;
+  isReleased: boolean;
 }
 
-export function RunInProgress({ run }: { run: LocalRun }) {
+export function RunInProgress({ run, evaluation, isReleased }: RunViewProps) {
   const t = useText();
   const formats = useFormats();
   const fix = useFix();
-  const remainingPoints = run.points.filter((point) => !point.hitAt);
-  const [nextPoint] = remainingPoints;
-
-  async function confirmEnd(): Promise<void> {
-    if (
-      await ask({
-        title: t('patrol.endTitle'),
-        text: t('patrol.endText', { count: remainingPoints.length }),
-        yes: t('patrol.end'),
-      })
-    )
-      await endRun(run);
-  }
-
+  const { points } = evaluation;
+  const pendingPoints = points.filter(({ state }) => state === 'pending');
+  const [nextPoint] = pendingPoints;
   return (
     <>
       <ScrollPage>
@@ -74,23 +41,30 @@ export function RunInProgress({ run }: { run: LocalRun }) {
           caption={run.routeName}
           startedAt={run.startedAt}
           detail={t('patrol.progress', {
-            done: run.points.length - remainingPoints.length,
-            total: run.points.length,
+            done: points.length - pendingPoints.length,
+            total: points.length,
           })}
         />
+        {isReleased && <StatusRow icon="emergency" text={t('patrol.released')} />}
         {nextPoint && (
-          <StatusRow
+          <ListCard
             icon="flag"
-            text={t('patrol.next', { name: nextPoint.name })}
-            detail={fix ? formats.distance(distanceM(fix, nextPoint)) : undefined}
-          />
+            title={t('patrol.next', { name: nextPoint.name })}
+            details={[
+              t(`routes.method.${nextPoint.method}`),
+              fix && formats.distance(distanceM(fix, nextPoint)),
+            ]}
+          >
+            {!!nextPoint.instructions && <Text>{nextPoint.instructions}</Text>}
+          </ListCard>
         )}
         <RouteMap
-          points={run.points}
-          nextIndex={nextPoint && run.points.indexOf(nextPoint)}
+          points={points}
+          nextIndex={nextPoint && points.indexOf(nextPoint)}
           position={fix}
         />
-        <RunPointsCard points={run.points} hasEnded={false} />
+        <RunPointsCard points={points} />
+        <AttemptsCard points={points} scans={evaluation.scans} />
         <PositionRow fix={fix} />
         <TrackingRow />
         <Row wrap>
@@ -100,11 +74,27 @@ export function RunInProgress({ run }: { run: LocalRun }) {
             label={t('incidents.report')}
             onPress={() => router.push('/report')}
           />
-          <Button grow icon="stop" label={t('patrol.end')} onPress={confirmEnd} />
+          {nextPoint && (
+            <ReasonButton
+              grow
+              icon="stop"
+              label={t('patrol.end')}
+              question={t('patrol.endQuestion')}
+              hint={
+                isReleased
+                  ? t('patrol.released')
+                  : t('patrol.endText', { count: pendingPoints.length })
+              }
+              onSubmit={(reason) => endRun(run, reason)}
+            />
+          )}
         </Row>
       </ScrollPage>
       <ActionBar>
-        <ScanButton run={run} />
+        <ScanControls run={run} pendingPoints={pendingPoints} />
+        {!nextPoint && (
+          <Button kind="main" icon="stop" label={t('patrol.end')} onPress={() => endRun(run)} />
+        )}
       </ActionBar>
     </>
   );

@@ -1,32 +1,44 @@
-import type { RunPoint } from '@watchround/core/routes/runs';
+import type { EvaluatedPoint } from '@watchround/core/rules/run';
+import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useText } from '@/lib/hooks/useText';
 
-export function RunPointsCard({ points, hasEnded }: { points: RunPoint[]; hasEnded: boolean }) {
+export function RunPointsCard({
+  points,
+  renderEvidence,
+}: {
+  points: EvaluatedPoint[];
+  renderEvidence?(point: EvaluatedPoint): ReactNode;
+}) {
   const t = useText();
   const formats = useFormats();
-  const nextIndex = points.findIndex((point) => !point.hitAt);
+  const nextPoint = points.find(({ state }) => state === 'pending');
 
-  function toStep({ id, name, hitAt }: RunPoint, index: number): TimelineStep {
-    const title = `${index + 1}. ${name}`;
-    if (hitAt) return { id, title, detail: formats.exactTime(hitAt) };
-    if (hasEnded)
-      return {
-        id,
-        title,
-        icon: 'cancel',
-        colour: 'danger',
-        detail: t('patrol.missed'),
-        isCurrent: true,
-      };
-    return { id, title, icon: 'radio-button-unchecked', isCurrent: index === nextIndex };
+  function getAppearance(point: EvaluatedPoint): Partial<TimelineStep> {
+    if (point.hitAt) return { detail: formats.exactTime(point.hitAt) };
+    if (point.state === 'awaiting_face')
+      return { icon: 'hourglass-empty', detail: t('patrol.awaitingFace') };
+    if (point.state === 'missed')
+      return { icon: 'cancel', colour: 'danger', detail: t('patrol.missed'), isCurrent: true };
+    return {
+      icon: 'radio-button-unchecked',
+      detail: point.instructions,
+      isCurrent: point === nextPoint,
+    };
   }
 
   return (
     <Card title={t('routes.checkpoints')}>
-      <Timeline steps={points.map(toStep)} />
+      <Timeline
+        steps={points.map((point, index) => ({
+          id: point.id,
+          title: `${index + 1}. ${point.name}`,
+          content: renderEvidence?.(point),
+          ...getAppearance(point),
+        }))}
+      />
     </Card>
   );
 }

@@ -12,12 +12,13 @@ import { goBack } from '@/lib/utils/navigation';
 
 const DEFAULT_RADIUS_M = 100;
 
-export function PostFormScreen({ post }: { post?: Post }) {
+export function PostFormScreen({ post }: { post?: Post & { orders: string } }) {
   const t = useText();
   const createPost = useWrite(postRoutes.create, 'common.saved');
   const updatePost = useWrite(postRoutes.update, 'common.saved');
   const form = useSchemaForm(postDetails, {
     name: post?.name ?? '',
+    orders: post?.orders ?? '',
     radiusM: post?.radiusM ?? DEFAULT_RADIUS_M,
     place: post && { lat: post.lat, lng: post.lng },
   });
@@ -42,6 +43,13 @@ export function PostFormScreen({ post }: { post?: Post }) {
         name="radiusM"
         label={t('posts.radius')}
         hint={t('posts.radiusHint')}
+      />
+      <TextField
+        control={control}
+        name="orders"
+        label={t('onPost.orders')}
+        hint={t('onPost.ordersHint')}
+        multiline
       />
     </FormScreen>
   );

@@ -6,9 +6,11 @@ import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { ClientReportCard } from './ClientReportCard';
 
 export function PostScreen({ postId }: { postId: string }) {
   const t = useText();
@@ -17,19 +19,27 @@ export function PostScreen({ postId }: { postId: string }) {
     <Screen title={t('posts.post')}>
       <QueryView query={useRead(postRoutes.get, { postId })}>
         {(post) => (
-          <Card
-            title={post.name}
-            accessory={
-              <IconButton
-                icon="edit"
-                label={t('posts.edit')}
-                onPress={() => router.push(`/posts/${postId}/edit`)}
-              />
-            }
-          >
-            <MapView height={300} fences={[post]} />
-            <DetailRow label={t('posts.geofence')} value={formats.distance(post.radiusM)} />
-          </Card>
+          <>
+            <Card
+              title={post.name}
+              accessory={
+                <IconButton
+                  icon="edit"
+                  label={t('posts.edit')}
+                  onPress={() => router.push(`/posts/${postId}/edit`)}
+                />
+              }
+            >
+              <MapView height={300} fences={[post]} />
+              <DetailRow label={t('posts.geofence')} value={formats.distance(post.radiusM)} />
+            </Card>
+            {!!post.orders && (
+              <Card title={t('onPost.orders')}>
+                <Text selectable>{post.orders}</Text>
+              </Card>
+            )}
+            <ClientReportCard post={post} />
+          </>
         )}
       </QueryView>
     </Screen>

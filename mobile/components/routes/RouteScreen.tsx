@@ -1,16 +1,15 @@
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { router } from 'expo-router';
 import { RouteMap } from '@/components/patrol/RouteMap';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { Timeline } from '@/components/ui/Timeline';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { saveDownload } from '@/lib/services/downloads';
+import { CheckpointsCard } from './CheckpointsCard';
+import { SchedulesCard } from './SchedulesCard';
 
 export function RouteScreen({ routeId }: { routeId: string }) {
   const t = useText();
@@ -36,20 +35,8 @@ export function RouteScreen({ routeId }: { routeId: string }) {
                 onPress={() => router.push(`/posts/${route.postId}`)}
               />
             </Card>
-            <Card title={t('routes.checkpoints')}>
-              <Timeline
-                steps={route.checkpoints.map(({ id, name }, index) => ({
-                  id,
-                  title: `${index + 1}. ${name}`,
-                  icon: 'qr-code-2',
-                }))}
-              />
-              <Button
-                icon="print"
-                label={t('routes.printCodes')}
-                onPress={() => saveDownload(patrolRouteRoutes.codeSheet, { routeId }, route.name)}
-              />
-            </Card>
+            <SchedulesCard route={route} />
+            <CheckpointsCard route={route} />
           </>
         )}
       </QueryView>

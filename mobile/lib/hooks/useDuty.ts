@@ -1,7 +1,7 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { shiftFor } from '@watchround/core/rules/attendance';
 import { MINUTE } from '@watchround/core/time';
-import { lastClocking, openClockIn } from '@/lib/stores/dutyStore';
+import { dutyEnd, findOpenClockIn, findShiftEnd, lastClocking } from '@/lib/stores/dutyStore';
 import { useNow } from './useNow';
 import { useRead } from './useRead';
 
@@ -11,11 +11,17 @@ export function useDuty() {
   const query = useRead(attendanceRoutes.mine, {});
   const shifts = query.data?.shifts.filter(({ endsAt }) => endsAt > now) ?? [];
   const currentShift = shiftFor(shifts, now);
+  const end = dutyEnd.useValue();
+  const clockIn = findOpenClockIn(lastClocking.useValue(), end, now);
+  const shiftEnd = clockIn && findShiftEnd(clockIn, end);
+  const isNextShiftDue = Boolean(currentShift && shiftEnd && shiftEnd <= now);
   return {
     query,
     shifts,
     currentShift,
     shift: currentShift ?? shifts[0],
-    clockIn: openClockIn(lastClocking.useValue(), now),
+    clockIn,
+    shiftEnd,
+    canClockIn: !clockIn || isNextShiftDue,
   };
 }

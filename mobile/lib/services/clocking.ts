@@ -6,11 +6,12 @@ import { newId } from '@/lib/utils/ids';
 import { enqueueWrite, waitingIds } from './outbox/queue';
 import { beginTrack } from './tracking';
 
+/** Returns the record's id. */
 export async function recordClocking(
   type: Clocking['type'],
   position: Position,
   selfieId: string | null,
-): Promise<void> {
+): Promise<string> {
   const id = newId();
   const clockIn = type === 'out' ? lastClocking.get() : null;
   await enqueueWrite(
@@ -25,6 +26,7 @@ export async function recordClocking(
   );
   await lastClocking.set({ id, type, at: serverTime() });
   void beginTrack();
+  return id;
 }
 
 /** The server's latest record may be from another phone or a card, or have a corrected time. */

@@ -1,9 +1,11 @@
 import type { TrackPoint } from '@watchround/core/routes/tracks';
+import { isGoodFix } from '@watchround/core/rules/checkpoint';
 import { isNextPoint, TRACK_INTERVAL_MS } from '@watchround/core/rules/track';
+import { between, SECOND } from '@watchround/core/time';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { services, type Fix } from '@/lib/appServices';
-import { dutiesAt } from '@/lib/stores/dutyStore';
+import { dutiesAt, findActiveRun, lastGoodFix } from '@/lib/stores/dutyStore';
 import { memberStore, useShelf } from '@/lib/stores/memberStore';
 import { useSession } from '@/lib/stores/sessionStore';
 import { serverTime } from '@/lib/utils/clock';
@@ -12,6 +14,8 @@ import { translate } from '@/lib/utils/text';
 import { outbox, waitingIds } from './outbox/queue';
 import { currentPosition, holdPosition, toPosition, useLatestFix } from './position';
 
+const GOOD_FIX_INTERVAL_MS = 5 * SECOND;
+
 /** `foreground` means that the track pauses whenever the app is out of sight. */
 export const useTrackingMode = create<'off' | 'foreground' | 'background'>(() => 'off');
 export const lastTrackPoint = memberStore<TrackPoint | null>('trackPoint', null);
@@ -19,8 +23,18 @@ export const lastTrackPoint = memberStore<TrackPoint | null>('trackPoint', null)
 const mayTrack = (at: string) =>
   !!useSession.getState().profile?.trackConsent && dutiesAt(at).length > 0;
 
+/** Stores the fix that an indoor checkpoint may use. It stays on the device until such a scan. */
+async function storeGoodFix(point: TrackPoint): Promise<void> {
+  const run = findActiveRun(point.at);
+  if (!run || !isGoodFix(point)) return;
+  const stored = lastGoodFix.get();
+  if (stored?.runId === run.id && between(stored.at, point.at) < GOOD_FIX_INTERVAL_MS) return;
+  await lastGoodFix.set({ ...point, runId: run.id });
+}
+
 async function recordFix(fix: Fix): Promise<void> {
   const point = { ...toPosition(fix), at: serverTime(fix.takenAt) };
+  await storeGoodFix(point);
   if (!mayTrack(point.at) || !isNextPoint(lastTrackPoint.get(), point)) return;
   await outbox().addTrackPoint(point, [...dutiesAt(point.at), ...waitingIds('consent.title')]);
   await lastTrackPoint.set(point);

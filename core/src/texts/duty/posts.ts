@@ -2,6 +2,7 @@ import type { TextTable } from '../textTable';
 
 export const posts = {
   addFirst: ['There are no posts yet. Add one under Posts.', '还没有岗点，请先在“岗点”中添加。'],
+  all: ['All posts', '全部岗点'],
   edit: ['Edit post', '编辑岗点'],
   empty: ['No posts yet', '暂无岗点'],
   emptyHint: [

@@ -4,6 +4,8 @@ export const incidents = {
   acknowledge: ['Acknowledge', '确认收到'],
   addCategory: ['Add a category', '添加类别'],
   addNote: ['Add a note', '添加跟进记录'],
+  allCategories: ['All categories', '全部类别'],
+  allSeverities: ['Any severity', '全部严重程度'],
   alreadyMoved: [
     'Someone else has just set this to {{state, text}}',
     '其他人刚将其改为“{{state, text}}”',
@@ -30,6 +32,7 @@ export const incidents = {
   categoryExists: ['There is already a category with this name', '已有同名类别'],
   categoryNameQuestion: ['What is the category called?', '类别叫什么名字？'],
   categoryQuestion: ['What kind of incident is it?', '是哪类事件？'],
+  clearFilters: ['Clear filters', '清除筛选'],
   criticalHint: ['Critical sounds an alarm for supervisors.', '选择“紧急”会向主管发出警报。'],
   description: ['Description', '事件描述'],
   duplicate: ['Duplicate: {{title}}', '重复上报：{{title}}'],

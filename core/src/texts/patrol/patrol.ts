@@ -11,7 +11,6 @@ export const patrol = {
   choosePoint: ['Which checkpoint are you at?', '您在哪个巡逻点？'],
   clearFilter: ['Show all patrols', '显示全部巡逻'],
   completeSummary: ['Every checkpoint was visited', '所有巡逻点均已到位'],
-  confirmPoint: ['Confirm checkpoint', '确认到位'],
   end: ['End patrol', '结束巡逻'],
   ended: ['Patrol end', '巡逻结束'],
   endedEarly: ['Ended early: {{reason}}', '提前结束：{{reason}}'],

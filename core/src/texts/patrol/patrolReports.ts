@@ -13,6 +13,7 @@ export const patrolReports = {
   empty: ['No patrols in this period', '该时段内没有巡逻'],
   exceptions: ['Exceptions', '异常情况'],
   excusedPoint: ['{{name}} not visited, excused: {{reason}}', '{{name}}未到位，已免责：{{reason}}'],
+  exportRuns: ['Export every patrol as CSV', '导出全部巡逻明细（CSV）'],
   groupBy: ['Group by', '分组方式'],
   issuedAt: ['Issued', '生成时间'],
   lowestFirst: ['Lowest first', '由低到高'],

@@ -35,6 +35,7 @@ export const routes = {
   moveUp: ['Move {{name}} up', '上移{{name}}'],
   nameQuestion: ['What is the route called?', '路线叫什么名字？'],
   new: ['New route', '新建路线'],
+  noCodes: ['No checkpoint on this route uses a QR code', '该路线没有使用二维码的巡逻点'],
   printCodes: ['Print QR codes', '打印二维码'],
   questionCount_one: ['{{count}} question', '{{count}} 个问题'],
   questionCount_other: ['{{count}} questions', '{{count}} 个问题'],

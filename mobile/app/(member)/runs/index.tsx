@@ -1,1 +1,6 @@
-export { RunsScreen as default } from '@/components/patrol/RunsScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { RunsScreen, type RunsScreenProps } from '@/components/patrol/RunsScreen';
+
+export default function RunsRoute() {
+  return <RunsScreen {...useLocalSearchParams<RunsScreenProps>()} />;
+}

@@ -1,13 +1,13 @@
 import type { Parsed } from '@watchround/core/route';
 import type { Checkpoint, patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
-import { hashCode } from '@watchround/core/rules/checkpoint';
+import { acceptsMethod, hashCode } from '@watchround/core/rules/checkpoint';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import { asJson, contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
-import { found, notFound } from '../../platform/refusal';
+import { conflict, found, notFound } from '../../platform/refusal';
 import { randomCode } from '../../platform/secrets';
 import { audit } from '../audit';
 import { postById } from '../posts';
@@ -165,7 +165,9 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
 
   async codeSheet(ctx, { routeId }) {
     const route = await getRoute(ctx, routeId);
+    const checkpoints = route.checkpoints.filter((checkpoint) => acceptsMethod(checkpoint, 'qr'));
+    if (checkpoints.length === 0) throw conflict('routes.noCodes');
     await audit(ctx, 'audit.codesPrinted', { name: route.name });
-    return codeSheet(ctx.company.name, route);
+    return codeSheet(ctx.company.name, { ...route, checkpoints });
   },
 };

@@ -1,0 +1,1 @@
+export { IncidentCategoriesScreen as default } from '@/components/incidents/IncidentCategoriesScreen';

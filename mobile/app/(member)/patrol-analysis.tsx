@@ -1,0 +1,1 @@
+export { PatrolAnalysisScreen as default } from '@/components/patrol/PatrolAnalysisScreen';

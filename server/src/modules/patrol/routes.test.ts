@@ -1,0 +1,45 @@
+import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
+import { expect } from 'vitest';
+import { listPrintedCodes, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
+import { createPatrolRoute, startPatrol } from '../../../../test/support/patrolFixtures';
+import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
+import { test } from '../../../../test/support/serverTest';
+
+test('a route is sent to the phone without its codes', async ({ company }) => {
+  const { routeId, codes } = await createPatrolRoute(company);
+  const { body } = await company.guard.send(patrolRouteRoutes.get, { routeId });
+  expect(body).toContain(codes[0].name);
+  expect(body).not.toContain(codes[0].code);
+});
+
+test('editing a route does not change a run that has begun', async ({ company }) => {
+  const { routeId, codes, getRun } = await startPatrol(company);
+  const runBefore = await getRun();
+  await company.supervisor.call(patrolRouteRoutes.update, {
+    routeId,
+    name: 'Renamed',
+    postId: company.post.id,
+    checkpoints: [{ ...codes[1], method: 'face' }],
+  });
+  expect(await getRun()).toEqual(runBefore);
+});
+
+test('a new run accepts the replacement of a code, and not the old one', async ({ company }) => {
+  const { guard, supervisor } = company;
+  const { routeId, codes } = await createPatrolRoute(company);
+  await supervisor.call(patrolRouteRoutes.replaceCode, { routeId, checkpointId: codes[0].id });
+  const [replacement, unchanged] = await listPrintedCodes(guard.server, routeId);
+  const runId = await startRun(guard, routeId);
+  expect((await scanCheckpoint(guard, runId, codes[0])).outcome).toBe('wrong_route');
+  expect((await scanCheckpoint(guard, runId, replacement)).outcome).toBe('hit');
+  expect(unchanged).toEqual(codes[1]);
+});
+
+test.skipIf(isProgramMissing('pdftotext'))(
+  'the code sheet names each checkpoint',
+  async ({ company }) => {
+    const { routeId } = await createPatrolRoute(company, [{}, { name: '东门' }]);
+    const { rawPayload } = await company.supervisor.send(patrolRouteRoutes.codeSheet, { routeId });
+    expect(extractPdfText(rawPayload)).toMatch(/1\. Door.*2\. 东门/s);
+  },
+);
