@@ -2,8 +2,8 @@ import { z } from 'zod';
 import type { Role } from './roles';
 import type { Topic } from './topics';
 
-/** `account` is anyone signed in, even without a company. */
-export type Audience = 'public' | 'account' | readonly Role[];
+/** `account` is anyone signed in, even without a company. `device` takes a device's credential. */
+export type Audience = 'public' | 'account' | 'device' | readonly Role[];
 
 export interface Route {
   summary: string;

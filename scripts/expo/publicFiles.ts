@@ -3,6 +3,7 @@ import path from 'node:path';
 
 /** Files that the web app loads by URL, by their name under `public/`. */
 const PUBLIC_FILES: Record<string, string> = {
+  'hls.js': 'node_modules/hls.js/dist/hls.light.min.js',
   'pdfjs/pdf.mjs': 'node_modules/pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdfjs/pdf.worker.mjs': 'node_modules/pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs/cmaps': 'node_modules/pdfjs-dist/cmaps',

@@ -1,5 +1,6 @@
 import { api } from '@watchround/core/api';
 import type { Route } from '@watchround/core/route';
+import { mountRoomSocket } from './modules/rooms/socket';
 import { Bus } from './platform/bus';
 import { openDatabase } from './platform/database';
 import { mountFeed } from './platform/feed';
@@ -26,6 +27,7 @@ export async function createServer(services: Services, webAppDirectory?: string)
   const runtime = await openRuntime(services);
   const app = await createHttpServer(runtime, webAppDirectory);
   await mountFeed(app, runtime);
+  mountRoomSocket(app, runtime);
   const byTable = handlers as unknown as Record<string, Record<string, AnyHandler>>;
   for (const [table, routes] of Object.entries(api)) {
     for (const [name, route] of Object.entries<Route>(routes)) {

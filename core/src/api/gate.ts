@@ -1,3 +1,6 @@
-export const gateApi = {};
+import { gateUnitRoutes } from '../routes/gateUnits';
+import { visitorRoutes } from '../routes/visitors';
 
-export type GateTopic = never;
+export const gateApi = { gateUnits: gateUnitRoutes, visitors: visitorRoutes };
+
+export type GateTopic = 'gateUnits' | 'visitors';

@@ -1,1 +1,4 @@
-export const gateTexts = {};
+import { gate } from './gate/gate';
+import { gateUnits } from './gate/gateUnits';
+
+export const gateTexts = { gate, gateUnits };

@@ -1,4 +1,5 @@
 import { authRoutes } from '@watchround/core/routes/auth';
+import { GateUnitLink } from '@/components/gate/GateUnitLink';
 import { Card } from '@/components/ui/Card';
 import { services } from '@/lib/appServices';
 import { useText } from '@/lib/hooks/useText';
@@ -23,6 +24,7 @@ export function SignInScreen() {
         </Card>
       )}
       <ServerAddressRow serverUrl={serverUrl} />
+      {!!serverUrl && <GateUnitLink />}
     </AuthPage>
   );
 }

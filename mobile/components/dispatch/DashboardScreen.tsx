@@ -3,6 +3,7 @@ import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AttendanceCard } from '@/components/attendance/AttendanceCard';
+import { DashboardCameras } from '@/components/cameras/DashboardCameras';
 import { IncidentCard } from '@/components/incidents/IncidentCard';
 import { SectionTitle } from '@/components/ui/Card';
 import { DayStepper } from '@/components/ui/DayStepper';
@@ -75,6 +76,7 @@ export function DashboardScreen() {
         <DayStepper day={day} onChange={setDay} />
       </Grid>
       <DashboardCounts day={day} />
+      <DashboardCameras />
       <Grid minColumnWidth={400}>
         <Column>
           <SectionTitle title={t('attendance.title')} />

@@ -3,6 +3,7 @@ import { SECOND } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { CallButtons } from '@/components/calls/CallButtons';
 import { IncidentCard } from '@/components/incidents/IncidentCard';
 import { List } from '@/components/ui/List';
 import { ActionBar, Screen } from '@/components/ui/Screen';
@@ -61,6 +62,7 @@ export function DispatchScreen() {
                 isSelected
                 onPress={() => router.push(`/people/${selectedGuard.id}`)}
               />
+              <CallButtons memberId={selectedGuard.id} />
             </ActionBar>
           )}
           {tab === 'guards' ? (

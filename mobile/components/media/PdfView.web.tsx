@@ -3,27 +3,16 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { LoadingIndicator } from '@/components/ui/QueryView';
 import { shadow, space } from '@/constants/theme';
+import { loadScript } from '@/lib/utils/loadScript';
 import { publicFile } from '@/lib/utils/publicFile';
 import type { PdfViewProps } from './PdfView';
 
 const CANVAS_WIDTH = 1500;
 
-let libraryPromise: Promise<typeof PdfJs> | undefined;
-
 /** Metro cannot bundle pdf.js, so it loads as a module script, which sets `window.pdfjsLib`. */
-function loadLibrary(): Promise<typeof PdfJs> {
-  return (libraryPromise ??= new Promise((resolve, reject) => {
-    const script = Object.assign(document.createElement('script'), {
-      type: 'module',
-      src: publicFile('pdfjs/pdf.mjs'),
-    });
-    script.onload = () => resolve((window as unknown as { pdfjsLib: typeof PdfJs }).pdfjsLib);
-    script.onerror = (error) => {
-      libraryPromise = undefined;
-      reject(error);
-    };
-    document.head.append(script);
-  }));
+async function loadLibrary(): Promise<typeof PdfJs> {
+  await loadScript('pdfjs/pdf.mjs', 'module');
+  return (window as unknown as { pdfjsLib: typeof PdfJs }).pdfjsLib;
 }
 
 async function loadDocument(url: string): Promise<PdfJs.PDFDocumentProxy> {

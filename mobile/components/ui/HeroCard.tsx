@@ -29,7 +29,7 @@ export function HeroCard({ caption, detail, children }: Props & { children: Reac
   );
 }
 
-function formatElapsed(elapsedMs: number): string {
+export function formatElapsed(elapsedMs: number): string {
   const parts = [elapsedMs / HOUR, (elapsedMs % HOUR) / MINUTE, (elapsedMs % MINUTE) / SECOND];
   return parts.map((part) => String(Math.floor(part)).padStart(2, '0')).join(':');
 }

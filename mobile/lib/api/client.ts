@@ -22,6 +22,7 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     sessionId?: string;
     isSecondTry?: boolean;
+    deviceCredential?: string;
   }
 }
 
@@ -63,7 +64,9 @@ const needsToken = (url = '') => !url.startsWith('/auth/');
 
 client.interceptors.request.use(async (config) => {
   config.baseURL = serverUrl();
-  if (needsToken(config.url)) {
+  if (config.deviceCredential) {
+    config.headers.setAuthorization(`Bearer ${config.deviceCredential}`);
+  } else if (needsToken(config.url)) {
     config.sessionId ??= currentClaims()?.sessionId;
     config.headers.setAuthorization(`Bearer ${await freshAccessToken()}`);
     // What one member began must never go out under the next one's name.
@@ -118,3 +121,12 @@ export const send = async <Reply>({ method, url, body }: HttpRequest): Promise<R
 
 export const request = <R extends Route>(route: R, input: Input<R>): Promise<Output<R>> =>
   send(toRequest(route, input));
+
+export async function requestAsDevice<R extends Route>(
+  deviceCredential: string,
+  route: R,
+  input: Input<R>,
+): Promise<Output<R>> {
+  const { method, url, body } = toRequest(route, input);
+  return (await client.request<Output<R>>({ method, url, data: body, deviceCredential })).data;
+}

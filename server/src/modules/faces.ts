@@ -20,7 +20,7 @@ const templatesOf = ({ db }: Context, memberId: string) =>
     .orderBy('createdAt')
     .execute();
 
-async function readPhoto(worker: Worker, photoId: string): Promise<FaceReading> {
+export async function readFace(worker: Worker, photoId: string): Promise<FaceReading> {
   const file = await worker.transact((ctx) => storedFile(ctx, photoId));
   return worker.runtime.faceEngine.read(await bytesOf(file));
 }
@@ -31,7 +31,7 @@ export async function checkFace(
   memberId: string,
   photoId: string,
 ): Promise<FaceVerdict> {
-  const reading = await readPhoto(worker, photoId);
+  const reading = await readFace(worker, photoId);
   if (reading.outcome !== 'face') return 'no_face';
   const templates = await worker.transact((ctx) => templatesOf(ctx, memberId));
   const comparable = templates.filter(({ model }) => model === reading.model);
@@ -76,7 +76,7 @@ export const faceHandlers: Handlers<typeof faceRoutes> = {
   add: {
     async detached(call, { memberId, photoId }) {
       await call.transact((ctx) => assertMayEnrol(ctx, memberId));
-      const reading = await readPhoto(call, photoId);
+      const reading = await readFace(call, photoId);
       return call.transact(async (ctx) => {
         // Again, since consent may have been withdrawn while the engine worked.
         const { name } = await assertMayEnrol(ctx, memberId);

@@ -1,5 +1,6 @@
 import type { FeedEvent } from '@watchround/core/events';
 import type { Role } from '@watchround/core/roles';
+import type { RoomEvent } from '@watchround/core/rooms';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
@@ -8,13 +9,15 @@ import type { Logger } from 'pino';
 export interface Recipients {
   roles?: readonly Role[];
   memberIds?: readonly string[];
+  /** Room sockets, which receive only `RoomEvent`s. */
+  connectionIds?: readonly string[];
 }
 
 export interface Envelope {
   companyId: string;
   to: Recipients;
   /** `disconnect` closes the recipients' sockets, so that their access is checked again. */
-  event: FeedEvent | { type: 'disconnect' };
+  event: FeedEvent | RoomEvent | { type: 'disconnect' };
 }
 
 const CHANNEL = 'watchround';

@@ -15,7 +15,9 @@ import type { Runtime } from './runtime';
 
 const SUBSCRIBE_WITHIN_MS = 10_000;
 const MAX_UNREAD_BYTES = 4_000_000;
-const CLOSE_POLICY = 1008;
+// The largest message is a session description on the room socket.
+const MAX_MESSAGE_BYTES = 65_536;
+export const CLOSE_POLICY = 1008;
 
 interface Listener {
   socket: WebSocket;
@@ -102,6 +104,6 @@ export async function mountFeed(app: FastifyInstance, runtime: Runtime): Promise
   }, HEARTBEAT_MS);
   app.addHook('onClose', async () => clearInterval(heartbeat));
 
-  await app.register(websocket, { options: { maxPayload: 4096 } });
+  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   app.get(FEED_PATH, { websocket: true }, (socket) => accept(runtime, listeners, socket));
 }

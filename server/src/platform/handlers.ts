@@ -1,6 +1,7 @@
 import type { Download, Output, Parsed, Route, RouteTable } from '@watchround/core/route';
 import type { FastifyRequest } from 'fastify';
 import type { Caller, MemberContext } from './context';
+import type { DeviceClaims } from './devices';
 import type { StoredFile } from './files';
 import type { Runtime } from './runtime';
 
@@ -8,6 +9,8 @@ import type { Runtime } from './runtime';
 export interface Call {
   runtime: Runtime;
   caller: Caller;
+  /** Set on a `device` route. `transactAsDevice` checks its kind and that it is not revoked. */
+  device: DeviceClaims | null;
   request: FastifyRequest;
   /** Opens a transaction as the caller, after checking them against the route's audience. */
   transact<T>(work: (ctx: MemberContext) => Promise<T>): Promise<T>;

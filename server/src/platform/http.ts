@@ -9,24 +9,25 @@ import { openApiDocument } from './openapi';
 import { notFound } from './refusal';
 import type { Runtime } from './runtime';
 
-// The page may load nothing from other hosts. WASM decodes QR codes; blobs hold unsent media.
-const contentSecurityPolicy = {
+// The page may load only site video from another host. WASM decodes QR codes; blobs hold unsent media.
+const createContentSecurityPolicy = (videoOrigins: string[]) => ({
   directives: {
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     styleSrc: ["'self'", "'unsafe-inline'"],
     fontSrc: ["'self'", 'data:'],
     imgSrc: ["'self'", 'data:', 'blob:'],
-    mediaSrc: ["'self'", 'data:', 'blob:'],
-    connectSrc: ["'self'", 'data:', 'blob:'],
+    mediaSrc: ["'self'", 'data:', 'blob:', ...videoOrigins],
+    connectSrc: ["'self'", 'data:', 'blob:', ...videoOrigins],
     workerSrc: ["'self'", 'blob:'],
     upgradeInsecureRequests: null,
   },
-};
+});
 
 async function serveWebApp(
   app: FastifyInstance,
-  { directory }: { directory: string },
+  { directory, hlsUrl }: { directory: string; hlsUrl: string | undefined },
 ): Promise<void> {
+  const contentSecurityPolicy = createContentSecurityPolicy(hlsUrl ? [new URL(hlsUrl).origin] : []);
   await app.register(helmet, { contentSecurityPolicy });
   await app.register(serveStatic, { root: directory, preCompressed: true });
   // The app has one page, and routes by itself.
@@ -61,7 +62,11 @@ export async function createHttpServer(runtime: Runtime, webAppDirectory?: strin
   app.get('/openapi.json', async () => (document ??= openApiDocument(runtime.settings.PUBLIC_URL)));
   if (webAppDirectory) {
     app.get('/', (_, reply) => reply.redirect('/app/'));
-    await app.register(serveWebApp, { prefix: '/app', directory: webAppDirectory });
+    await app.register(serveWebApp, {
+      prefix: '/app',
+      directory: webAppDirectory,
+      hlsUrl: runtime.settings.MEDIAMTX_HLS_URL,
+    });
   }
   return app;
 }

@@ -4,6 +4,7 @@ import { issueWording } from '@watchround/core/errors';
 import { languageOf, translator } from '@watchround/core/translate';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { asMember, type Caller } from './context';
+import { verifyDeviceCredential } from './devices';
 import { BadInput } from './errorReplies';
 import { sendFile, type StoredFile } from './files';
 import type { Call } from './handlers';
@@ -16,15 +17,15 @@ export type AnyHandler = Run | { detached: Run };
 // A smaller difference is the request's travel time, not a wrong clock.
 const CLOCK_NOISE_MS = 10_000;
 
+const getBearerToken = ({ headers }: FastifyRequest): string =>
+  headers.authorization?.slice('Bearer '.length) ?? '';
+
 function callerOf(runtime: Runtime, route: Route, request: FastifyRequest): Caller {
-  const { authorization = '', 'accept-language': language } = request.headers;
+  const hasAccount = route.audience !== 'public' && route.audience !== 'device';
   const offset = runtime.clock.now() - Date.parse(String(request.headers[DEVICE_TIME_HEADER]));
   return {
-    claims:
-      route.audience === 'public'
-        ? null
-        : runtime.secrets.claimsOf(authorization.slice('Bearer '.length)),
-    language: languageOf(language),
+    claims: hasAccount ? runtime.secrets.claimsOf(getBearerToken(request)) : null,
+    language: languageOf(request.headers['accept-language']),
     get address() {
       return request.ip;
     },
@@ -40,7 +41,9 @@ function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
       ctx.live.changed(...(route.changes ?? []));
       return work(ctx);
     });
-  return { runtime, caller, request, transact };
+  const device =
+    route.audience === 'device' ? verifyDeviceCredential(runtime, getBearerToken(request)) : null;
+  return { runtime, caller, device, request, transact };
 }
 
 function inputOf(route: Route, { request, caller }: Call): unknown {

@@ -1,0 +1,6 @@
+import { useLocalSearchParams } from 'expo-router';
+import { EditMeetingScreen } from '@/components/meetings/MeetingFormScreens';
+
+export default function EditMeetingRoute() {
+  return <EditMeetingScreen {...useLocalSearchParams<{ meetingId: string }>()} />;
+}

@@ -1,0 +1,1 @@
+export { NewMeetingScreen as default } from '@/components/meetings/MeetingFormScreens';

@@ -1,0 +1,1 @@
+export { GateUnitScreen as default } from '@/components/gate/GateUnitScreen';

@@ -1,0 +1,151 @@
+import { admins } from '@watchround/core/roles';
+import { cameraDetails, cameraRoutes, type Camera } from '@watchround/core/routes/cameras';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { FormDialog } from '@/components/forms/FormDialog';
+import { PostField } from '@/components/forms/PostField';
+import { TextField } from '@/components/forms/TextField';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Layout';
+import { List } from '@/components/ui/List';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useDialog } from '@/lib/hooks/useDialog';
+import { useHasRole } from '@/lib/hooks/useMe';
+import { usePolling } from '@/lib/hooks/usePolling';
+import { usePages } from '@/lib/hooks/useRead';
+import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { announceSuccess } from '@/lib/services/outcome';
+import { ask } from '@/lib/stores/questionStore';
+import { CAMERA_POLL_MS, CameraTile } from './CameraTile';
+
+interface PublishAddress {
+  publishUrl: string | null;
+}
+
+function PublishAddressDialog({ publishUrl, onClose }: PublishAddress & { onClose(): void }) {
+  const t = useText();
+  return (
+    <Dialog
+      title={t('cameras.address')}
+      onClose={onClose}
+      buttons={
+        <>
+          {publishUrl !== null && (
+            <Button
+              grow
+              icon="content-copy"
+              label={t('common.copy')}
+              onPress={() =>
+                setStringAsync(publishUrl).then(() => announceSuccess(t('common.copied')))
+              }
+            />
+          )}
+          <Button grow kind="filled" label={t('common.done')} onPress={onClose} />
+        </>
+      }
+    >
+      <Text>{t(publishUrl ? 'cameras.addressHint' : 'cameras.noAddress')}</Text>
+      {publishUrl !== null && (
+        <Text variant="strong" selectable>
+          {publishUrl}
+        </Text>
+      )}
+    </Dialog>
+  );
+}
+
+function NewCameraDialog({
+  onAddress,
+  onClose,
+}: {
+  onAddress(address: PublishAddress): void;
+  onClose(): void;
+}) {
+  const t = useText();
+  const form = useSchemaForm(cameraDetails, { name: '', postId: '' });
+  const createCamera = useWrite(cameraRoutes.create);
+  return (
+    <FormDialog
+      title={t('cameras.add')}
+      form={form}
+      onSubmit={(details) => createCamera(details).then(onAddress)}
+      onClose={onClose}
+    >
+      <PostField control={form.control} name="postId" label={t('cameras.postQuestion')} />
+      <TextField control={form.control} name="name" label={t('cameras.nameQuestion')} />
+    </FormDialog>
+  );
+}
+
+function CameraActions({
+  camera: { id: cameraId, name },
+  onAddress,
+}: {
+  camera: Camera;
+  onAddress(address: PublishAddress): void;
+}) {
+  const t = useText();
+  const rotateSecret = useWrite(cameraRoutes.rotateSecret);
+  const removeCamera = useWrite(cameraRoutes.remove);
+
+  async function confirmRotation(): Promise<void> {
+    if (await ask({ title: name, text: t('cameras.rotateWarning'), yes: t('cameras.rotate') }))
+      onAddress(await rotateSecret({ cameraId }));
+  }
+
+  async function confirmRemoval(): Promise<void> {
+    if (
+      await ask({
+        title: t('common.removeNamed', { name }),
+        text: t('cameras.removeWarning'),
+        yes: t('common.remove'),
+      })
+    )
+      await removeCamera({ cameraId });
+  }
+
+  return (
+    <Row wrap>
+      <Button grow label={t('cameras.rotate')} onPress={confirmRotation} />
+      <Button grow label={t('common.remove')} onPress={confirmRemoval} />
+    </Row>
+  );
+}
+
+export function CamerasScreen() {
+  const t = useText();
+  const isAdmin = useHasRole(admins);
+  const dialog = useDialog();
+  const [address, setAddress] = useState<PublishAddress>();
+  const query = usePages(cameraRoutes.list, {});
+  usePolling(query, CAMERA_POLL_MS);
+  return (
+    <Screen
+      title={t('cameras.title')}
+      layout="fill"
+      footer={
+        isAdmin && (
+          <Button kind="main" icon="video-call" label={t('cameras.add')} onPress={dialog.open} />
+        )
+      }
+    >
+      <List
+        query={query}
+        empty={{ icon: 'videocam-off', title: t('cameras.empty'), hint: t('cameras.emptyHint') }}
+        renderItem={(camera) => (
+          <CameraTile key={camera.id} camera={camera}>
+            {isAdmin && <CameraActions camera={camera} onAddress={setAddress} />}
+          </CameraTile>
+        )}
+      />
+      {dialog.isOpen && <NewCameraDialog onAddress={setAddress} onClose={dialog.close} />}
+      {address && !dialog.isOpen && (
+        <PublishAddressDialog {...address} onClose={() => setAddress(undefined)} />
+      )}
+    </Screen>
+  );
+}

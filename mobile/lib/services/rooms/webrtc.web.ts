@@ -1,0 +1,3 @@
+export const canShareScreen = Boolean(navigator.mediaDevices?.getDisplayMedia);
+
+export const releaseTrack = (track: MediaStreamTrack): void => track.stop();
