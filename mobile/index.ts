@@ -6,6 +6,7 @@ import { createApp } from '@/lib/createApp';
 import { devicePosition } from '@/lib/services/devicePosition';
 import { builtInServerUrl } from '@/lib/services/serverUrl';
 import { registerServiceWorker } from '@/lib/services/serviceWorker';
+import { pushTransport } from './transports/push';
 
 registerServiceWorker();
 registerRootComponent(
@@ -13,6 +14,7 @@ registerRootComponent(
     serverUrl: builtInServerUrl(),
     position: devicePosition,
     CodeReader: CameraCodeReader,
+    push: pushTransport,
     tileContexts: [require.context('./assets/tiles', true, /\.(png|json)$/)],
   }),
 );

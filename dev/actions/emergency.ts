@@ -1,5 +1,8 @@
 import type { Place } from '@watchround/core/fields';
+import type { Input } from '@watchround/core/route';
 import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { emergencyRoutes } from '@watchround/core/routes/emergencies';
+import { emergencyResponseRoutes } from '@watchround/core/routes/emergencyResponse';
 import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '../server/apiClient';
 import { createPosition } from './duty';
@@ -14,3 +17,32 @@ export async function raiseSos(member: ApiClient, location?: Place): Promise<str
   });
   return id;
 }
+
+/** Returns the emergency's id. */
+export async function startEmergency(
+  commander: ApiClient,
+  incidentId: string,
+  details: Partial<Input<typeof emergencyRoutes.start>> = {},
+): Promise<string> {
+  return (
+    await commander.call(emergencyRoutes.start, {
+      incidentId,
+      planId: null,
+      level: 3,
+      isDrill: false,
+      ...details,
+    })
+  ).id;
+}
+
+export const reportResponderState = (
+  responder: ApiClient,
+  emergencyId: string,
+  state: Input<typeof emergencyResponseRoutes.setState>['state'],
+) =>
+  responder.call(emergencyResponseRoutes.setState, {
+    id: randomUUID(),
+    emergencyId,
+    state,
+    at: responder.server.getTime(),
+  });

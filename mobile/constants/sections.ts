@@ -30,6 +30,8 @@ const groups: Group[] = [
       { name: 'dispatch', title: 'dispatch.title', icon: 'map', roles: overseers },
       { name: 'dashboard', title: 'dashboard.title', icon: 'dashboard', roles: overseers },
       { name: 'incidents', title: 'incidents.title', icon: 'report', roles: overseers },
+      { name: 'emergencies', title: 'emergencies.title', icon: 'emergency', roles: overseers },
+      { name: 'alarms', title: 'alarms.title', icon: 'notifications-active', roles: overseers },
       { name: 'attendance', title: 'attendance.title', icon: 'how-to-reg', roles: overseers },
       { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: overseers },
     ],
@@ -63,6 +65,14 @@ const groups: Group[] = [
     sections: [
       { name: 'incidents', title: 'incidents.title', icon: 'report', roles: ['guard', 'gate'] },
       { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: ['guard'] },
+      {
+        name: 'emergencies',
+        title: 'emergencies.title',
+        icon: 'emergency',
+        roles: ['guard', 'gate'],
+      },
+      { name: 'plans', title: 'plans.title', icon: 'menu-book', roles: fieldStaff },
+      { name: 'sos', title: 'sos.title', icon: 'sos', roles: fieldStaff },
       { name: 'inbox', title: 'inbox.title', icon: 'notifications', roles },
       { name: 'settings', title: 'settings.title', icon: 'settings', roles },
     ],

@@ -1,5 +1,6 @@
 import type { Position } from '@watchround/core/fields';
 import type { ComponentType } from 'react';
+import type { PushService } from './services/pushService';
 
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
@@ -42,6 +43,7 @@ export interface AppServices {
   serverUrl: string;
   position: PositionSource;
   CodeReader: ComponentType<CodeReaderProps>;
+  push: PushService;
   tileContexts: AssetContext[];
 }
 

@@ -1,3 +1,5 @@
+import './pushHandlers';
+
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the web build. */
 declare const BUILD: { version: string; files: string[] };
@@ -30,5 +32,3 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(fetch(request).catch(() => kept('index.html')));
   else if (addresses.includes(request.url)) event.respondWith(kept(request.url));
 });
-
-export {};

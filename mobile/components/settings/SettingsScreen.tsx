@@ -15,6 +15,7 @@ import { signOut } from '@/lib/services/lifecycle';
 import { useOutboxItems } from '@/lib/services/outbox/queue';
 import { ask } from '@/lib/stores/questionStore';
 import { ConsentCard } from './Consent';
+import { NotificationsCard } from './NotificationsCard';
 import { ProfileCard } from './ProfileCard';
 
 export function SettingsScreen() {
@@ -60,6 +61,7 @@ export function SettingsScreen() {
           onChange={changeLanguage}
         />
       </Card>
+      <NotificationsCard />
       <ConsentCard
         answers={{ faceConsent: !!me.faceConsent, trackConsent: !!me.trackConsent }}
         onChange={changeConsent}

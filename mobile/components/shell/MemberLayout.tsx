@@ -1,8 +1,12 @@
 import { Stack } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { AlarmBanners, AlarmOverlay } from '@/components/alarms/AlarmBanners';
+import { SosButton } from '@/components/alarms/SosButton';
+import { SosCountdown, useVolumeKeySos } from '@/components/alarms/VolumeKeySos';
 import { CallHost } from '@/components/calls/CallHost';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Column } from '@/components/ui/Layout';
+import { OverlayContext } from '@/components/ui/OverlayHost';
 import { QueryView } from '@/components/ui/QueryView';
 import { ShellContext } from '@/components/ui/ScreenHeader';
 import { useDutyPrefetch } from '@/lib/hooks/useDutyPrefetch';
@@ -11,16 +15,36 @@ import { ProfileContext } from '@/lib/hooks/useMe';
 import { useNotices } from '@/lib/hooks/useNotices';
 import { useOfficePrefetch } from '@/lib/hooks/useOfficePrefetch';
 import { useProfile } from '@/lib/hooks/useProfile';
+import { usePush } from '@/lib/hooks/usePush';
+import { usePlansPrefetch, useSiren } from '@/lib/hooks/useRingingAlarms';
 import { SectionGate } from './RoleGate';
 import { Sidebar } from './Sidebar';
 
-const shell = { banners: <SyncBanner /> };
+const shell = {
+  actions: <SosButton />,
+  banners: (
+    <>
+      <AlarmBanners />
+      <SyncBanner />
+    </>
+  ),
+};
+const dialogOverlay = (
+  <>
+    <AlarmOverlay />
+    <SosCountdown />
+  </>
+);
 
 /** Hooks that run on every screen. A separate component, so that their updates render nothing else. */
 function BackgroundHooks() {
   useNotices();
   useDutyPrefetch();
   useOfficePrefetch();
+  usePlansPrefetch();
+  usePush();
+  useSiren();
+  useVolumeKeySos();
   return null;
 }
 
@@ -36,20 +60,23 @@ export function MemberLayout() {
   return (
     <ProfileContext value={profile.data}>
       <BackgroundHooks />
-      <ShellContext value={shell}>
-        <View style={styles.columns}>
-          {isDesktop && <Sidebar />}
-          <Column gap="none" grow role="main">
-            <Stack
-              screenOptions={{ headerShown: false }}
-              screenLayout={({ route, children }) => (
-                <SectionGate routeName={route.name}>{children}</SectionGate>
-              )}
-            />
-          </Column>
-        </View>
-      </ShellContext>
-      <CallHost />
+      <OverlayContext value={dialogOverlay}>
+        <ShellContext value={shell}>
+          <View style={styles.columns}>
+            {isDesktop && <Sidebar />}
+            <Column gap="none" grow role="main">
+              <Stack
+                screenOptions={{ headerShown: false }}
+                screenLayout={({ route, children }) => (
+                  <SectionGate routeName={route.name}>{children}</SectionGate>
+                )}
+              />
+            </Column>
+          </View>
+        </ShellContext>
+        <CallHost />
+      </OverlayContext>
+      <SosCountdown />
     </ProfileContext>
   );
 }

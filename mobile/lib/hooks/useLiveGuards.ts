@@ -27,17 +27,23 @@ function useFeedFixes(): Map<string, TrackPoint> {
   return snapshot;
 }
 
-/** Everyone on duty, with positions that follow the feed. */
-export function useLiveGuards(): ReadResult<GuardOnDuty[]> {
-  const { data, error, refetch } = useRead(dispatchRoutes.guards, {});
+/** Replaces each guard's `fix` when the feed has a newer one. */
+export function useLivePositions<Guard extends GuardOnDuty>(
+  guards: Guard[] | undefined,
+): Guard[] | undefined {
   const feedFixes = useFeedFixes();
-  const guards = useMemo(
+  return useMemo(
     () =>
-      data?.map((guard) => {
+      guards?.map((guard) => {
         const fix = feedFixes.get(guard.id);
         return fix && fix.at > (guard.fix?.at ?? '') ? { ...guard, fix } : guard;
       }),
-    [data, feedFixes],
+    [guards, feedFixes],
   );
-  return { data: guards, error, refetch };
+}
+
+/** Everyone on duty, with positions that follow the feed. */
+export function useLiveGuards(): ReadResult<GuardOnDuty[]> {
+  const { data, error, refetch } = useRead(dispatchRoutes.guards, {});
+  return { data: useLivePositions(data), error, refetch };
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { openCache } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
+import { services } from '@/lib/appServices';
 import { openShelf } from '@/lib/stores/memberStore';
 import { claimsOf, saveSession, storedSession, useSession } from '@/lib/stores/sessionStore';
 import { inTurn } from '@/lib/utils/inTurn';
@@ -39,6 +40,8 @@ async function openMember(member: NonNullable<Claims['member']>): Promise<Stop> 
     () => foreground.remove(),
     () => feed.close(),
     startTracking(),
+    // The server drops the subscription with the session, so a failure here is harmless.
+    () => void services.push.unregister().catch(() => {}),
     closeCache,
     () => openShelf(null),
     () => saveSession({ profile: null }),

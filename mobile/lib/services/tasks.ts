@@ -1,6 +1,6 @@
-import { taskRoutes, type Task } from '@watchround/core/routes/tasks';
+import { taskRoutes, taskStates, type Task } from '@watchround/core/routes/tasks';
 import { deviceNow } from '@/lib/utils/clock';
-import { enqueueWrite, useOutboxItems } from './outbox/queue';
+import { enqueueWrite, useRecentItems } from './outbox/queue';
 
 export const advanceTask = (task: Task, state: 'doing' | 'done'): Promise<void> =>
   enqueueWrite(
@@ -10,10 +10,11 @@ export const advanceTask = (task: Task, state: 'doing' | 'done'): Promise<void> 
   );
 
 /** The task's state, including a change that is still queued. */
-export const useTaskState = (task: Task): Task['state'] =>
-  useOutboxItems(
-    (items) =>
-      (['done', 'doing'] as const).find((state) =>
-        items.some(({ id }) => id === `${task.id}-${state}`),
-      ) ?? task.state,
+export function useTaskState(task: Task): Task['state'] {
+  const recentIds = useRecentItems().map(({ id }) => id);
+  return (
+    taskStates.findLast(
+      (state) => state === task.state || recentIds.includes(`${task.id}-${state}`),
+    ) ?? task.state
   );
+}

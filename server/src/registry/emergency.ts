@@ -1,7 +1,28 @@
+import { checkCallJob } from '../modules/alarms/checkCalls';
+import { alarmHandlers } from '../modules/alarms/handlers';
 import { alarmAlertJob, escalationJob } from '../modules/alarms/ringing';
+import { emergencyCommandHandlers } from '../modules/emergencies/command';
+import { emergencyHandlers } from '../modules/emergencies/handlers';
+import { planHandlers } from '../modules/emergencies/plans';
+import { recallJob, responderAlertJob } from '../modules/emergencies/responders';
+import { emergencyResponseHandlers } from '../modules/emergencies/response';
 import { pushHandlers, pushJob } from '../modules/push';
 import type { Job } from '../platform/jobs';
 
-export const emergencyAreaHandlers = { push: pushHandlers };
+export const emergencyAreaHandlers = {
+  alarms: alarmHandlers,
+  emergencies: emergencyHandlers,
+  emergencyCommand: emergencyCommandHandlers,
+  emergencyResponse: emergencyResponseHandlers,
+  plans: planHandlers,
+  push: pushHandlers,
+};
 
-export const emergencyAreaJobs: Job[] = [alarmAlertJob, escalationJob, pushJob];
+export const emergencyAreaJobs: Job[] = [
+  alarmAlertJob,
+  checkCallJob,
+  escalationJob,
+  pushJob,
+  recallJob,
+  responderAlertJob,
+];

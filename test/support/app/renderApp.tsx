@@ -7,6 +7,7 @@ import { CameraCodeReader } from '@/components/device/CameraCodeReader';
 import { client } from '@/lib/api/client';
 import { createApp } from '@/lib/createApp';
 import { saveSession } from '@/lib/stores/sessionStore';
+import { localPush } from '../../../dev/phone/localPush';
 import { createExampleOutput, MemoryServer } from './memoryServer';
 
 const fixListeners = new Set();
@@ -16,6 +17,7 @@ jest.useFakeTimers();
 createApp(undefined, {
   serverUrl: 'https://watchround.invalid',
   CodeReader: CameraCodeReader,
+  push: localPush,
   tileContexts: [],
   position: {
     permission: { check: grantPermission, request: grantPermission },

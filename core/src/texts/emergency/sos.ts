@@ -5,6 +5,7 @@ export const sos = {
   checkCall: ['Check call', '平安确认'],
   checkCallDue: ['Check call: confirm by {{time}}', '平安确认：请在 {{time}} 前确认'],
   checkCallNext: ['Next check call at {{time}}', '下次平安确认：{{time}}'],
+  checkCallNotice: ['Check call: confirm that you are OK', '平安确认：请确认您是否安全'],
   checkCallQueued: ['Your confirmation is not delivered yet', '您的平安确认尚未送达'],
   confirmSafe: ['I am OK', '我很安全'],
   countdown: ['Sending SOS', '即将发出紧急求助'],

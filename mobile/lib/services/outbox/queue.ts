@@ -2,15 +2,37 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { toRequest, type Input, type Route } from '@watchround/core/route';
 import type { TextKey } from '@watchround/core/translate';
 import { create } from 'zustand';
+import { refreshReads } from '@/lib/api/cache';
 import { send } from '@/lib/api/client';
 import { newId } from '@/lib/utils/ids';
 import { translate } from '@/lib/utils/text';
+import { useFeedDown } from '../feed';
 import { discardFile } from '../files';
 import { uploadFile } from '../uploads';
 import type { LocalFile, NewItem, OutboxItem } from './item';
 import { Outbox } from './outbox';
 
+const REFETCH_ALLOWANCE_MS = 10_000;
+
 export const useOutboxItems = create<OutboxItem[]>(() => []);
+
+const useDeliveredItems = create<OutboxItem[]>(() => []);
+
+/** Queued items, and those delivered so recently that cached reads may not show them yet. */
+export const useRecentItems = (): OutboxItem[] => [...useDeliveredItems(), ...useOutboxItems()];
+
+async function deliverItem(item: OutboxItem): Promise<void> {
+  if (item.file) return uploadFile(item.file);
+  await send(item.request);
+  if (item.lane === 'track') return;
+  useDeliveredItems.setState((items) => [...items, item], true);
+  setTimeout(
+    () => useDeliveredItems.setState((items) => items.filter((other) => other !== item), true),
+    REFETCH_ALLOWANCE_MS,
+  );
+  // Normally the feed reports the change.
+  if (useFeedDown.getState()) void refreshReads();
+}
 
 let current: Outbox | undefined;
 
@@ -18,7 +40,7 @@ export function openOutbox(memberId: string): Promise<Outbox> {
   current = new Outbox({
     memberId,
     storage: AsyncStorage,
-    deliver: (item) => (item.file ? uploadFile(item.file) : send(item.request)),
+    deliver: deliverItem,
     discardFile,
     onChange: (items) => useOutboxItems.setState(items, true),
   });

@@ -3,7 +3,7 @@ import { plus, SECOND } from '@watchround/core/time';
 import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { reachableContacts } from '../auth/contacts';
-import { notify, type Message } from '../inbox';
+import type { Message } from '../inbox';
 import { memberById } from '../members/directory';
 import { enqueuePush } from '../push';
 import { createAlertJob, enqueueAlerts } from './alerts';

@@ -4,6 +4,7 @@ import { takeTurn } from '../../platform/database';
 import { conflict } from '../../platform/refusal';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
+import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
 import { reassignMeetings } from '../meetings/leavers';
 import { reassignOfficeWork } from '../office/leavers';
@@ -32,6 +33,7 @@ export async function changeRole(ctx: MemberContext, memberId: string, role: Rol
   await assertRoleAllowed(ctx, role);
   await assertAnotherAdmin(ctx, memberId);
   await updateMember(ctx, memberId, { role });
+  await reassignEmergencies(ctx, memberId);
   await audit(ctx, 'audit.roleChanged', { name: member.name, role: `people.role.${role}` });
   dropSockets(ctx, memberId);
 }
@@ -42,6 +44,7 @@ async function reassignOpenWork(
   leaver: { id: string; name: string },
 ): Promise<void> {
   await endAllDuty(ctx, leaver.id);
+  await reassignEmergencies(ctx, leaver.id);
   await reassignOpenTasks(ctx, leaver.id);
   await reassignOfficeWork(ctx, leaver.id);
   await reassignMeetings(ctx, leaver.id);

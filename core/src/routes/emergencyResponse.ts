@@ -1,0 +1,82 @@
+import { z } from 'zod';
+import { id, instant, optionalText } from '../fields';
+import { fieldStaff } from '../roles';
+import { nothing, type RouteTable } from '../route';
+import {
+  chosenPlan,
+  emergencyOrder,
+  emergencyStep,
+  emergencySummary,
+  responderState,
+} from './emergencies';
+import { MAX_CLIPS, MAX_PHOTOS } from './incidents';
+
+const assignment = emergencySummary.extend({
+  state: responderState,
+  plan: chosenPlan.nullable(),
+  steps: z.array(emergencyStep),
+  latestOrder: emergencyOrder.extend({ isRead: z.boolean() }).nullable(),
+});
+export type Assignment = z.infer<typeof assignment>;
+
+export const timelineNote = z.object({
+  note: optionalText(2000),
+  /** Set for a call to an outside service. */
+  serviceName: optionalText(80),
+  photoIds: z.array(id).max(MAX_PHOTOS).default([]),
+  clipIds: z.array(id).max(MAX_CLIPS).default([]),
+});
+
+/** A responder's writes are queued offline, so each ignores a repeat and is accepted after resolution. */
+export const emergencyResponseRoutes = {
+  listAssignments: {
+    summary: 'List the emergencies that I am called to, with my steps and the latest order',
+    method: 'GET',
+    path: '/me/emergencies',
+    audience: fieldStaff,
+    input: nothing,
+    output: z.array(assignment),
+    reads: ['emergencies'],
+  },
+  setState: {
+    summary: 'Accept or decline a call, or report progress',
+    method: 'POST',
+    path: '/emergencies/:emergencyId/response',
+    audience: fieldStaff,
+    input: z.object({
+      id,
+      emergencyId: id,
+      state: responderState.exclude(['called', 'released']),
+      at: instant,
+    }),
+    output: nothing,
+    changes: ['emergencies'],
+  },
+  completeStep: {
+    summary: 'Tick a step',
+    method: 'POST',
+    path: '/emergency-steps/:emergencyStepId/completion',
+    audience: fieldStaff,
+    input: z.object({ emergencyStepId: id, at: instant }),
+    output: nothing,
+    changes: ['emergencies'],
+  },
+  confirmOrder: {
+    summary: 'Confirm that I have read an order',
+    method: 'POST',
+    path: '/emergency-orders/:emergencyOrderId/receipt',
+    audience: fieldStaff,
+    input: z.object({ emergencyOrderId: id }),
+    output: nothing,
+    changes: ['emergencies'],
+  },
+  addNote: {
+    summary: 'Add a note, or a call to an outside service, to the timeline',
+    method: 'POST',
+    path: '/emergencies/:emergencyId/notes',
+    audience: fieldStaff,
+    input: timelineNote.extend({ id, emergencyId: id, at: instant }),
+    output: nothing,
+    changes: ['emergencies'],
+  },
+} as const satisfies RouteTable;

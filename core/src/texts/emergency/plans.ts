@@ -1,0 +1,30 @@
+import type { TextTable } from '../textTable';
+
+export const plans = {
+  addContact: ['Add a contact', '添加联系人'],
+  addStep: ['Add a step', '添加步骤'],
+  categoriesQuestion: ['Which incidents does it suit?', '适用于哪些事件？'],
+  contact: ['Contact', '联系人'],
+  contactName: ['Who is it?', '名称'],
+  contactPhone: ['Phone number', '电话号码'],
+  edit: ['Edit plan', '编辑预案'],
+  empty: ['No plans yet', '暂无预案'],
+  emptyHint: [
+    'A plan says who does what, and whom to call, when something goes wrong.',
+    '预案规定了突发情况下的分工和联系人。',
+  ],
+  fileQuestion: ['The plan as a PDF', '预案 PDF 文件'],
+  limitMinutes: ['Time limit in minutes', '时限（分钟）'],
+  new: ['New plan', '新建预案'],
+  plan: ['Plan', '预案'],
+  read: ['Read the plan', '阅读预案'],
+  removed: ['The plan has been removed', '该预案已删除'],
+  removeText: ['Emergencies that used it keep their copy.', '已使用该预案的应急事件会保留副本。'],
+  step: ['Step', '步骤'],
+  stepCount_one: ['{{count}} step', '{{count}} 个步骤'],
+  stepCount_other: ['{{count}} steps', '{{count}} 个步骤'],
+  steps: ['Steps', '步骤'],
+  title: ['Emergency plans', '应急预案'],
+  titleQuestion: ['What is the plan called?', '预案叫什么名字？'],
+  within: ['within {{minutes}} min', '{{minutes}} 分钟内'],
+} satisfies TextTable;

@@ -1,0 +1,1 @@
+export { EmergenciesScreen as default } from '@/components/emergencies/EmergenciesScreen';

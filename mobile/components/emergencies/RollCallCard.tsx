@@ -1,0 +1,39 @@
+import type { Emergency } from '@watchround/core/routes/emergencies';
+import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
+import { Card } from '@/components/ui/Card';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+
+export function RollCallCard({
+  emergency: { id: emergencyId, rollCall },
+}: {
+  emergency: Emergency;
+}) {
+  const t = useText();
+  const markPerson = useWrite(emergencyCommandRoutes.markRollCall);
+  const accountedCount = rollCall.filter((person) => person.isAccounted).length;
+  return (
+    <Card
+      title={t('emergencies.rollCall')}
+      accessory={<Pill tone="solid" label={`${accountedCount} / ${rollCall.length}`} />}
+    >
+      <Text colour="muted">
+        {t(rollCall.length > 0 ? 'emergencies.rollCallHint' : 'emergencies.rollCallEmpty')}
+      </Text>
+      {rollCall.map(({ id, name, isVisitor, isAccounted }) => (
+        <CheckboxRow
+          key={id}
+          label={name}
+          hint={isVisitor ? t('emergencies.visitor') : undefined}
+          isChecked={isAccounted}
+          onChange={(isChecked) =>
+            markPerson({ emergencyId, personId: id, isAccounted: isChecked })
+          }
+        />
+      ))}
+    </Card>
+  );
+}

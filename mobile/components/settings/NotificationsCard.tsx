@@ -1,0 +1,63 @@
+import { optionalPushKinds, pushRoutes } from '@watchround/core/routes/push';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { StatusRow } from '@/components/ui/StatusRow';
+import { services } from '@/lib/appServices';
+import { registerPush, usePushStatus } from '@/lib/hooks/usePush';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { openDeviceSettings } from '@/lib/services/permissions';
+
+export function NotificationsCard() {
+  const t = useText();
+  const status = usePushStatus() ?? 'off';
+  const updateSettings = useWrite(pushRoutes.updateSettings);
+  return (
+    <Card title={t('push.title')}>
+      <StatusRow
+        icon={status === 'on' ? 'notifications-active' : 'notifications-none'}
+        text={t(`push.status.${status}`)}
+      />
+      {(status === 'off' || status === 'noDistributor') && (
+        <Button kind="filled" label={t('push.enable')} onPress={() => registerPush(true)} />
+      )}
+      {status === 'blocked' && (
+        <Button label={t('device.openSettings')} onPress={openDeviceSettings} />
+      )}
+      {status === 'on' && (
+        <Button
+          label={t('push.sendTest')}
+          onPress={() => services.push.send('alarm', { body: t('push.testBody') })}
+        />
+      )}
+      <CheckboxRow
+        label={t('push.kind.alarm')}
+        hint={t('push.alwaysOn')}
+        isChecked
+        disabled
+        onChange={() => {}}
+      />
+      <QueryView query={useRead(pushRoutes.getSettings, {})}>
+        {({ mutedKinds }) =>
+          optionalPushKinds.map((kind) => (
+            <CheckboxRow
+              key={kind}
+              label={t(`push.kind.${kind}`)}
+              isChecked={!mutedKinds.includes(kind)}
+              onChange={(isOn) =>
+                updateSettings({
+                  mutedKinds: isOn
+                    ? mutedKinds.filter((other) => other !== kind)
+                    : [...mutedKinds, kind],
+                })
+              }
+            />
+          ))
+        }
+      </QueryView>
+    </Card>
+  );
+}

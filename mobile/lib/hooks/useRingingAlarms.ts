@@ -1,0 +1,37 @@
+import { fieldStaff, overseers } from '@watchround/core/roles';
+import { alarmRoutes, type Alarm } from '@watchround/core/routes/alarms';
+import { planRoutes } from '@watchround/core/routes/plans';
+import { useEffect } from 'react';
+import { useRecentItems } from '@/lib/services/outbox/queue';
+import { startSiren } from '@/lib/services/siren';
+import { serverTime } from '@/lib/utils/clock';
+import { useAssignments } from './useAssignments';
+import { useHasRole } from './useMe';
+import { useNow } from './useNow';
+import { useAlarmStatus } from './useOwnAlarm';
+import { useRead } from './useRead';
+
+export const useRingingAlarms = (): Alarm[] =>
+  useRead(alarmRoutes.listRinging, useHasRole(overseers) ? {} : null).data ?? [];
+
+/** The due time of a check call that still needs a confirmation, or null. */
+export function useDueCheckCall(): string | null {
+  const now = useNow();
+  const dueAt = useAlarmStatus()?.checkCallDueAt;
+  const confirmation = useRecentItems().findLast(({ label }) => label === 'sos.checkCall');
+  const confirmedAt = confirmation ? serverTime(Date.parse(confirmation.queuedAt)) : '';
+  return dueAt && dueAt <= now && confirmedAt < dueAt ? dueAt : null;
+}
+
+/** Sounds while an alarm, a call to an emergency or a check call is unanswered. */
+export function useSiren(): void {
+  const hasAlarm = useRingingAlarms().length > 0;
+  const isCalled = useAssignments().data?.some(({ state }) => state === 'called');
+  const shouldSound = useDueCheckCall() !== null || hasAlarm || isCalled;
+  useEffect(() => (shouldSound ? startSiren() : undefined), [shouldSound]);
+}
+
+/** Keeps the plans' steps and contacts in the offline cache. */
+export function usePlansPrefetch(): void {
+  useRead(planRoutes.list, useHasRole(fieldStaff) ? {} : null);
+}

@@ -1,0 +1,36 @@
+import type { PushPayload } from '@watchround/core/routes/push';
+
+declare const self: ServiceWorkerGlobalScope;
+
+const listWindows = () => self.clients.matchAll({ type: 'window' });
+
+async function showPush({ id, title, body, url, type }: PushPayload): Promise<void> {
+  // `renotify` makes a repeated alarm sound again. TypeScript's DOM types lack it.
+  const options = {
+    body,
+    tag: String(id),
+    data: url,
+    renotify: true,
+    requireInteraction: type === 'alarm',
+    icon: 'favicon.ico',
+  };
+  await self.registration.showNotification(title, options);
+  for (const client of await listWindows()) client.postMessage({});
+}
+
+async function openRecord(url: string): Promise<unknown> {
+  const [client] = await listWindows();
+  if (!client) return self.clients.openWindow(url);
+  client.postMessage({ openedLink: url.replace(/^\/app/, '') });
+  return client.focus();
+}
+
+self.addEventListener(
+  'push',
+  (event) => event.data && event.waitUntil(showPush(event.data.json())),
+);
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openRecord(event.notification.data));
+});

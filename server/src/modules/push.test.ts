@@ -1,0 +1,110 @@
+import { authRoutes } from '@watchround/core/routes/auth';
+import { optionalPushKinds, pushRoutes } from '@watchround/core/routes/push';
+import { decrypt } from 'http_ece';
+import { spawn } from 'node:child_process';
+import { createECDH, randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+import { expect, onTestFinished, vi } from 'vitest';
+import { raiseSos } from '../../../dev/actions/emergency';
+import { isProgramMissing } from '../../../test/support/programs';
+import { test } from '../../../test/support/serverTest';
+import { createShift } from '../../../test/support/testServer';
+import { createWebPushSender } from '../adapters/webPushSender';
+
+const curve = createECDH('prime256v1');
+const keys = {
+  p256dh: curve.generateKeys('base64url'),
+  auth: randomBytes(16).toString('base64url'),
+};
+
+const createSender = (origin) =>
+  createWebPushSender({
+    allowedOrigins: [origin],
+    appSecret: 'secret',
+    publicUrl: 'https://watchround.invalid',
+  });
+const subscribeDevice = (member, endpoint) =>
+  member.call(pushRoutes.subscribe, { platform: 'android', endpoint, keys });
+
+/** Subscribes `member`, and returns a spy that replaces the network request. */
+async function subscribeWithSpy(member) {
+  const send = vi.fn(async () => 'sent');
+  member.server.runtime.pushSender = { ...createSender('https://push.invalid'), send };
+  await subscribeDevice(member, 'https://push.invalid/topic');
+  return send;
+}
+
+async function startNtfy() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const host = `127.0.0.1:${probe.address().port}`;
+  await once(probe.close(), 'close');
+  const child = spawn('ntfy', ['serve', '--listen-http', host], { stdio: 'ignore' });
+  onTestFinished(() => void child.kill());
+  await vi.waitFor(() => fetch(`http://${host}/v1/health`), 30_000);
+  return `http://${host}`;
+}
+
+test.skipIf(isProgramMissing('ntfy'))(
+  'a push passes through ntfy and decrypts on the device',
+  async ({ server, company }) => {
+    const origin = await startNtfy();
+    server.runtime.pushSender = createSender(origin);
+    const lines = createInterface(
+      Readable.fromWeb((await fetch(`${origin}/upDevice000001/json`)).body),
+    )
+      .on('error', () => {})
+      [Symbol.asyncIterator]();
+    await lines.next();
+    await subscribeDevice(company.guard, `${origin}/upDevice000001?up=1`);
+    await createShift(company);
+    await server.runDueJobs();
+
+    const { message } = JSON.parse((await lines.next()).value);
+    const payload = decrypt(Buffer.from(message, 'base64'), {
+      version: 'aes128gcm',
+      privateKey: curve,
+      authSecret: keys.auth,
+    });
+    expect(JSON.parse(payload)).toMatchObject({
+      title: 'Harbour Guard',
+      body: expect.stringContaining('North Gate'),
+      url: 'watchround:///duty',
+    });
+  },
+);
+
+test('by default no push host is allowed', async ({ company }) => {
+  await expect(subscribeDevice(company.guard, 'https://push.invalid/topic')).rejects.toThrow(
+    'push.hostNotAllowed',
+  );
+});
+
+test('an endpoint on an unlisted host is rejected', async ({ company }) => {
+  await subscribeWithSpy(company.guard);
+  await expect(
+    subscribeDevice(company.guard, 'https://push.invalid.other.invalid/topic'),
+  ).rejects.toThrow('push.hostNotAllowed');
+});
+
+test('with every kind muted, only the alarm is pushed', async ({
+  server,
+  company: { supervisor, guard },
+}) => {
+  const send = await subscribeWithSpy(supervisor);
+  await supervisor.call(pushRoutes.updateSettings, { mutedKinds: [...optionalPushKinds] });
+  await raiseSos(guard);
+  await server.runDueJobs();
+  expect(send.mock.calls.map(([, payload]) => payload.type)).toEqual(['alarm']);
+});
+
+test('signing out removes the subscription', async ({ server, company }) => {
+  const send = await subscribeWithSpy(company.guard);
+  await company.guard.call(authRoutes.signOut, company.guard.tokens);
+  await createShift(company);
+  await server.runDueJobs();
+  expect(send).not.toHaveBeenCalled();
+});
