@@ -9,7 +9,8 @@ import { DEV_APP_SECRET } from './services';
 export interface ProductionServer {
   origin: string;
   pid: number;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 /** Starts the built server as a child process on a free port. Its error logs are printed. */
@@ -47,8 +48,9 @@ export async function startProductionServer(
     pid: child.pid!,
     async stop(signal) {
       child.kill(signal);
-      await exit;
+      const [exitCode] = await exit;
       await rm(mediaDirectory, { recursive: true });
+      return exitCode;
     },
   };
 }

@@ -3,10 +3,12 @@ import { pino } from 'pino';
 import { z } from 'zod';
 import { diskMediaStore } from './adapters/diskMediaStore';
 import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
+import { createS3MediaStore } from './adapters/s3MediaStore';
 import { smsGateway } from './adapters/smsGateway';
 import { smtpMailer } from './adapters/smtpMailer';
 import { createWebPushSender } from './adapters/webPushSender';
 import { systemClock } from './platform/clock';
+import { createMetricsServer, mountReadiness } from './platform/monitoring';
 import type { Services } from './platform/runtime';
 import { readSettings, settingsSchema } from './platform/settings';
 import { createServer } from './server';
@@ -14,7 +16,10 @@ import { createServer } from './server';
 const schema = settingsSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
-  MEDIA_DIR: z.string(),
+  MEDIA_DIR: process.env.S3_URL ? z.string().default('') : z.string(),
+  S3_URL: z.url({ protocol: /^https?$/ }).optional(),
+  METRICS_PORT: settingsSchema.shape.PORT.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   SMS_URL: z.url({ protocol: /^https?$/ }).optional(),
   SMS_TOKEN: z.string().optional(),
   PUSH_ORIGINS: z
@@ -26,8 +31,7 @@ const schema = settingsSchema.extend({
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
 });
 
-function createServices(): Services {
-  const settings = readSettings(schema, process.env);
+function createServices(settings: z.output<typeof schema>): Services {
   return {
     settings,
     log: pino({ level: settings.LOG_LEVEL }),
@@ -41,14 +45,20 @@ function createServices(): Services {
           publicUrl: settings.PUBLIC_URL,
         })
       : null,
-    mediaStore: diskMediaStore(settings.MEDIA_DIR),
+    mediaStore: settings.S3_URL
+      ? createS3MediaStore(settings.S3_URL)
+      : diskMediaStore(settings.MEDIA_DIR),
     faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
   };
 }
 
 try {
   const webApp = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
-  const server = await createServer(createServices(), webApp);
+  const settings = readSettings(schema, process.env);
+  const server = await createServer(createServices(settings), webApp);
+  mountReadiness(server.app, server.runtime);
+  if (settings.METRICS_PORT)
+    createMetricsServer(server.app).listen(settings.METRICS_PORT, settings.METRICS_HOST);
   for (const signal of ['SIGTERM', 'SIGINT']) {
     process.once(signal, () => server.stop().then(() => process.exit()));
   }

@@ -1,9 +1,8 @@
 import { expect, test } from '@playwright/test';
 import { spawnSync } from 'node:child_process';
-import { once } from 'node:events';
 import { readdir, readFile } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
+import { startMailServer } from '../../bench/faults/dependencies';
+import { findFreePorts } from '../../dev/server/freePorts';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases';
 import { startProductionServer } from '../../dev/server/productionServer';
 import { readFacePhoto } from '../../dev/actions/photos';
@@ -16,28 +15,27 @@ import {
   getText,
 } from '../support/browser/controls';
 
-async function startSmtpServer() {
-  const mails = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, _, done) =>
-      text(stream)
-        .then((mail) => mails.push(mail))
-        .then(() => done()),
-  });
-  await once(smtp.listen(0, '127.0.0.1'), 'listening');
-  return { smtp, mails, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
+/** Resolves to the server's exit code. */
+async function runWithProductionServer(environment, runScenario) {
+  const databaseUrl = await createTemporaryDatabase();
+  const server = await startProductionServer({ DATABASE_URL: databaseUrl, ...environment });
+  let exitCode;
+  try {
+    await runScenario(server);
+  } finally {
+    exitCode = await server.stop('SIGTERM');
+    await dropDatabase(databaseUrl);
+  }
+  return exitCode;
 }
 
 test('the production build runs from an empty database, with real SMTP and face engine', async ({
   browser,
 }) => {
-  const { smtp, mails, url } = await startSmtpServer();
-  const databaseUrl = await createTemporaryDatabase();
-  const server = await startProductionServer({ DATABASE_URL: databaseUrl, SMTP_URL: url });
+  const mails = [];
   const problems = [];
-  try {
+  const mailServer = await startMailServer((mail) => mails.push(mail));
+  await runWithProductionServer({ SMTP_URL: mailServer.url }, async (server) => {
     const page = await openAppPage(browser, server.origin, problems);
     await expect(getText(page, 'Use your e-mail address')).toBeVisible();
     await fillField(page, 'E-mail', 'owner@example.test');
@@ -59,11 +57,7 @@ test('the production build runs from an empty database, with real SMTP and face 
     await expect(getButton(page, 'Open photo')).toBeVisible();
     expect(problems).toEqual([]);
     await page.context().close();
-  } finally {
-    await server.stop();
-    smtp.close();
-    await dropDatabase(databaseUrl);
-  }
+  }).finally(mailServer.close);
 });
 
 test('a missing setting stops the start and is named', () => {
@@ -90,3 +84,18 @@ for (const directory of ['server/dist', 'mobile/dist']) {
     }
   });
 }
+
+test('metrics are served on their own port only', async () => {
+  const [metricsPort] = await findFreePorts(1);
+  await runWithProductionServer({ METRICS_PORT: String(metricsPort) }, async ({ origin }) => {
+    expect((await fetch(`${origin}/readyz`)).status).toBe(200);
+    expect((await fetch(`${origin}/metrics`)).status).toBe(404);
+    expect(await (await fetch(`http://127.0.0.1:${metricsPort}/metrics`)).text()).toContain(
+      'route="/readyz"',
+    );
+  });
+});
+
+test('SIGTERM stops the server with exit code 0', async () => {
+  expect(await runWithProductionServer({}, async () => {})).toBe(0);
+});

@@ -6,6 +6,7 @@ import { inboxRoutes } from '../routes/inbox';
 import { inviteRoutes } from '../routes/invites';
 import { mediaRoutes } from '../routes/media';
 import { memberRoutes } from '../routes/members';
+import { retentionRoutes } from '../routes/retention';
 import { setupRoutes } from '../routes/setup';
 import { taskRoutes } from '../routes/tasks';
 
@@ -18,6 +19,7 @@ export const accountApi = {
   invites: inviteRoutes,
   media: mediaRoutes,
   members: memberRoutes,
+  retention: retentionRoutes,
   setup: setupRoutes,
   tasks: taskRoutes,
 };

@@ -6,6 +6,7 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { CompanyFields } from './CompanyFields';
+import { RetentionCard } from './RetentionCard';
 
 export function CompanyScreen() {
   const t = useText();
@@ -19,6 +20,7 @@ export function CompanyScreen() {
       <FormProvider {...form}>
         <CompanyFields />
       </FormProvider>
+      <RetentionCard />
     </FormScreen>
   );
 }

@@ -2,6 +2,7 @@ import { overseers } from '@watchround/core/roles';
 import type { IncidentRecord } from '@watchround/core/routes/incidents';
 import { getIncidentTitle } from '@watchround/core/rules/incident';
 import { router } from 'expo-router';
+import { IncidentEmergencies } from '@/components/emergencies/IncidentEmergencies';
 import { Button } from '@/components/ui/Button';
 import { useHasRole, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
@@ -14,6 +15,9 @@ export function IncidentLinks({ incident }: { incident: IncidentRecord }) {
   const { runId, original, duplicates } = incident;
   return (
     <>
+      {isOverseer && (
+        <IncidentEmergencies incidentId={incident.id} categoryId={incident.category.id} />
+      )}
       {!!runId && (isOverseer || isReporter) && (
         <Button
           icon="fact-check"

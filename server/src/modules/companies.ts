@@ -1,11 +1,13 @@
 import type { companyRoutes } from '@watchround/core/routes/companies';
 import { translator } from '@watchround/core/translate';
 import { randomUUID } from 'node:crypto';
+import { Announcer } from '../platform/announcer';
 import { nowOf } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { audit } from './audit';
 import { newcomerOf, tokensOf } from './auth/sessions';
 import { addMember } from './members/directory';
+import { scheduleRetention } from './retention';
 
 export const companyHandlers: Handlers<typeof companyRoutes> = {
   create({ runtime, caller }, { adminName, ...details }) {
@@ -19,6 +21,7 @@ export const companyHandlers: Handlers<typeof companyRoutes> = {
         .execute();
       const name = adminName || translator(caller.language)('people.role.admin');
       await addMember(scope, { ...account, name, role: 'admin', language: caller.language });
+      await scheduleRetention({ ...scope, live: new Announcer() });
       return tokensOf(scope, session);
     });
   },

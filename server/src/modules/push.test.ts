@@ -3,12 +3,11 @@ import { optionalPushKinds, pushRoutes } from '@watchround/core/routes/push';
 import { decrypt } from 'http_ece';
 import { spawn } from 'node:child_process';
 import { createECDH, randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { expect, onTestFinished, vi } from 'vitest';
 import { raiseSos } from '../../../dev/actions/emergency';
+import { findFreePorts } from '../../../dev/server/freePorts';
 import { isProgramMissing } from '../../../test/support/programs';
 import { test } from '../../../test/support/serverTest';
 import { createShift } from '../../../test/support/testServer';
@@ -38,10 +37,7 @@ async function subscribeWithSpy(member) {
 }
 
 async function startNtfy() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const host = `127.0.0.1:${probe.address().port}`;
-  await once(probe.close(), 'close');
+  const host = `127.0.0.1:${await findFreePorts(1)}`;
   const child = spawn('ntfy', ['serve', '--listen-http', host], { stdio: 'ignore' });
   onTestFinished(() => void child.kill());
   await vi.waitFor(() => fetch(`http://${host}/v1/health`), 30_000);

@@ -1,9 +1,14 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, sql, type RawBuilder } from 'kysely';
+import pLimit, { type LimitFunction } from 'p-limit';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
+
+const POOL_SIZE = 16;
+// One company's burst must leave connections for other companies' alarms.
+const MAX_TRANSACTIONS_PER_COMPANY = 6;
 
 // Times are ISO strings throughout, days are plain text, and no count outgrows a number.
 const { builtins } = pg.types;
@@ -31,28 +36,35 @@ export function openDatabase(url: string, log: Logger) {
   const kysely = new Kysely<Tables>({
     // Compiling a query takes longer than running any of ours.
     dialect: new PostgresDialect({
-      pool: openPool(url, 12, log, { types, options: '-c jit=off' }),
+      pool: openPool(url, POOL_SIZE, log, { types, options: '-c jit=off' }),
     }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 
-  /** With no company, every company table looks empty. */
-  const transaction = <T>(companyId: string | null, work: (db: Db) => Promise<T>): Promise<T> =>
-    kysely.transaction().execute(async (db) => {
-      await sql`select set_config('role', 'watchround_app', true),
-        set_config('watchround.company', ${companyId ?? ''}, true)`.execute(db);
-      return work(db);
-    });
+  const companyLimits = new Map<string | null, LimitFunction>();
+
+  /** With no company, every company table looks empty. Never call it inside another transaction. */
+  function runTransaction<T>(companyId: string | null, work: (db: Db) => Promise<T>): Promise<T> {
+    const runLimited = companyLimits.get(companyId) ?? pLimit(MAX_TRANSACTIONS_PER_COMPANY);
+    companyLimits.set(companyId, runLimited);
+    return runLimited(() =>
+      kysely.transaction().execute(async (db) => {
+        await sql`select set_config('role', 'watchround_app', true),
+          set_config('watchround.company', ${companyId ?? ''}, true)`.execute(db);
+        return work(db);
+      }),
+    );
+  }
 
   return {
-    transaction,
+    transaction: runTransaction,
     /** One round trip, for a function that takes on the role and each company itself. */
     async selfScoped<Row>(call: RawBuilder<unknown>): Promise<Row[]> {
       return (await sql<Row>`select * from ${call}`.execute(kysely)).rows;
     },
     async assertRowSecurity(): Promise<void> {
       const check = sql<{ active: boolean }>`select row_security_active('members') as active`;
-      const { rows } = await transaction(null, (db) => check.execute(db));
+      const { rows } = await runTransaction(null, (db) => check.execute(db));
       if (!rows[0]?.active) throw new Error('Row-level security is not active for watchround_app');
     },
     close: () => kysely.destroy(),

@@ -8,6 +8,7 @@ import { inviteHandlers } from '../modules/invites';
 import { eraseFileJob } from '../modules/media/attachments';
 import { mediaHandlers } from '../modules/media/handlers';
 import { memberHandlers } from '../modules/members/handlers';
+import { retentionHandlers, retentionJob } from '../modules/retention';
 import { setupHandlers } from '../modules/setup';
 import { taskHandlers } from '../modules/tasks';
 import type { Job } from '../platform/jobs';
@@ -21,8 +22,9 @@ export const accountAreaHandlers = {
   invites: inviteHandlers,
   media: mediaHandlers,
   members: memberHandlers,
+  retention: retentionHandlers,
   setup: setupHandlers,
   tasks: taskHandlers,
 };
 
-export const accountAreaJobs: Job[] = [eraseFileJob, letterJob];
+export const accountAreaJobs: Job[] = [eraseFileJob, letterJob, retentionJob];

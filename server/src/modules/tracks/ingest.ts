@@ -1,4 +1,3 @@
-import { overseers } from '@watchround/core/roles';
 import type { TrackPoint, trackRoutes } from '@watchround/core/routes/tracks';
 import { MINUTE, toInstant } from '@watchround/core/time';
 import { sql } from 'kysely';
@@ -6,6 +5,7 @@ import { grouped } from '../../platform/grouped';
 import type { Handlers } from '../../platform/handlers';
 import { unauthorised } from '../../platform/refusal';
 import { perRuntime, type Runtime } from '../../platform/runtime';
+import { publishFixes } from './livePositions';
 
 // A point from the future would stay its guard's "last" fix until that time came.
 const FURTHEST_AHEAD_MS = 2 * MINUTE;
@@ -50,12 +50,7 @@ async function commit(runtime: Runtime, batches: Batch[]): Promise<boolean[]> {
       const newest = points.findLast(({ at }) => at === movedAt.get(memberId));
       return newest ? [{ memberId, ...newest }] : [];
     });
-    if (fixes.length === 0) continue;
-    runtime.bus.publish({
-      companyId,
-      to: { roles: overseers },
-      event: { type: 'positions', fixes },
-    });
+    if (fixes.length > 0) publishFixes(runtime, companyId, fixes);
   }
   return batches.map(({ memberId }) => movedAt.has(memberId));
 }

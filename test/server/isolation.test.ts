@@ -1,0 +1,55 @@
+import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { memberRoutes } from '@watchround/core/routes/members';
+import { once } from 'node:events';
+import pg from 'pg';
+import { expect, vi } from 'vitest';
+import { raiseSos } from '../../dev/actions/emergency';
+import { openFeed } from '../support/feedClient';
+import { test } from '../support/serverTest';
+import { createTestCompany } from '../support/testServer';
+
+test("one company's blocked requests do not delay another company's alarm", async ({
+  server,
+  company,
+}) => {
+  const otherCompany = await createTestCompany(server);
+  const lockHolder = new pg.Client(server.options.databaseUrl);
+  await lockHolder.connect();
+  await lockHolder.query(`begin; select from members where id = '${company.guard.id}' for update`);
+  const burst = Array.from({ length: 100 }, () =>
+    company.guard.call(memberRoutes.updateMe, { name: 'Gia Guard', language: 'en' }),
+  );
+  const countBlocked = async () =>
+    (
+      await server.querySql(
+        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+      )
+    ).length;
+  await vi.waitUntil(async () => (await countBlocked()) >= 6, 10_000);
+
+  await raiseSos(otherCompany.guard);
+  expect(await otherCompany.supervisor.call(alarmRoutes.listRinging, {})).toHaveLength(1);
+  await lockHolder.end();
+  await Promise.all(burst);
+});
+
+test('a socket that sends too much is closed', async ({ company }) => {
+  const feed = await openFeed(company.guard);
+  feed.socket.send('x'.repeat(2 ** 20));
+  expect(await feed.closeCode).toBe(1009);
+});
+
+test('a socket that stops reading is closed', async ({ server, company: { guard } }) => {
+  const feed = await openFeed(guard);
+  feed.socket.pause();
+  const [serverSocket] = server.app.websocketServer.clients;
+  const closing = once(serverSocket, 'close');
+  const event = { type: 'changed', topics: Array(100_000).fill('inbox') };
+  for (let count = 0; count < 20; count++)
+    server.runtime.bus.emit('envelope', {
+      companyId: guard.companyId,
+      to: { memberIds: [guard.id] },
+      event,
+    });
+  expect((await closing)[0]).toBe(1006);
+});
