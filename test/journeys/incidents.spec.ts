@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { moved } from '@watchround/core/rules/geo';
+import sharp from 'sharp';
 import { sendPosition, submitClocking } from '../../dev/actions/duty';
 import { drawScenePhoto } from '../../dev/actions/photos';
 import { test } from '../support/browser/browserTest';
