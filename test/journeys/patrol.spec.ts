@@ -20,6 +20,8 @@ import { createPatrolRoute, getCreditScore } from '../support/patrolFixtures';
 import { extractPdfText, isProgramMissing } from '../support/programs';
 import { createShift } from '../support/testServer';
 
+const HAVE_ENOUGH_DATA = 4;
+
 /** The day and time of a round that can be started now. */
 function getUpcomingRound(server) {
   const dueAt = plus(server.getTime(), 5 * MINUTE);
@@ -35,6 +37,12 @@ async function presentCode(page, checkpoint) {
 async function scanAtCheckpoint(page, checkpoint) {
   await presentCode(page, checkpoint);
   await expect(getText(page, `${checkpoint.name} confirmed`)).toBeVisible();
+}
+
+/** On the web, the camera reports that it is ready before its first frame. */
+async function takeSelfie(page) {
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  await clickButton(page, 'Take photo');
 }
 
 async function endEarly(page, reason) {
@@ -118,7 +126,7 @@ test('a whole round works offline, with a restart in the middle', async ({
   await setCameraImage(page, facePhoto);
   await clickButton(page, 'Face check');
   await clickButton(page, /^Roof/);
-  await clickButton(page, 'Take photo');
+  await takeSelfie(page);
   await expect(getText(page, /^Awaiting face check/)).toBeVisible();
   await clickButton(page, 'End patrol');
   await expect(getText(page, 'They cost nothing while they wait')).toBeVisible();
@@ -212,10 +220,10 @@ test('the next guard reads the handover note at clock-in', async ({ company, ope
   await clickButton(outgoing, 'Clock out');
   await fillField(outgoing, 'What should the next guard know?', 'Lift is out of order');
   await clickButton(outgoing, 'Clock out');
-  await clickButton(outgoing, 'Take photo');
+  await takeSelfie(outgoing);
   const incoming = await openApp({ member: secondGuard, path: '/duty' });
   await clickButton(incoming, 'Clock in');
-  await clickButton(incoming, 'Take photo');
+  await takeSelfie(incoming);
   await expect(getText(incoming.getByRole('dialog'), 'Lift is out of order')).toBeVisible();
   await clickButton(incoming, 'I have read this');
   await expect(incoming.getByRole('dialog')).toBeHidden();

@@ -37,4 +37,13 @@ export const roundRoutes = {
     output: pageOf(round),
     reads: ['rounds', 'routes'],
   },
+  get: {
+    summary: 'Read one round with the guards on shift',
+    method: 'GET',
+    path: '/rounds/:roundId',
+    audience: overseers,
+    input: z.object({ roundId: id }),
+    output: round.extend({ guards: z.array(z.object({ id, name: z.string() })) }),
+    reads: ['rounds', 'routes', 'shifts'],
+  },
 } as const satisfies RouteTable;

@@ -20,7 +20,7 @@ export const listStaffOnShift = ({ db }: Context, postId: string, from: string, 
   db
     .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'memberId')
-    .select(['members.id', 'role'])
+    .select(['members.id', 'name', 'role'])
     .where('postId', '=', postId)
     .where('cancelledAt', 'is', null)
     .where('members.status', '=', 'active')

@@ -25,6 +25,7 @@ export const rounds = {
     'Every {{minutes}} min, {{start}} – {{end}}',
     '{{start}} – {{end}}，每 {{minutes}} 分钟',
   ],
+  lateFrom: ['Late from', '迟巡起算'],
   lateNotice: [
     'Nobody has started the {{time}} round of {{route}} at {{post}}',
     '{{post}}“{{route}}”{{time}} 的巡逻无人开始',
@@ -32,10 +33,12 @@ export const rounds = {
   'mode.interval': ['At an interval', '按间隔'],
   'mode.times': ['At set times', '按固定时间'],
   modeQuestion: ['When are the rounds?', '何时巡逻？'],
+  nobodyOnShift: ['Nobody has a shift at this post at that time', '该时段此岗点无人排班'],
   noSchedule: [
     'No schedule. Guards can walk this route at any time.',
     '暂无计划，保安员可随时巡逻此路线。',
   ],
+  onShift: ['On shift', '当班人员'],
   planned: ['Planned rounds', '计划巡逻'],
   reminder: ['{{route}} is due at {{time}}', '“{{route}}”应于 {{time}} 开始'],
   removeText: [
@@ -43,6 +46,7 @@ export const rounds = {
     '其后续巡逻将被取消，已有记录保持不变。',
   ],
   removeTitle: ['Remove this schedule?', '移除该巡逻计划？'],
+  round: ['Planned round', '计划巡逻'],
   schedule: ['Schedule', '巡逻计划'],
   start: ['Start round', '开始本轮'],
   startTime: ['First round', '首轮'],

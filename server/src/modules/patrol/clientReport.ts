@@ -96,10 +96,13 @@ function describeRunExceptions(run: ClientReport['runs'][number], t: Translate):
 }
 
 function listExceptionRows(
-  { attendance, rounds, runs, now }: ClientReport,
+  { shifts, attendance, rounds, runs, now }: ClientReport,
   t: Translate,
 ): TimedRow[] {
   const rows: TimedRow[] = [];
+  for (const { id, startsAt, memberName } of shifts)
+    if (!attendance.some(({ shiftId, type }) => shiftId === id && type === 'in'))
+      rows.push({ at: startsAt, cells: [memberName, t('patrolReports.noClockIn')] });
   for (const { at, memberName, flags } of attendance)
     for (const flag of CLIENT_ATTENDANCE_FLAGS)
       if (flags.includes(flag))

@@ -8,6 +8,18 @@ import { selectRounds } from './rounds';
 import { loadRunEvidence, selectRuns, type RunEvidence, type RunRow } from './runQueries';
 import { listPatrolGroups, sumPatrolCounts } from './statistics';
 
+const listStartedShifts = ({ db, now }: MemberContext, postId: string, from: string, to: string) =>
+  db
+    .selectFrom('shifts')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['shifts.id', 'startsAt', 'members.name as memberName'])
+    .where('postId', '=', postId)
+    .where('cancelledAt', 'is', null)
+    .where('startsAt', '>=', from)
+    .where('startsAt', '<', to)
+    .where('startsAt', '<', now)
+    .execute();
+
 export async function loadClientReport(ctx: MemberContext, postId: string, day: string) {
   const post = await postById(ctx, postId);
   await audit(ctx, 'audit.exported', { what: 'patrolReports.clientReport' });
@@ -32,6 +44,7 @@ export async function loadClientReport(ctx: MemberContext, postId: string, day: 
       .where('rounds.day', '=', day)
       .orderBy('dueAt')
       .execute(),
+    shifts: await listStartedShifts(ctx, postId, from, to),
     attendance: await records(ctx)
       .where('attendance.postId', '=', postId)
       .where('attendance.day', '=', day)

@@ -238,6 +238,7 @@ test.skipIf(isProgramMissing('pdftotext')).for([
       'Ended early: Yard flooded',
       'Yard not visited',
       'Not started',
+      'No clock-in for this shift',
       '#1 Fire',
     ],
   ],
@@ -246,6 +247,7 @@ test.skipIf(isProgramMissing('pdftotext')).for([
   'the client report in %s has attendance, rounds, exceptions and incidents',
   async ([language, expectedTexts], { server, company }) => {
     const { secondGuard, supervisor, post } = company;
+    await createShift(company);
     await submitClocking(secondGuard, 'in', post);
     await reportIncident(secondGuard, { category: 'fire' });
     await recordMorning(server, company);

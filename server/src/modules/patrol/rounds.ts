@@ -40,12 +40,12 @@ export const selectRounds = ({ db }: Context) =>
 export const lockRoute = ({ db }: Context, routeId: string): Promise<void> =>
   takeTurn(db, `route ${routeId}`);
 
-async function listPatrollerIds(
+async function listPatrollers(
   ctx: Context,
   round: { postId: string; dueAt: string },
-): Promise<string[]> {
+): Promise<{ id: string; name: string }[]> {
   const staff = await listStaffOnShift(ctx, round.postId, round.dueAt, round.dueAt);
-  return staff.filter((member) => hasRole(member, patrollers)).map(({ id }) => id);
+  return staff.filter((member) => hasRole(member, patrollers));
 }
 
 /** Stores the rounds up to the horizon. Returns whether the route has a schedule. */
@@ -88,14 +88,15 @@ async function sendRoundNotice(
     await notify(ctx, await supervisorIds(ctx), {
       text: 'rounds.lateNotice',
       params,
-      link: '/rounds',
+      link: `/rounds/${round.id}`,
     });
     ctx.live.changed('rounds', 'runs');
     return null;
   }
   if (!round.isReminderSent) {
     await update.set({ isReminderSent: true }).execute();
-    await notify(ctx, await listPatrollerIds(ctx, round), {
+    const guardIds = (await listPatrollers(ctx, round)).map(({ id }) => id);
+    await notify(ctx, guardIds, {
       text: 'rounds.reminder',
       params,
       link: '/patrol',
@@ -159,7 +160,7 @@ export async function satisfyRound(ctx: Context, roundId: string, runId: string)
     ctx.db.updateTable('rounds').set({ runId }).where('id', '=', roundId).returningAll(),
   );
   ctx.live.changed('rounds');
-  ctx.live.involve(...(await listPatrollerIds(ctx, round)));
+  ctx.live.involve(...(await listPatrollers(ctx, round)).map(({ id }) => id));
 }
 
 export const roundHandlers: Handlers<typeof roundRoutes> = {
@@ -175,6 +176,11 @@ export const roundHandlers: Handlers<typeof roundRoutes> = {
       )
       .orderBy('dueAt')
       .execute();
+  },
+
+  async get(ctx, { roundId }) {
+    const round = await found(selectRounds(ctx).where('rounds.id', '=', roundId));
+    return { ...round, guards: await listPatrollers(ctx, round) };
   },
 
   async list(ctx, input) {

@@ -7,7 +7,7 @@ import type { Handlers } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
 import { conflict, forbidden, notFound } from '../../platform/refusal';
 import { csvExport } from '../csvExport';
-import { idsInRole } from '../members/directory';
+import { chooseReviewer } from '../office/reviewers';
 import { shiftsOf } from '../shifts';
 import { beginDuty } from '../tracks/duty';
 import { reconcileRun, runDeadlineJob } from './reconcile';
@@ -27,8 +27,8 @@ async function getShiftDay(ctx: MemberContext, at: string): Promise<string> {
 
 async function assertMayExcuse(ctx: MemberContext, memberId: string): Promise<void> {
   if (memberId !== ctx.me.id) return;
-  const overseerIds = [...(await idsInRole(ctx, 'supervisor')), ...(await idsInRole(ctx, 'admin'))];
-  if (overseerIds.some((id) => id !== memberId)) throw forbidden('patrol.ownExcuse');
+  const reviewer = await chooseReviewer(ctx, { partyIds: [memberId] });
+  if (reviewer.id !== memberId) throw forbidden('patrol.ownExcuse');
 }
 
 export const runHandlers: Handlers<typeof runRoutes> = {
