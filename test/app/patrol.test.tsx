@@ -9,7 +9,7 @@ import { useFeedDown } from '@/lib/services/feed';
 import { captureCodeScan, recordScan, startRun } from '@/lib/services/runs';
 import { localRun } from '@/lib/stores/dutyStore';
 import { createExampleOutput } from '../support/app/memoryServer';
-import { advanceTime, emitFix, renderApp } from '../support/app/renderApp';
+import { advanceTime, emitFix, flushUpdates, renderApp } from '../support/app/renderApp';
 
 const position = { lat: 60.17, lng: 24.94, accuracyM: 5, mocked: false };
 
@@ -58,18 +58,19 @@ test("an indoor scan without a position uses the run's last good fix", async () 
 });
 
 test('an offline phone gives the reminder of a round itself', async () => {
+  const { server } = await renderApp('/sync');
   const vibrate = jest.spyOn(Vibration, 'vibrate');
-  const dueAt = toInstant(Date.now() + 10 * MINUTE + 5 * SECOND);
+  const dueAt = toInstant(Date.now() + 10 * MINUTE + 20 * SECOND);
   const lateAt = plus(dueAt, 15 * MINUTE);
   const [round] = createExampleOutput(roundRoutes.listMine);
-  await renderApp('/sync', {
-    outputs: [
-      [roundRoutes.listMine, [{ ...round, dueAt, lateAt, closesAt: lateAt, startedAt: null }]],
-    ],
-  });
+  server.outputs.set(roundRoutes.listMine, [
+    { ...round, dueAt, lateAt, closesAt: lateAt, startedAt: null },
+  ]);
+  act(() => server.emitEvent({ type: 'changed', topics: ['rounds'] }));
+  await flushUpdates();
   act(() => useFeedDown.setState(true));
   vibrate.mockClear();
-  await advanceTime(11 * SECOND);
+  await advanceTime(31 * SECOND);
   expect(vibrate).toHaveBeenCalledTimes(1);
   expect(screen.getByText(/is due at/)).toBeOnTheScreen();
 });

@@ -57,3 +57,15 @@ export const enrolStubFace = async (admin: ApiClient, member: ApiClient) =>
     memberId: member.id,
     photoId: await admin.uploadFile(await createStubPhoto('own')),
   });
+
+/** By default, Mondays at 09:00 and 11:00. */
+export async function createScheduledRoute(company: TestCompany, overrides = {}) {
+  const route = await createPatrolRoute(company);
+  await company.supervisor.call(patrolRouteRoutes.setSchedules, {
+    routeId: route.routeId,
+    schedules: [
+      { mode: 'times', times: ['09:00', '11:00'], weekdays: [1], graceMinutes: 15, ...overrides },
+    ],
+  });
+  return route;
+}

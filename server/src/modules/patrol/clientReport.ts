@@ -1,6 +1,5 @@
 import { formats as createFormats, type Formats } from '@watchround/core/formats';
 import type { Download } from '@watchround/core/route';
-import type { AttendanceFlag } from '@watchround/core/rules/attendance';
 import { getIncidentTitle } from '@watchround/core/rules/incident';
 import { getRoundState } from '@watchround/core/rules/schedule';
 import { between } from '@watchround/core/time';
@@ -15,9 +14,6 @@ import { pdfDocument } from '../../platform/pdf';
 import { createPdfDetails, createPdfHeading, createPdfTable } from '../../platform/pdfContent';
 import type { ClientReport } from './clientReportData';
 
-/** The other flags concern a guard's face, consent or phone, and stay within the company. */
-const CLIENT_ATTENDANCE_FLAGS: AttendanceFlag[] = ['outside_fence', 'no_clock_out'];
-
 interface TimedRow {
   at: string;
   cells: (string | null)[];
@@ -30,23 +26,19 @@ interface Section {
   listRows(report: ClientReport, t: Translate, formats: Formats): TimedRow[];
 }
 
-function listAttendanceRows(
+const listAttendanceRows = (
   { attendance }: ClientReport,
   _: Translate,
   formats: Formats,
-): TimedRow[] {
-  return attendance
-    .filter(({ type }) => type === 'in')
-    .map(({ id, at, memberName }) => {
-      const clockOut = attendance.find(({ clockInId }) => clockInId === id);
-      return {
-        at,
-        cells: clockOut
-          ? [memberName, formats.dateTime(clockOut.at), formats.duration(between(at, clockOut.at))]
-          : [memberName, '–', '–'],
-      };
-    });
-}
+): TimedRow[] =>
+  attendance
+    .filter(({ hasClockIn }) => hasClockIn)
+    .map(({ at, memberName, clockOutAt }) => ({
+      at,
+      cells: clockOutAt
+        ? [memberName, formats.dateTime(clockOutAt), formats.duration(between(at, clockOutAt))]
+        : [memberName, '–', '–'],
+    }));
 
 function listRoundRows(
   { rounds, runs, now }: ClientReport,
@@ -95,18 +87,28 @@ function describeRunExceptions(run: ClientReport['runs'][number], t: Translate):
   return lines;
 }
 
+/** Flags about a guard's face, consent or phone are not shown to the client. */
+function listAttendanceExceptions({
+  hasClockIn,
+  clockOutAt,
+  flags,
+}: ClientReport['attendance'][number]): TextKey[] {
+  const keys: TextKey[] = hasClockIn ? [] : ['patrolReports.noClockIn'];
+  if (flags.includes('outside_fence')) keys.push('attendance.flag.outside_fence');
+  if (flags.includes('no_clock_out') && !clockOutAt) keys.push('attendance.flag.no_clock_out');
+  return keys;
+}
+
 function listExceptionRows(
-  { shifts, attendance, rounds, runs, now }: ClientReport,
+  { attendance, rounds, runs, now }: ClientReport,
   t: Translate,
 ): TimedRow[] {
-  const rows: TimedRow[] = [];
-  for (const { id, startsAt, memberName } of shifts)
-    if (!attendance.some(({ shiftId, type }) => shiftId === id && type === 'in'))
-      rows.push({ at: startsAt, cells: [memberName, t('patrolReports.noClockIn')] });
-  for (const { at, memberName, flags } of attendance)
-    for (const flag of CLIENT_ATTENDANCE_FLAGS)
-      if (flags.includes(flag))
-        rows.push({ at, cells: [memberName, t(`attendance.flag.${flag}`)] });
+  const rows: TimedRow[] = attendance.flatMap((entry) =>
+    listAttendanceExceptions(entry).map((key) => ({
+      at: entry.at,
+      cells: [entry.memberName, t(key)],
+    })),
+  );
   for (const { runId, dueAt, lateAt, routeName } of rounds)
     if (!runId && lateAt <= now)
       rows.push({ at: dueAt, cells: [routeName, t('rounds.state.missed')] });

@@ -1,9 +1,11 @@
+import type { AttendanceFlag } from '@watchround/core/rules/attendance';
 import { dayBounds } from '@watchround/core/time';
 import type { MemberContext } from '../../platform/context';
 import { records } from '../attendance/queries';
 import { audit } from '../audit';
 import { selectIncidents } from '../incidents/queries';
 import { postById } from '../posts';
+import { listApprovedCorrections } from '../approvals/periods';
 import { selectRounds } from './rounds';
 import { loadRunEvidence, selectRuns, type RunEvidence, type RunRow } from './runQueries';
 import { listPatrolGroups, sumPatrolCounts } from './statistics';
@@ -19,6 +21,58 @@ const listStartedShifts = ({ db, now }: MemberContext, postId: string, from: str
     .where('startsAt', '<', to)
     .where('startsAt', '<', now)
     .execute();
+
+interface AttendanceEntry {
+  memberName: string;
+  /** The clock-in, or the start of a shift that has none. */
+  at: string;
+  hasClockIn: boolean;
+  clockOutAt: string | undefined;
+  flags: AttendanceFlag[];
+}
+
+/** One entry per clock-in and per shift without one, with approved corrections applied. */
+async function listAttendance(
+  ctx: MemberContext,
+  postId: string,
+  day: string,
+): Promise<AttendanceEntry[]> {
+  const { from, to } = dayBounds(day, ctx.company.timeZone);
+  const rows = await records(ctx)
+    .where('attendance.postId', '=', postId)
+    .where('attendance.day', '=', day)
+    .execute();
+  const corrections = await listApprovedCorrections(ctx, { from, to });
+  const clockIns = rows.filter(({ type }) => type === 'in');
+  const recordedEntries = clockIns.map((clockIn) => ({
+    ...clockIn,
+    hasClockIn: true,
+    clockOutAt: rows.find(({ clockInId }) => clockInId === clockIn.id)?.at,
+  }));
+  const unrecordedEntries = (await listStartedShifts(ctx, postId, from, to))
+    .filter(({ id }) => !clockIns.some(({ shiftId }) => shiftId === id))
+    .map(({ id, startsAt, memberName }) => ({
+      shiftId: id,
+      memberName,
+      at: startsAt,
+      hasClockIn: false,
+      flags: [],
+      clockOutAt: rows.find(({ shiftId }) => shiftId === id)?.at,
+    }));
+  return [...recordedEntries, ...unrecordedEntries].map((entry) => {
+    const findCorrectedTime = (type: 'in' | 'out') =>
+      corrections.find(
+        (correction) => correction.shiftId === entry.shiftId && correction.type === type,
+      )?.at;
+    const correctedClockIn = findCorrectedTime('in');
+    return {
+      ...entry,
+      at: correctedClockIn ?? entry.at,
+      hasClockIn: entry.hasClockIn || correctedClockIn !== undefined,
+      clockOutAt: findCorrectedTime('out') ?? entry.clockOutAt,
+    };
+  });
+}
 
 export async function loadClientReport(ctx: MemberContext, postId: string, day: string) {
   const post = await postById(ctx, postId);
@@ -44,12 +98,7 @@ export async function loadClientReport(ctx: MemberContext, postId: string, day: 
       .where('rounds.day', '=', day)
       .orderBy('dueAt')
       .execute(),
-    shifts: await listStartedShifts(ctx, postId, from, to),
-    attendance: await records(ctx)
-      .where('attendance.postId', '=', postId)
-      .where('attendance.day', '=', day)
-      .orderBy('attendance.at')
-      .execute(),
+    attendance: await listAttendance(ctx, postId, day),
     incidents: await selectIncidents(ctx)
       .where('postId', '=', postId)
       .where('reportedAt', '>=', from)
