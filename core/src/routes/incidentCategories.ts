@@ -10,7 +10,7 @@ export const incidentCategory = z.object({
   name: z.string().nullable(),
   isRetired: z.boolean(),
 });
-export type IncidentCategory = z.infer<typeof incidentCategory>;
+export type CategoryRecord = z.infer<typeof incidentCategory>;
 
 export const categoryDetails = z.object({ name: text(40) });
 

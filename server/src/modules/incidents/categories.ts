@@ -1,5 +1,5 @@
 import type {
-  IncidentCategory,
+  CategoryRecord,
   incidentCategoryRoutes,
 } from '@watchround/core/routes/incidentCategories';
 import {
@@ -16,21 +16,21 @@ const MAX_CATEGORIES = 100;
 
 const selectCategories = ({ db }: Context) => db.selectFrom('incidentCategories').selectAll();
 
-export const listCategories = (ctx: Context): Promise<IncidentCategory[]> =>
+export const listCategories = (ctx: Context): Promise<CategoryRecord[]> =>
   selectCategories(ctx).orderBy('seq').execute();
 
-export const getCategoryByKey = (ctx: Context, key: CategoryKey): Promise<IncidentCategory> =>
+export const getCategoryByKey = (ctx: Context, key: CategoryKey): Promise<CategoryRecord> =>
   found(selectCategories(ctx).where('key', '=', key));
 
 /** Rejects a system category. A retired one is returned, since a queued report may name it. */
-export async function getReportableCategory(ctx: Context, id: string): Promise<IncidentCategory> {
+export async function getReportableCategory(ctx: Context, id: string): Promise<CategoryRecord> {
   const category = await found(selectCategories(ctx).where('id', '=', id));
   if (isSystemCategory(category)) throw conflict('incidents.systemCategory');
   return category;
 }
 
 /** The label of `category` in each language, in lower case. */
-export const listSearchLabels = (category: IncidentCategory): string[] =>
+export const listSearchLabels = (category: CategoryRecord): string[] =>
   languages.map((language) => getCategoryLabel(translator(language), category).toLowerCase());
 
 export const incidentCategoryHandlers: Handlers<typeof incidentCategoryRoutes> = {

@@ -1,5 +1,5 @@
 import type { Position } from '@watchround/core/fields';
-import type { IncidentCategory } from '@watchround/core/routes/incidentCategories';
+import type { CategoryRecord } from '@watchround/core/routes/incidentCategories';
 import type { Incident } from '@watchround/core/routes/incidents';
 import type { AlarmCategoryKey } from '@watchround/core/rules/incident';
 import { sql } from 'kysely';
@@ -22,8 +22,8 @@ interface IncidentOrigin {
   at: string;
 }
 
-interface NewIncident extends IncidentOrigin {
-  category: IncidentCategory;
+interface IncidentInsert extends IncidentOrigin {
+  category: CategoryRecord;
   severity: Incident['severity'];
   occurredAt?: string;
   locationNote?: string;
@@ -42,7 +42,7 @@ export async function isIncidentStored({ db }: Context, id: string): Promise<boo
 
 async function announceIncident(
   ctx: Context,
-  { id, reporterId, category, at }: NewIncident,
+  { id, reporterId, category, at }: IncidentInsert,
 ): Promise<void> {
   await addHistoryEntry(ctx, id, { text: 'incidents.step.reported', actorId: reporterId, at });
   await notify(ctx, await supervisorIds(ctx), {
@@ -60,7 +60,7 @@ async function announceIncident(
 }
 
 /** Call only after `isIncidentStored` has returned false. */
-export async function insertIncident(ctx: Context, incident: NewIncident): Promise<void> {
+export async function insertIncident(ctx: Context, incident: IncidentInsert): Promise<void> {
   const { at, category, ...columns } = incident;
   const postId =
     incident.postId ?? (incident.reporterId && (await postIdAt(ctx, incident.reporterId, at)));

@@ -1,4 +1,4 @@
-import type { IncidentCategory } from '@watchround/core/routes/incidentCategories';
+import type { CategoryRecord } from '@watchround/core/routes/incidentCategories';
 import type { IncidentFilter, IncidentRecord } from '@watchround/core/routes/incidents';
 import { dayBounds } from '@watchround/core/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -21,7 +21,7 @@ export const selectIncidents = ({ db }: Context) =>
     .select([
       sql<string | null>`(select name from members where id = reporter_id)`.as('reporterName'),
       sql<string | null>`(select name from posts where id = post_id)`.as('postName'),
-      sql<IncidentCategory>`(
+      sql<CategoryRecord>`(
       select json_build_object('id', id, 'key', key, 'name', name, 'isRetired', is_retired)
       from incident_categories where id = category_id)`.as('category'),
     ]);
@@ -29,7 +29,6 @@ export const selectIncidents = ({ db }: Context) =>
 /** Does not check the caller's access. */
 export const getIncident = (ctx: Context, id: string) =>
   found(selectIncidents(ctx).where('id', '=', id));
-export type IncidentRow = Awaited<ReturnType<typeof getIncident>>;
 
 /** Throws 404 unless the caller is a supervisor, the reporter or the assignee of a task. */
 export async function getVisibleIncident(ctx: MemberContext, id: string) {
