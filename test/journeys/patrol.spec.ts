@@ -3,6 +3,7 @@ import { faceRoutes } from '@watchround/core/routes/faces';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { runRoutes } from '@watchround/core/routes/runs';
 import { dayOf, MINUTE, plus, timeOf } from '@watchround/core/time';
+import { getScore } from '../../dev/actions/credit';
 import { submitClocking } from '../../dev/actions/duty';
 import { listPrintedCodes } from '../../dev/actions/patrol';
 import { drawScenePhoto, readFacePhoto } from '../../dev/actions/photos';
@@ -16,7 +17,7 @@ import {
   getButton,
   getText,
 } from '../support/browser/controls';
-import { createPatrolRoute, getCreditScore } from '../support/patrolFixtures';
+import { createPatrolRoute } from '../support/patrolFixtures';
 import { extractPdfText, isProgramMissing } from '../support/programs';
 import { createShift } from '../support/testServer';
 
@@ -136,7 +137,7 @@ test('a whole round works offline, with a restart in the middle', async ({
   expect((await supervisor.call(runRoutes.list, {})).items).toMatchObject([
     { state: 'done', hitCount: 3, isOnTime: true },
   ]);
-  expect(await getCreditScore(guard)).toBe(100);
+  expect(await getScore(guard)).toBe(100);
 });
 
 async function createRouteInEditor(page) {
@@ -188,7 +189,7 @@ test('a planned round goes from the editor to the client report', async ({
   });
 
   await test.step('the supervisor finds the run from a chart and excuses the point', async () => {
-    await expect.poll(() => getCreditScore(company.guard)).toBe(99);
+    await expect.poll(() => getScore(company.guard)).toBe(99);
     await desktop.goto('/app/patrol-analysis');
     await fillField(desktop, 'To', round.day);
     await clickButton(desktop, /^Yard · Night round/);

@@ -1,5 +1,4 @@
 import type { Input } from '@watchround/core/route';
-import { creditRoutes } from '@watchround/core/routes/credit';
 import { faceRoutes } from '@watchround/core/routes/faces';
 import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
@@ -45,9 +44,6 @@ export async function startPatrol(company: TestCompany, overrides?: CheckpointOv
       guard.call(runRoutes.end, { runId, reason, at: guard.server.getTime() }),
   };
 }
-
-export const getCreditScore = async (member: ApiClient) =>
-  (await member.call(creditRoutes.score, { memberId: member.id })).score;
 
 export const listNoticesByText = async (member: ApiClient, text: string) =>
   (await member.call(inboxRoutes.list, {})).items.filter((notice) => notice.text === text);

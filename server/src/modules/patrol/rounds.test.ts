@@ -4,12 +4,9 @@ import { runRoutes } from '@watchround/core/routes/runs';
 import { between, instantAt, plusDays, timeOf } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getScore } from '../../../../dev/actions/credit';
 import { startRun } from '../../../../dev/actions/patrol';
-import {
-  createScheduledRoute,
-  getCreditScore,
-  listNoticesByText,
-} from '../../../../test/support/patrolFixtures';
+import { createScheduledRoute, listNoticesByText } from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
 import { createShift, createTestCompany } from '../../../../test/support/testServer';
 
@@ -126,7 +123,7 @@ test('a round that nobody starts alerts supervisors and costs no credit', async 
   expect(await listNoticesByText(company.supervisor, 'rounds.lateNotice')).toMatchObject([
     { params: { time: '09:00' } },
   ]);
-  expect(await getCreditScore(company.guard)).toBe(100);
+  expect(await getScore(company.guard)).toBe(100);
 });
 
 test.for([

@@ -6,13 +6,10 @@ import { moved } from '@watchround/core/rules/geo';
 import { HOUR, MINUTE, plus, SECOND } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getScore, listLedger } from '../../../../dev/actions/credit';
 import { createPosition } from '../../../../dev/actions/duty';
 import { scanCheckpoint } from '../../../../dev/actions/patrol';
-import {
-  createPatrolRoute,
-  getCreditScore,
-  startPatrol,
-} from '../../../../test/support/patrolFixtures';
+import { createPatrolRoute, startPatrol } from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
 import { inCompany } from '../../platform/context';
 import { releaseFromPatrol } from './release';
@@ -64,7 +61,7 @@ test('ending a run five times, twice concurrently, charges a missed point once',
   await Promise.all([endRun(), endRun()]);
   for (let attempt = 0; attempt < 3; attempt++) await endRun();
   expect((await guard.call(creditRoutes.ledger, { memberId: guard.id })).items).toHaveLength(1);
-  expect(await getCreditScore(guard)).toBe(99);
+  expect(await getScore(guard)).toBe(99);
 });
 
 test('an unfinished run is abandoned after four hours, and its missed points are charged', async ({
@@ -76,7 +73,7 @@ test('an unfinished run is abandoned after four hours, and its missed points are
   expect((await company.guard.call(runRoutes.list, {})).items).toMatchObject([
     { state: 'abandoned' },
   ]);
-  expect(await getCreditScore(company.guard)).toBe(98);
+  expect(await getScore(company.guard)).toBe(98);
 });
 
 test.for([
@@ -89,7 +86,7 @@ test.for([
     const at = plus(server.getTime(), scanHours * HOUR);
     await server.advanceTime(5 * HOUR);
     await scanCheckpoint(company.guard, runId, codes[0], codes[0], { at });
-    expect(await getCreditScore(company.guard)).toBe(expectedScore);
+    expect(await getScore(company.guard)).toBe(expectedScore);
   },
 );
 
@@ -101,19 +98,29 @@ test('an excuse offsets the charge', async ({ company }) => {
     checkpointId: codes[0].id,
     reason: 'Locked',
   });
-  expect(await getCreditScore(company.guard)).toBe(99);
+  expect(await getScore(company.guard)).toBe(99);
 });
 
-test('an excused point whose hit then syncs is reversed once', async ({ company }) => {
+test('an excuse, a late hit and an upheld appeal reverse a missed point once', async ({
+  company,
+}) => {
   const { runId, codes, endRun } = await startPatrol(company, [{}]);
   await endRun();
+  const [{ id: creditEventId }] = await listLedger(company.guard);
+  await company.guard.call(creditRoutes.appeal, { creditEventId, reason: 'I was there' });
   await company.supervisor.call(runRoutes.excusePoint, {
     runId,
     checkpointId: codes[0].id,
     reason: 'Locked',
   });
   await scanCheckpoint(company.guard, runId, codes[0]);
-  expect(await getCreditScore(company.guard)).toBe(100);
+  await company.admin.call(creditRoutes.decideAppeal, {
+    creditEventId,
+    decision: 'upheld',
+    reason: 'Confirmed',
+  });
+  expect(await listLedger(company.guard)).toHaveLength(2);
+  expect(await getScore(company.guard)).toBe(100);
 });
 
 test('a supervisor cannot excuse their own missed point', async ({ company }) => {
@@ -139,14 +146,14 @@ test('a run that syncs after a call to an emergency costs no credit', async ({
   await releaseGuard(guard);
   await guard.call(runRoutes.start, start);
   await guard.call(runRoutes.end, { runId: start.id, at: server.getTime() });
-  expect(await getCreditScore(guard)).toBe(100);
+  expect(await getScore(guard)).toBe(100);
 });
 
 test('a run that starts after a call to an emergency is charged', async ({ server, company }) => {
   await releaseGuard(company.guard);
   await server.advanceTime(HOUR);
   await (await startPatrol(company)).endRun();
-  expect(await getCreditScore(company.guard)).toBe(98);
+  expect(await getScore(company.guard)).toBe(98);
 });
 
 test('a failed answer opens one incident that names the checkpoint', async ({ company }) => {

@@ -4,13 +4,13 @@ import { between, DAY, HOUR, MINUTE, plus } from '@watchround/core/time';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { getScore } from '../../../../dev/actions/credit';
 import { createPosition } from '../../../../dev/actions/duty';
 import { scanCheckpoint } from '../../../../dev/actions/patrol';
 import { createStubPhoto } from '../../../../test/support/faceStub';
 import {
   createPatrolRoute,
   enrolStubFace,
-  getCreditScore,
   startPatrol,
 } from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
@@ -63,10 +63,10 @@ test('a point is charged only once its awaited face check has failed', async ({
   await submitFaceCheck(guard, runId, codes[0], { selfieId });
   await endRun();
   await server.advanceTime(DAY);
-  expect(await getCreditScore(guard)).toBe(100);
+  expect(await getScore(guard)).toBe(100);
   await guard.uploadFile(await createStubPhoto('none'), 'photo', selfieId);
   await server.runDueJobs();
-  expect(await getCreditScore(guard)).toBe(99);
+  expect(await getScore(guard)).toBe(99);
 });
 
 const scanArbitrary = fc.record({
@@ -109,7 +109,7 @@ function createQueuedItems(guard, { routeId, codes }, runId, { scans, isEnded })
 async function deliverRun(guard, route, recording, deliveries) {
   const { server } = guard;
   const runId = randomUUID();
-  const scoreBefore = await getCreditScore(guard);
+  const scoreBefore = await getScore(guard);
   const items = createQueuedItems(guard, route, runId, recording);
   const unsentItems = new Set(items.slice(1));
   await server.advanceTime(30 * MINUTE);
@@ -131,7 +131,7 @@ async function deliverRun(guard, route, recording, deliveries) {
     flags,
     durationMs: between(startedAt, endedAt),
     outcomes: scans.map((scan) => scan.outcome),
-    scoreChange: (await getCreditScore(guard)) - scoreBefore,
+    scoreChange: (await getScore(guard)) - scoreBefore,
   };
 }
 
