@@ -41,6 +41,7 @@ const groups: Group[] = [
     sections: [
       { name: 'duty', title: 'attendance.onDuty', icon: 'schedule', roles: fieldStaff },
       { name: 'patrol', title: 'patrol.title', icon: 'directions-walk', roles: patrollers },
+      { name: 'gate', title: 'gate.title', icon: 'sensor-door', roles: ['gate'] },
       { name: 'report', title: 'incidents.report', icon: 'add-alert', roles: fieldStaff },
       { name: 'record', title: 'credit.myRecord', icon: 'workspace-premium', roles },
       { name: 'tasks', title: 'tasks.title', icon: 'task-alt', roles },
@@ -100,7 +101,7 @@ export function getSectionRoles(name: string): readonly Role[] {
 /** Each needs a screen in `app/(member)/(tabs)`. */
 const tabNames: Record<Role, string[]> = {
   guard: ['duty', 'patrol', 'incidents', 'inbox'],
-  gate: ['duty', 'incidents', 'inbox'],
+  gate: ['duty', 'gate', 'incidents', 'inbox'],
   supervisor: ['dispatch', 'incidents', 'inbox'],
   admin: ['dispatch', 'incidents', 'inbox'],
   editor: ['inbox'],

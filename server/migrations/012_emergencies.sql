@@ -28,6 +28,7 @@ create table emergencies (
   plan jsonb,
   started_at timestamptz not null,
   resolved_at timestamptz,
+  final_roll_call jsonb,
   primary key (company_id, id),
   foreign key (company_id, incident_id) references incidents,
   foreign key (company_id, commander_id) references members,
@@ -36,6 +37,7 @@ create table emergencies (
 create index on emergencies (company_id, started_at, id);
 create index on emergencies (company_id) where resolved_at is null;
 call company_table('emergencies', 'select, insert, update');
+comment on column emergencies.final_roll_call is '@type routes/emergencies.RollCallEntry[]';
 comment on column emergencies.plan is
   '@type { title: string; fileId: string | null; contacts: routes/plans.PlanContact[] }';
 

@@ -75,6 +75,14 @@ const responder = z.object({
 });
 export type Responder = z.infer<typeof responder>;
 
+const rollCallEntry = z.object({
+  id,
+  name: z.string(),
+  isVisitor: z.boolean(),
+  isAccounted: z.boolean(),
+});
+export type RollCallEntry = z.infer<typeof rollCallEntry>;
+
 const emergency = emergencySummary.extend({
   incidentId: id,
   successorId: id.nullable(),
@@ -83,9 +91,7 @@ const emergency = emergencySummary.extend({
   responders: z.array(responder),
   steps: z.array(emergencyStep),
   orders: z.array(emergencyOrder.extend({ readerIds: z.array(id) })),
-  rollCall: z.array(
-    z.object({ id, name: z.string(), isVisitor: z.boolean(), isAccounted: z.boolean() }),
-  ),
+  rollCall: z.array(rollCallEntry),
   /** The linked reports, and unlinked ones from the same post that may be the same event. */
   incidents: z.array(
     z.object({

@@ -2,6 +2,8 @@ import { activeResponderStates, type Emergency } from '@watchround/core/routes/e
 import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { between } from '@watchround/core/time';
+import { useState } from 'react';
+import { CallButtons } from '@/components/calls/CallButtons';
 import { MemberPickerDialog } from '@/components/forms/MemberField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -78,6 +80,7 @@ function CandidateList({ emergency }: { emergency: Emergency }) {
 
 export function RespondersCard({ emergency, canCommand }: CommandCardProps) {
   const t = useText();
+  const [calleeId, setCalleeId] = useState<string | null>(null);
   const releaseResponder = useWrite(emergencyCommandRoutes.releaseResponder);
   return (
     <Card title={t('emergencies.responders')}>
@@ -85,19 +88,27 @@ export function RespondersCard({ emergency, canCommand }: CommandCardProps) {
         <Text colour="muted">{t('emergencies.noResponders')}</Text>
       )}
       {emergency.responders.map(({ id, name, state }) => (
-        <Row key={id} testID="responder">
-          <Text variant="strong" grow>
-            {name}
-          </Text>
-          <StatePill state={responderStateStyles[state]} />
-          {canCommand && activeResponderStates.includes(state) && (
+        <Column key={id} gap="tight">
+          <Row gap="tight" testID="responder">
+            <Text variant="strong" grow>
+              {name}
+            </Text>
+            <StatePill state={responderStateStyles[state]} />
             <IconButton
-              icon="person-remove"
-              label={t('emergencies.release', { name })}
-              onPress={() => releaseResponder({ emergencyId: emergency.id, memberId: id })}
+              icon="call"
+              label={t('emergencies.talkTo', { name })}
+              onPress={() => setCalleeId(id === calleeId ? null : id)}
             />
-          )}
-        </Row>
+            {canCommand && activeResponderStates.includes(state) && (
+              <IconButton
+                icon="person-remove"
+                label={t('emergencies.release', { name })}
+                onPress={() => releaseResponder({ emergencyId: emergency.id, memberId: id })}
+              />
+            )}
+          </Row>
+          {id === calleeId && <CallButtons memberId={id} />}
+        </Column>
       ))}
       {canCommand && <CandidateList emergency={emergency} />}
     </Card>

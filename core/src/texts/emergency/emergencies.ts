@@ -130,6 +130,7 @@ export const emergencies = {
   successorQuestion: ['Who takes over?', '由谁接任？'],
   summaryQuestion: ['How did it end?', '处置结果如何？'],
   takeCommand: ['Take command', '接管指挥'],
+  talkTo: ['Talk to {{name}}', '联系{{name}}'],
   timeline: ['Timeline', '时间线'],
   title: ['Emergencies', '应急处置'],
   unreadBy: ['Not read by {{name}}', '{{name}}未读'],

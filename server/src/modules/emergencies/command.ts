@@ -4,6 +4,7 @@ import type { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCo
 import { MINUTE, plus } from '@watchround/core/time';
 import type { Updateable } from 'kysely';
 import type { Context, MemberContext } from '../../platform/context';
+import { asJson } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { conflict, found, invalid, notFound } from '../../platform/refusal';
 import type { Tables } from '../../platform/tables';
@@ -212,7 +213,8 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
 
   async resolve(ctx, { emergencyId, summary, reason }) {
     const emergency = await lockAsCommander(ctx, emergencyId);
-    const missingNames = (await listRollCall(ctx, emergency))
+    const rollCall = await listRollCall(ctx, emergency);
+    const missingNames = rollCall
       .filter((person) => !person.isAccounted)
       .map((person) => person.name);
     if (missingNames.length > 0) {
@@ -229,7 +231,7 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
     await updateEmergency(
       ctx,
       emergencyId,
-      { resolvedAt: ctx.now, successorId: null },
+      { resolvedAt: ctx.now, successorId: null, finalRollCall: asJson(rollCall) },
       { text: 'emergencies.log.resolved', note: summary },
     );
   },

@@ -7,6 +7,7 @@ import { MINUTE } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { raiseSos, reportResponderState, startEmergency } from '../../../../dev/actions/emergency';
+import { checkInVisitor } from '../../../../dev/actions/gate';
 import { takeRecipients } from '../../../../test/support/messages';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
 import { START_TIME, test as serverTest } from '../../../../test/support/serverTest';
@@ -203,6 +204,14 @@ test('the database refuses to change the timeline', async ({ server, emergencyId
   await expect(
     server.querySql("update history_entries set note = 'x' where record_id = $1", [emergencyId]),
   ).rejects.toThrow('cannot be changed');
+});
+
+test('the roll call lists staff on shift and visitors inside', async ({
+  company: { admin, post },
+  getView,
+}) => {
+  await checkInVisitor(admin, post.id);
+  expect((await getView()).rollCall).toMatchObject([{ name: 'Gia Guard' }, { isVisitor: true }]);
 });
 
 test('resolving needs a reason while someone is unaccounted for', async ({

@@ -1,23 +1,17 @@
-import type { Emergency } from '@watchround/core/routes/emergencies';
+import type { RollCallEntry } from '@watchround/core/routes/emergencies';
 import { LONGEST_SHIFT_MS } from '@watchround/core/routes/shifts';
-import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
 import { plus } from '@watchround/core/time';
 import type { Context } from '../../platform/context';
+import { listVisitorsInside } from '../gate/visitors';
 import type { EmergencyRow } from './queries';
 
 /** Includes staff who only had a shift there, since their clock-in may still be queued offline. */
-function listStaffOnPost(
-  { db, now }: Context,
-  postId: string,
-  { startedAt, resolvedAt }: EmergencyRow,
-) {
-  const endedAt = resolvedAt ?? now;
+function listStaffOnPost({ db, now }: Context, postId: string, startedAt: string) {
   const spans = db
     .selectFrom('dutySpans as span')
     .select('span.memberId')
     .where('span.endsAt', '>', startedAt)
-    .where('span.endsAt', '<=', plus(endedAt, LONGEST_DUTY_MS))
-    .where('span.startsAt', '<=', endedAt);
+    .where('span.startsAt', '<=', now);
   const clockedIn = spans
     .innerJoin('attendance', 'attendance.id', 'span.id')
     .where('attendance.postId', '=', postId);
@@ -41,21 +35,28 @@ function listStaffOnPost(
     .execute();
 }
 
+/** Live while the emergency is active; afterwards, the list as it was at resolution. */
 export async function listRollCall(
   ctx: Context,
   emergency: EmergencyRow,
-): Promise<Emergency['rollCall']> {
-  if (!emergency.postId) return [];
+): Promise<RollCallEntry[]> {
+  const { id, postId, finalRollCall } = emergency;
+  if (finalRollCall || !postId) return finalRollCall ?? [];
   const marks = await ctx.db
     .selectFrom('rollCallMarks')
     .select('personId')
-    .where('emergencyId', '=', emergency.id)
+    .where('emergencyId', '=', id)
     .execute();
   const accountedIds = new Set(marks.map((mark) => mark.personId));
-  const staff = await listStaffOnPost(ctx, emergency.postId, emergency);
-  return staff.map((person) => ({
-    ...person,
-    isVisitor: false,
-    isAccounted: accountedIds.has(person.id),
-  }));
+  const toEntries = (people: { id: string; name: string }[], isVisitor: boolean) =>
+    people.map((person) => ({
+      id: person.id,
+      name: person.name,
+      isVisitor,
+      isAccounted: accountedIds.has(person.id),
+    }));
+  return [
+    ...toEntries(await listStaffOnPost(ctx, postId, emergency.startedAt), false),
+    ...toEntries(await listVisitorsInside(ctx, postId), true),
+  ];
 }
