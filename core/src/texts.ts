@@ -1,4 +1,5 @@
 import { accountTexts } from './texts/account';
+import { archiveTexts } from './texts/archive';
 import { contractsTexts } from './texts/contracts';
 import { dutyTexts } from './texts/duty';
 import { emergencyTexts } from './texts/emergency';
@@ -7,10 +8,12 @@ import { generalTexts } from './texts/general';
 import { meetingsTexts } from './texts/meetings';
 import { officeTexts } from './texts/office';
 import { patrolTexts } from './texts/patrol';
+import { publishingTexts } from './texts/publishing';
 import { workforceTexts } from './texts/workforce';
 
 export const texts = {
   ...accountTexts,
+  ...archiveTexts,
   ...contractsTexts,
   ...dutyTexts,
   ...emergencyTexts,
@@ -19,5 +22,6 @@ export const texts = {
   ...meetingsTexts,
   ...officeTexts,
   ...patrolTexts,
+  ...publishingTexts,
   ...workforceTexts,
 };

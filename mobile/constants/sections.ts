@@ -33,7 +33,9 @@ const groups: Group[] = [
       { name: 'emergencies', title: 'emergencies.title', icon: 'emergency', roles: overseers },
       { name: 'alarms', title: 'alarms.title', icon: 'notifications-active', roles: overseers },
       { name: 'attendance', title: 'attendance.title', icon: 'how-to-reg', roles: overseers },
+      { name: 'rounds', title: 'rounds.title', icon: 'update', roles: overseers },
       { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: overseers },
+      { name: 'patrol-analysis', title: 'patrolReports.title', icon: 'insights', roles: overseers },
     ],
   },
   {

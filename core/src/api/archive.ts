@@ -1,0 +1,3 @@
+export const archiveApi = {};
+
+export type ArchiveTopic = never;

@@ -1,0 +1,3 @@
+export const publishingApi = {};
+
+export type PublishingTopic = never;

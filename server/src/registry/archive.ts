@@ -1,0 +1,5 @@
+import type { Job } from '../platform/jobs';
+
+export const archiveAreaHandlers = {};
+
+export const archiveAreaJobs: Job[] = [];

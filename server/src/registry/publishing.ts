@@ -1,0 +1,5 @@
+import type { Job } from '../platform/jobs';
+
+export const publishingAreaHandlers = {};
+
+export const publishingAreaJobs: Job[] = [];
