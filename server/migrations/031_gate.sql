@@ -8,6 +8,8 @@ create table visitors (
   id_last4 text not null,
   host text not null,
   purpose text not null,
+  -- Stored, since case folding on each search dominates the time for a busy post.
+  search_text text generated always as (lower(name || ' ' || host || ' ' || id_last4)) stored,
   photo_id uuid,
   has_face_consent boolean not null,
   face_model text,

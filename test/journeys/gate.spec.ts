@@ -55,7 +55,11 @@ test("a returning visitor's photo fills in the form", async ({
   await setCameraImage(page, await readFacePhoto());
   await page.getByRole('checkbox', { name: 'The visitor agrees to face matching' }).click();
   await clickButton(page, 'Face photo');
-  await clickButton(page.getByRole('dialog'), /Take.*photo/);
+  // In browsers, expo-camera reports that it is ready before it has a frame to capture.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
+  await clickButton(page, 'Take photo');
   await expect(getText(page, 'Looks like Wei Chen, an earlier visitor')).toBeVisible();
   await expect(page.getByLabel('Last 4 of ID')).toHaveValue('');
   await clickButton(page, 'Fill in');

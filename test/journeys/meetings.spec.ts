@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { taskRoutes } from '@watchround/core/routes/tasks';
+import { inviteMember } from '../../dev/actions/accounts';
 import { submitClocking } from '../../dev/actions/duty';
 import { joinMeeting, scheduleMeeting } from '../../dev/actions/meetings';
 import { drawScenePhoto } from '../../dev/actions/photos';
@@ -133,7 +134,8 @@ test('the host sees a raised hand, shares a screen, mutes and removes', async ({
   await clickButton(guest, 'Raise hand');
   await expect(guestTile.getByLabel('Hand raised')).toBeVisible();
   await clickButton(guest, 'Switch camera');
-  await expectPlayingTile(guest, 'You');
+  // Only the front camera is mirrored.
+  await expect(getTile(guest, 'You').locator('video')).toHaveCSS('transform', 'none');
 
   await clickButton(host, 'Camera off');
   await expect(getTile(guest, 'Sam Supervisor').locator('video')).toHaveCount(0);
@@ -177,6 +179,17 @@ test('the tile of a peer who never connects says so', async ({
   await expect(getTile(host, 'Gia Guard')).toContainText('No connection to this person');
 });
 
+test('a ninth person is told that the room is full', async ({ company: { admin }, openApp }) => {
+  const guests = [];
+  for (let index = 0; index < 8; index++)
+    guests.push(await inviteMember(admin, 'guard', `Guard ${index}`));
+  const meetingId = await scheduleMeeting(admin, guests);
+  const page = await openApp({ member: admin, path: `/meetings/${meetingId}/room` });
+  await Promise.all(guests.map((guest) => joinMeeting(guest, meetingId)));
+  await clickButton(page, 'Join now');
+  await expect(getText(page, 'The room is full: it holds 8 people')).toBeVisible();
+});
+
 const relayTest = test.extend({
   async serverOptions({}, provide) {
     test.skip(isProgramMissing('turnserver'), 'coturn is not installed');
@@ -209,6 +222,9 @@ relayTest(
     await clickButton(caller, 'Done');
 
     await clickButton(caller, 'Video');
+    await getButton(callee, 'Answer').waitFor();
+    // Typing that was meant for another field must not decline the call.
+    await callee.keyboard.type('a b\n');
     await clickButton(callee, 'Answer');
     for (const page of [caller, callee]) {
       await expectDecodedMedia(page, 1);

@@ -7,7 +7,7 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { setActiveCall, useActiveCall } from '@/lib/stores/callStore';
 import { serverTime } from '@/lib/utils/clock';
 import { CallView } from './CallView';
-import { IncomingCallView } from './IncomingCallView';
+import { IncomingCallDialog } from './IncomingCallDialog';
 
 const clearActiveCall = () => setActiveCall(null);
 
@@ -46,12 +46,7 @@ export function CallHost() {
 
   // A new call can ring while the outcome of the previous one is still displayed.
   if (incomingCall && incomingCall.id !== activeCall?.id) {
-    const declineCall = () => hangUpCall(incomingCall.id);
-    return (
-      <FullScreenDialog title={incomingCall.callerName} onClose={declineCall}>
-        <IncomingCallView call={incomingCall} onDecline={declineCall} />
-      </FullScreenDialog>
-    );
+    return <IncomingCallDialog call={incomingCall} onDecline={() => hangUpCall(incomingCall.id)} />;
   }
   if (!activeCall) return null;
   const endCall = () => hangUpCall(activeCall.id);

@@ -3,10 +3,11 @@ import { postRoutes } from '@watchround/core/routes/posts';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionTitle } from '@/components/ui/Card';
 import { HeaderButton } from '@/components/ui/IconButton';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen, ScrollPage } from '@/components/ui/Screen';
+import { List } from '@/components/ui/List';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
 import { Select } from '@/components/ui/Select';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useHasRole } from '@/lib/hooks/useMe';
@@ -66,17 +67,14 @@ export function GateScreen() {
       }
     >
       {!post && (
-        <ScrollPage>
-          {postSelect}
-          <QueryView query={postsQuery}>
-            {() => (
-              <EmptyState
-                icon="door-front"
-                title={t(posts.length > 0 ? 'gate.choosePost' : 'posts.addFirst')}
-              />
-            )}
-          </QueryView>
-        </ScrollPage>
+        <List
+          query={postsQuery}
+          header={<SectionTitle title={t('gate.choosePost')} />}
+          empty={{ icon: 'door-front', title: t('posts.addFirst') }}
+          renderItem={({ id, name }) => (
+            <ListCard icon="door-front" title={name} onPress={() => selectedPostId.set(id)} />
+          )}
+        />
       )}
       {post && tab === 'checkIn' && <CheckInPanel postId={post.id} header={postSelect} />}
       {post && tab === 'inside' && (

@@ -1,7 +1,7 @@
 import type { visitorRoutes } from '@watchround/core/routes/visitors';
 import { dayBounds, dayOf } from '@watchround/core/time';
+import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
-import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { enqueue, type Job } from '../../platform/jobs';
 import { page } from '../../platform/paging';
@@ -65,7 +65,7 @@ export const visitorHandlers: Handlers<typeof visitorRoutes> = {
   async list(ctx, input) {
     await postById(ctx, input.postId);
     const visitors = selectVisitors(ctx, input.postId).where(
-      contains(['name', 'host', 'idLast4'], input.search),
+      sql<boolean>`strpos(search_text, lower(${input.search})) > 0`,
     );
     return page(
       input.inside ? visitors.where('outAt', 'is', null) : visitors,

@@ -84,6 +84,16 @@ export async function withdrawInvitation(
   await setInvitees(ctx, meeting, [...inviteeIds]);
 }
 
+/** A response applies to one start time, so guests are asked again after a move. */
+export async function resetResponses({ db }: Context, { id, hostId }: MeetingRow): Promise<void> {
+  await db
+    .updateTable('meetingInvitations')
+    .set({ response: 'pending' })
+    .where('meetingId', '=', id)
+    .where('memberId', '!=', hostId)
+    .execute();
+}
+
 /** Notifies `memberIds`, except the host. */
 export const notifyGuests = (
   ctx: Context,

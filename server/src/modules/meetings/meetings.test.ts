@@ -158,6 +158,12 @@ describe('changes', () => {
     expect(await listNoticeTexts(company.guard)).toContain('meetings.notice.changed');
   });
 
+  test('a new start time asks guests to respond again', async ({ company, meetingId }) => {
+    await company.guard.call(meetingRoutes.respond, { meetingId, response: 'declined' });
+    await editMeeting(company, meetingId);
+    expect((await company.guard.call(meetingRoutes.get, { meetingId })).response).toBe('pending');
+  });
+
   test('includesLater moves the repeats', async ({ company, meetingId }) => {
     await editMeeting(company, meetingId, { includesLater: true });
     expect((await listUpcoming(company.guard)).map(({ startsAt }) => startsAt)).toEqual(

@@ -8,7 +8,7 @@ import { asJson } from '../../platform/database';
 import { found, invalid } from '../../platform/refusal';
 import { claimMedia } from '../media/attachments';
 import { createRoom } from '../rooms/rooms';
-import { notifyGuests, resolveInviteeIds, setInvitees } from './invitations';
+import { notifyGuests, resetResponses, resolveInviteeIds, setInvitees } from './invitations';
 import { closeMeeting, enqueueMeetingJobs, getEndTime } from './lifecycle';
 import { assertScheduled, lockHostedMeeting, selectSeries, type MeetingRow } from './queries';
 
@@ -94,7 +94,7 @@ export async function updateMeeting(
   );
 
   const accessChanges = [];
-  for (const { id, seriesIndex, revision } of occurrences) {
+  for (const { id, seriesIndex, revision, startsAt } of occurrences) {
     const columns = {
       ...buildColumns(ctx, input, seriesIndex - meeting.seriesIndex),
       revision: revision + 1,
@@ -103,6 +103,7 @@ export async function updateMeeting(
       ctx.db.updateTable('meetings').set(columns).where('id', '=', id).returningAll(),
     );
     accessChanges.push(await setInvitees(ctx, occurrence, inviteeIds));
+    if (occurrence.startsAt !== startsAt) await resetResponses(ctx, occurrence);
     await enqueueMeetingJobs(ctx, occurrence);
   }
 

@@ -1,10 +1,10 @@
 import { callRoutes, type IncomingCall } from '@watchround/core/routes/calls';
 import { useAudioPlayer } from 'expo-audio';
 import { useEffect } from 'react';
-import { Vibration } from 'react-native';
+import { Vibration, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column } from '@/components/ui/Layout';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
@@ -24,7 +24,7 @@ function useRingtone(): void {
   }, [player]);
 }
 
-export function IncomingCallView({ call, onDecline }: { call: IncomingCall; onDecline(): void }) {
+export function IncomingCallDialog({ call, onDecline }: { call: IncomingCall; onDecline(): void }) {
   const t = useText();
   const sendAnswer = useWrite(callRoutes.answer);
   useRingtone();
@@ -35,14 +35,23 @@ export function IncomingCallView({ call, onDecline }: { call: IncomingCall; onDe
   }
 
   return (
-    <Column grow padded>
-      <EmptyState
-        icon={call.kind === 'video' ? 'videocam' : 'ring-volume'}
-        title={t(`calls.incoming.${call.kind}`)}
-        hint={call.callerName}
-      />
-      <Button icon="call-end" label={t('calls.decline')} onPress={onDecline} />
-      <Button kind="main" icon="call" label={t('calls.answer')} onPress={answerCall} />
-    </Column>
+    <Dialog
+      title={t(`calls.incoming.${call.kind}`)}
+      onClose={onDecline}
+      buttons={
+        <>
+          <Button grow icon="call-end" label={t('calls.decline')} onPress={onDecline} />
+          <Button grow kind="filled" icon="call" label={t('calls.answer')} onPress={answerCall} />
+        </>
+      }
+    >
+      {/* Takes the dialog's initial focus, so that a key typed as it opens presses no button. */}
+      <View tabIndex={-1}>
+        <EmptyState
+          icon={call.kind === 'video' ? 'videocam' : 'ring-volume'}
+          title={call.callerName}
+        />
+      </View>
+    </Dialog>
   );
 }
