@@ -31,6 +31,15 @@ export function AttendanceCard({ record, ...selection }: SelectionProps & { reco
       accessory={<StatePill state={validityStates[validityOf(record)]} />}
       {...selection}
     >
+      {record.correction && (
+        <Row>
+          <Pill
+            tone="outline"
+            icon="edit"
+            label={t('approvals.correctedTo', { time: formats.dateTime(record.correction.at) })}
+          />
+        </Row>
+      )}
       {record.flags.length > 0 && (
         <Row wrap>
           {record.flags.map((flag) => (

@@ -1,6 +1,8 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { router } from 'expo-router';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryView } from '@/components/ui/QueryView';
@@ -19,6 +21,13 @@ export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
         {({ position, post, selfie, ...record }) => (
           <>
             <AttendanceCard record={record} />
+            {record.correction && (
+              <Button
+                icon="link"
+                label={t('approvals.kind.correction')}
+                onPress={() => router.push(`/requests/${record.correction?.approvalId}`)}
+              />
+            )}
             <Card title={t('attendance.evidence')}>
               <AttachmentList attachments={selfie ? [selfie] : []} />
               <DetailRow

@@ -1,8 +1,15 @@
 import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { StatusRow } from '@/components/ui/StatusRow';
+import { Caption } from '@/components/ui/Text';
+import { radius, space, themed } from '@/constants/theme';
 import { useText } from '@/lib/hooks/useText';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
+import { SeekBar } from './SeekBar';
+
+// A finished player can stop slightly short of the clip's measured length.
+const END_TOLERANCE_SECONDS = 0.25;
 
 interface Props {
   uri: string | undefined;
@@ -15,31 +22,34 @@ function ClipPlayerRow({ uri, seconds, onRemove }: Props) {
   const player = useAudioPlayer(uri);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   useAudioActivity(playing);
-  const shownSeconds = Math.round(playing ? currentTime : (seconds ?? duration));
+  // A browser's own recording has an infinite `duration` until it has been played through.
+  const totalSeconds = seconds ?? (Number.isFinite(duration) ? duration : 0);
 
   async function togglePlayback(): Promise<void> {
     if (playing) return player.pause();
-    await player.seekTo(0);
+    if (currentTime >= totalSeconds - END_TOLERANCE_SECONDS) await player.seekTo(0);
     player.play();
   }
 
   return (
-    <StatusRow
-      icon="graphic-eq"
-      text={t('media.kind.voice')}
-      detail={
-        Number.isFinite(shownSeconds) && shownSeconds > 0
-          ? t('common.seconds', { seconds: shownSeconds })
-          : undefined
-      }
-    >
+    <Row style={useStyles().row}>
       <IconButton
-        icon={playing ? 'stop' : 'play-arrow'}
+        icon={playing ? 'pause' : 'play-arrow'}
         label={t(playing ? 'media.stopClip' : 'media.playClip')}
         onPress={togglePlayback}
       />
+      <SeekBar
+        currentSeconds={currentTime}
+        totalSeconds={totalSeconds}
+        onSeek={(position) => void player.seekTo(position)}
+      />
+      {totalSeconds > 0 && (
+        <Caption>
+          {Math.round(currentTime)} / {t('common.seconds', { seconds: Math.round(totalSeconds) })}
+        </Caption>
+      )}
       {onRemove && <IconButton icon="close" label={t('media.removeClip')} onPress={onRemove} />}
-    </StatusRow>
+    </Row>
   );
 }
 
@@ -52,3 +62,7 @@ export function ClipRow(props: Props) {
     <StatusRow icon="cloud-upload" text={t('media.kind.voice')} detail={t('media.onItsWay')} />
   );
 }
+
+const useStyles = themed((colours) => ({
+  row: { paddingRight: space.gap, borderRadius: radius.card, backgroundColor: colours.fill },
+}));

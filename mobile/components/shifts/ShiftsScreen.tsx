@@ -5,18 +5,16 @@ import { Button } from '@/components/ui/Button';
 import { DayStepper } from '@/components/ui/DayStepper';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
-import { ListCard } from '@/components/ui/ListCard';
 import { Screen } from '@/components/ui/Screen';
-import { useFormats } from '@/lib/hooks/useFormats';
 import { useToday } from '@/lib/hooks/useNow';
 import { usePages } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { ask } from '@/lib/stores/questionStore';
+import { ShiftCard } from './ShiftCard';
 
-function ShiftCard({ shift }: { shift: Shift }) {
+function CancellableShiftCard({ shift }: { shift: Shift }) {
   const t = useText();
-  const formats = useFormats();
   const cancelShift = useWrite(shiftRoutes.cancel, 'shifts.cancelled');
 
   async function confirmCancellation(): Promise<void> {
@@ -31,9 +29,8 @@ function ShiftCard({ shift }: { shift: Shift }) {
   }
 
   return (
-    <ListCard
-      title={shift.memberName}
-      details={[shift.postName, formats.period(shift.startsAt, shift.endsAt)]}
+    <ShiftCard
+      shift={shift}
       accessory={
         <IconButton icon="event-busy" label={t('shifts.remove')} onPress={confirmCancellation} />
       }
@@ -61,7 +58,7 @@ export function ShiftsScreen() {
         query={usePages(shiftRoutes.list, { day })}
         header={<DayStepper day={day} onChange={setDay} />}
         empty={{ icon: 'calendar-month', title: t('shifts.empty'), hint: t('shifts.emptyHint') }}
-        renderItem={(shift) => <ShiftCard shift={shift} />}
+        renderItem={(shift) => <CancellableShiftCard shift={shift} />}
       />
     </Screen>
   );

@@ -4,6 +4,7 @@ export const media = {
   attachments: ['Photos and voice', '照片与语音'],
   chooseFile: ['Choose a file', '选择文件'],
   choosePhotos: ['Choose photos', '从相册选择'],
+  chooseVideo: ['Choose a video', '选择视频'],
   clips: ['Voice clips', '语音'],
   clipTooLong: ['A voice clip may last at most {{limit}} s', '每段语音最长 {{limit}} 秒'],
   damaged: ['The file is damaged or incomplete', '文件已损坏或不完整'],
@@ -25,8 +26,10 @@ export const media = {
   photos: ['Photos', '照片'],
   playClip: ['Play voice clip', '播放语音'],
   record: ['Record a voice clip', '录制语音'],
+  recordVideo: ['Record a video', '录制视频'],
   removeClip: ['Remove voice clip', '删除语音'],
   removePhoto: ['Remove photo', '删除照片'],
+  seek: ['Playback position', '播放进度'],
   stopClip: ['Stop playing', '停止播放'],
   stopRecording: [
     'Stop recording ({{seconds}} / {{limit}} s)',

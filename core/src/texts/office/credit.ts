@@ -43,7 +43,7 @@ export const credit = {
     '您的信用分扣除 {{points}} 分：{{kind, text}}',
   ],
   notYourself: ['You cannot score yourself', '不能为自己评分'],
-  openEntry: ['Details and appeal', '详情与申诉'],
+  openEvidence: ['Open the evidence', '查看依据'],
   otherReviewer: ['Someone else must decide this', '此事项须由他人处理'],
   points: ['Points', '分值'],
   'response.acknowledged': ['Acknowledged', '已确认'],

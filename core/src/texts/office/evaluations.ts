@@ -60,5 +60,6 @@ export const evaluations = {
   'step.rated': ['Rated {{rating}} of 5', '评分 {{rating}} / 5'],
   title: ['Evaluations', '绩效考核'],
   total: ['Total', '总分'],
+  trend: ['Mean by month', '各月平均分'],
   unrated: ['Not rated', '未评分'],
 } satisfies TextTable;

@@ -3,9 +3,11 @@ import type { TextTable } from '../textTable';
 export const inspections = {
   addFinding: ['Add a note or photo', '添加备注或照片'],
   addItem: ['Add an item', '添加检查项'],
+  allowPosition: ['Allow location', '允许定位'],
   anySupervisor: ['A supervisor', '由主管负责'],
   cancel: ['Cancel inspection', '取消检查'],
   checklist: ['Checklist', '检查表'],
+  checklistName: ['What is the checklist called?', '检查表名称'],
   checklists: ['Checklists', '检查表'],
   checklistsEmpty: ['No checklists of your own', '暂无自定义检查表'],
   checklistsHint: [
@@ -100,6 +102,7 @@ export const inspections = {
 export const draws = {
   cancel: ['Cancel draw', '取消抽取'],
   cancelHint: ['The draw and your reason stay on record.', '本次抽取及取消原因将永久保留。'],
+  clearPosts: ['Deselect all posts', '取消全选'],
   countQuestion: ['How many inspections?', '抽取几组？'],
   draw: ['Random draw', '随机抽取'],
   empty: ['No draws yet', '暂无抽取记录'],

@@ -46,7 +46,7 @@ export async function notifyOfApproval(
 ): Promise<void> {
   const { name } = await memberById(ctx, approval.requesterId);
   const params = { name, kind: `approvals.kind.${approval.kind}` };
-  await notify(ctx, [memberId], { text, params, link: `/approvals/${approval.id}` });
+  await notify(ctx, [memberId], { text, params, link: `/requests/${approval.id}` });
 }
 
 function chooseApprover(ctx: Context, approval: ApprovalRow) {

@@ -85,7 +85,7 @@ async function notifySupervisors(
   await notify(ctx, await supervisorIds(ctx), {
     text,
     params: { name, count },
-    link: `/approvals/${approval.id}`,
+    link: `/requests/${approval.id}`,
   });
 }
 
@@ -200,6 +200,6 @@ export async function withdrawLeaverRequests(ctx: Context, leaverId: string): Pr
     const message = { text: 'approvals.step.memberLeft', params: { name } } as const;
     await addHistoryEntry(ctx, approval.id, { ...message, actorId: null });
     const remainingIds = listPartyIds(approval).filter((id) => id !== leaverId);
-    await notify(ctx, remainingIds, { ...message, link: `/approvals/${approval.id}` });
+    await notify(ctx, remainingIds, { ...message, link: `/requests/${approval.id}` });
   }
 }

@@ -28,7 +28,7 @@ const listWaitingApprovals: WaitingSource = async ({ db, me }) => {
     id,
     text: state === 'returned' ? 'waiting.returnedApproval' : 'waiting.approval',
     params: { name, kind: `approvals.kind.${kind}` },
-    link: `/approvals/${id}`,
+    link: `/requests/${id}`,
     at: createdAt,
     hasDeadline: false,
   }));

@@ -1,6 +1,7 @@
 import { creditRoutes } from '@watchround/core/routes/credit';
 import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { memberRoutes } from '@watchround/core/routes/members';
+import { runRoutes } from '@watchround/core/routes/runs';
 import { waitingRoutes } from '@watchround/core/routes/waiting';
 import { DAY } from '@watchround/core/time';
 import fc from 'fast-check';
@@ -8,6 +9,8 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createCompany, inviteMember } from '../../../../dev/actions/accounts';
 import { getScore, givePoints, listLedger } from '../../../../dev/actions/credit';
+import { scanCheckpoint } from '../../../../dev/actions/patrol';
+import { startPatrol } from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
 
 async function setCatalogue(admin, deltas) {
@@ -139,6 +142,26 @@ test('an appeal that a sole admin hears against their own penalty is marked', as
   const creditEventId = await appealPenalty(admin, await inviteMember(admin, 'guard', 'Gia Guard'));
   await decideAppeal(admin, creditEventId, 'dismissed');
   expect((await admin.call(creditRoutes.get, { creditEventId })).isSelfReviewed).toBe(true);
+});
+
+test('an excuse, a late hit and an upheld appeal reverse a missed point once', async ({
+  company,
+}) => {
+  const { admin, supervisor, guard } = company;
+  const { runId, codes, endRun } = await startPatrol(company);
+  await scanCheckpoint(guard, runId, codes[0]);
+  await endRun('Yard locked');
+  const [{ id: creditEventId }] = await listLedger(guard);
+  await guard.call(creditRoutes.appeal, { creditEventId, reason: 'I did scan it' });
+  await supervisor.call(runRoutes.excusePoint, {
+    runId,
+    checkpointId: codes[1].id,
+    reason: 'Locked',
+  });
+  expect((await scanCheckpoint(guard, runId, codes[1])).outcome).toBe('hit');
+  await decideAppeal(admin, creditEventId);
+  expect(await listLedger(guard)).toHaveLength(2);
+  expect(await getScore(guard)).toBe(100);
 });
 
 test('a dismissed appeal cannot be repeated', async ({ company: { admin, supervisor, guard } }) => {

@@ -1,0 +1,1 @@
+export { EvaluationStatisticsScreen as default } from '@/components/evaluations/EvaluationStatisticsScreen';

@@ -1,0 +1,1 @@
+export { IssueBoardScreen as default } from '@/components/issues/IssueBoardScreen';

@@ -1,0 +1,1 @@
+export { ScoringRulesScreen as default } from '@/components/credit/ScoringRulesScreen';

@@ -1,0 +1,1 @@
+export { ApprovalSettingsScreen as default } from '@/components/approvals/ApprovalSettingsScreen';

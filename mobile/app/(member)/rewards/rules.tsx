@@ -1,0 +1,1 @@
+export { ScoringFormScreen as default } from '@/components/credit/ScoringFormScreen';

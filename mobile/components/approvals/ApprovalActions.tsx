@@ -1,0 +1,83 @@
+import { approvalRoutes, type FullApproval } from '@watchround/core/routes/approvals';
+import { router } from 'expo-router';
+import { ReasonButton } from '@/components/forms/ReasonDialog';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { ask } from '@/lib/stores/questionStore';
+
+export function DecisionButtons({ approval }: { approval: FullApproval }) {
+  const t = useText();
+  const isOwn = approval.requesterId === useMe().id;
+  const decideApproval = useWrite(approvalRoutes.decide, 'approvals.decided');
+  const key = { approvalId: approval.id, version: approval.version };
+  const isColleagueStep = approval.steps[approval.stepIndex]?.role === 'colleague';
+  return (
+    <>
+      <Row>
+        <ReasonButton
+          grow
+          icon="undo"
+          label={t('approvals.sendBack')}
+          onSubmit={(comment) => decideApproval({ ...key, decision: 'returned', comment })}
+        />
+        <ReasonButton
+          grow
+          icon="close"
+          label={t('approvals.reject')}
+          onSubmit={(comment) => decideApproval({ ...key, decision: 'rejected', comment })}
+        />
+      </Row>
+      <ReasonButton
+        kind="main"
+        icon="check"
+        label={t(isColleagueStep ? 'approvals.agree' : 'approvals.approve')}
+        question={t('approvals.comment')}
+        isOptional={!isOwn}
+        onSubmit={(comment) => decideApproval({ ...key, decision: 'approved', comment })}
+      />
+    </>
+  );
+}
+
+export function RequesterButtons({
+  approval: { id: approvalId, state },
+}: {
+  approval: FullApproval;
+}) {
+  const t = useText();
+  const withdrawApproval = useWrite(approvalRoutes.withdraw);
+  const remindApprover = useWrite(approvalRoutes.remind, 'approvals.reminded');
+
+  async function confirmWithdrawal(): Promise<void> {
+    const label = t('approvals.withdraw');
+    if (await ask({ title: label, text: t('approvals.withdrawText'), yes: label }))
+      await withdrawApproval({ approvalId });
+  }
+
+  return (
+    <>
+      <Row>
+        <Button grow icon="block" label={t('approvals.withdraw')} onPress={confirmWithdrawal} />
+        {state === 'pending' && (
+          <Button
+            grow
+            icon="notifications"
+            label={t('approvals.remind')}
+            onPress={() => remindApprover({ approvalId })}
+          />
+        )}
+      </Row>
+      {state === 'returned' && (
+        <Button
+          kind="main"
+          icon="edit"
+          label={t('approvals.resubmit')}
+          onPress={() => router.push(`/requests/${approvalId}/edit`)}
+        />
+      )}
+    </>
+  );
+}

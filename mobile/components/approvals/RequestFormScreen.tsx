@@ -1,0 +1,104 @@
+import { fieldStaff } from '@watchround/core/roles';
+import {
+  approvalRequest,
+  approvalRoutes,
+  MAX_RECEIPTS,
+  type ApprovalRequest,
+} from '@watchround/core/routes/approvals';
+import { approvalKinds, type ApprovalKind } from '@watchround/core/rules/approvals';
+import { plusDays } from '@watchround/core/time';
+import { router } from 'expo-router';
+import { ChipsField } from '@/components/forms/ChoiceField';
+import { FormScreen } from '@/components/forms/FormScreen';
+import { PhotosField } from '@/components/forms/PhotosField';
+import { TextField } from '@/components/forms/TextField';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { useHasRole } from '@/lib/hooks/useMe';
+import { useToday } from '@/lib/hooks/useNow';
+import { useRead } from '@/lib/hooks/useRead';
+import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { submitWithPhotos } from '@/lib/services/photoUploads';
+import { goBack } from '@/lib/utils/navigation';
+import { emptyExpenseLine, RequestFields } from './RequestFields';
+
+const shiftKinds: ApprovalKind[] = ['swap', 'correction'];
+
+interface Props {
+  title: string;
+  defaults: Pick<ApprovalRequest, 'details' | 'reason'>;
+  onSubmit(request: ApprovalRequest): Promise<void>;
+}
+
+function RequestForm({ title, defaults: { details, reason }, onSubmit }: Props) {
+  const t = useText();
+  const hasShifts = useHasRole(fieldStaff);
+  // `lines` is there from the start, for when the kind changes to an expense.
+  const initialDetails = { lines: [emptyExpenseLine], ...details };
+  const form = useSchemaForm(approvalRequest, {
+    details: initialDetails,
+    reason,
+    photoIds: [],
+  });
+  const { control } = form;
+  const kinds = approvalKinds.filter((kind) => hasShifts || !shiftKinds.includes(kind));
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitIcon="send"
+      submitLabel={t('approvals.submit')}
+      onSubmit={(request) => submitWithPhotos(request.photoIds, () => onSubmit(request))}
+    >
+      <ChipsField
+        control={control}
+        name="details.kind"
+        label={t('approvals.kindQuestion')}
+        options={kinds.map((value) => ({ value, label: t(`approvals.kind.${value}`) }))}
+      />
+      <RequestFields control={control} />
+      <TextField control={control} name="reason" label={t('common.reason')} multiline />
+      <PhotosField
+        control={control}
+        name="photoIds"
+        label={t('approvals.receipts')}
+        maxCount={MAX_RECEIPTS}
+      />
+    </FormScreen>
+  );
+}
+
+export function NewRequestScreen() {
+  const t = useText();
+  const tomorrow = plusDays(useToday(), 1);
+  const createApproval = useWrite(approvalRoutes.create, 'approvals.submitted');
+  return (
+    <RequestForm
+      title={t('approvals.new')}
+      defaults={{
+        details: { kind: 'leave', leaveType: 'annual', from: tomorrow, to: tomorrow },
+        reason: '',
+      }}
+      onSubmit={async (request) =>
+        router.replace(`/requests/${(await createApproval(request)).id}`)
+      }
+    />
+  );
+}
+
+export function EditRequestScreen({ approvalId }: { approvalId: string }) {
+  const title = useText()('approvals.resubmit');
+  const resubmitApproval = useWrite(approvalRoutes.resubmit, 'approvals.submitted');
+  return (
+    <QueryScreen title={title} query={useRead(approvalRoutes.get, { approvalId })}>
+      {(approval) => (
+        <RequestForm
+          title={title}
+          defaults={approval}
+          onSubmit={(request) => resubmitApproval({ approvalId, ...request }).then(goBack)}
+        />
+      )}
+    </QueryScreen>
+  );
+}

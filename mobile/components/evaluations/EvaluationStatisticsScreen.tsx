@@ -1,0 +1,86 @@
+import { evaluationRoutes } from '@watchround/core/routes/evaluations';
+import { formatMonth } from '@watchround/core/rules/evaluation';
+import { plusDays } from '@watchround/core/time';
+import { useState } from 'react';
+import { PostFilter } from '@/components/posts/PostFilter';
+import { Card } from '@/components/ui/Card';
+import { BarChart } from '@/components/ui/Charts';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderButton } from '@/components/ui/IconButton';
+import { PeriodPicker } from '@/components/ui/PeriodPicker';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { useToday } from '@/lib/hooks/useNow';
+import { useRead } from '@/lib/hooks/useRead';
+import { useLanguage, useText } from '@/lib/hooks/useText';
+import { saveDownload } from '@/lib/services/downloads';
+
+const DEFAULT_DAY_COUNT = 180;
+
+const toRankedBars = (ranking: { name: string; mean: number }[]) =>
+  ranking.map(({ name, mean }) => ({
+    label: `${ranking.findIndex((entry) => entry.mean === mean) + 1}. ${name}`,
+    value: mean,
+  }));
+
+export function EvaluationStatisticsScreen() {
+  const t = useText();
+  const language = useLanguage();
+  const today = useToday();
+  const [period, setPeriod] = useState({ from: plusDays(today, -DEFAULT_DAY_COUNT), to: today });
+  const [postId, setPostId] = useState<string>();
+  const filter = { ...period, postId };
+  return (
+    <Screen
+      title={t('common.statistics')}
+      subtitle={t('evaluations.title')}
+      actions={
+        <HeaderButton
+          icon="download"
+          label={t('common.exportCsv')}
+          onPress={() => saveDownload(evaluationRoutes.exportCsv, filter, t('evaluations.title'))}
+        />
+      }
+    >
+      <PeriodPicker period={period} onChange={setPeriod} />
+      <PostFilter value={postId} onChange={setPostId} />
+      <QueryView query={useRead(evaluationRoutes.getStatistics, filter)}>
+        {({ members, posts, trend, distribution }) =>
+          trend.length === 0 ? (
+            <EmptyState
+              icon="leaderboard"
+              title={t('evaluations.empty')}
+              hint={t('evaluations.memberEmptyHint')}
+            />
+          ) : (
+            <>
+              <Card title={t('evaluations.trend')}>
+                <BarChart
+                  maxValue={100}
+                  bars={trend.map(({ month, mean }) => ({
+                    label: formatMonth(month, language),
+                    value: mean,
+                  }))}
+                />
+              </Card>
+              <Card title={t('evaluations.distribution')}>
+                <BarChart
+                  bars={distribution.map(({ minTotal, count }) => ({
+                    label: `${minTotal}–${minTotal + 10}`,
+                    value: count,
+                  }))}
+                />
+              </Card>
+              <Card title={t('office.byPost')}>
+                <BarChart bars={toRankedBars(posts)} maxValue={100} />
+              </Card>
+              <Card title={t('evaluations.ranking')}>
+                <BarChart bars={toRankedBars(members)} maxValue={100} />
+              </Card>
+            </>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

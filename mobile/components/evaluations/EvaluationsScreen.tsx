@@ -1,0 +1,145 @@
+import { day } from '@watchround/core/fields';
+import { admins } from '@watchround/core/roles';
+import { evaluationRoutes } from '@watchround/core/routes/evaluations';
+import {
+  formatMonth,
+  getMonth,
+  getNextMonth,
+  getPreviousMonth,
+} from '@watchround/core/rules/evaluation';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { PostFilter } from '@/components/posts/PostFilter';
+import { Button } from '@/components/ui/Button';
+import { HeaderButton, IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
+import { SearchInput } from '@/components/ui/SearchInput';
+import { StatusRow } from '@/components/ui/StatusRow';
+import { Text } from '@/components/ui/Text';
+import { useHasRole } from '@/lib/hooks/useMe';
+import { useToday } from '@/lib/hooks/useNow';
+import { usePages, useRead } from '@/lib/hooks/useRead';
+import { useLanguage, useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { ask } from '@/lib/stores/questionStore';
+import { EvaluationCard } from './EvaluationCard';
+import { EvaluationScreen } from './EvaluationScreen';
+
+function MonthStepper({ month, onChange }: { month: string; onChange(month: string): void }) {
+  const t = useText();
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-left"
+        label={t('evaluations.previousMonth')}
+        onPress={() => onChange(getPreviousMonth(month))}
+      />
+      <Text variant="heading" centered grow>
+        {formatMonth(month, useLanguage())}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label={t('evaluations.nextMonth')}
+        disabled={getNextMonth(month) > useToday()}
+        onPress={() => onChange(getNextMonth(month))}
+      />
+    </Row>
+  );
+}
+
+function MonthActions({ month }: { month: string }) {
+  const t = useText();
+  const isAdmin = useHasRole(admins);
+  const hasEnded = getNextMonth(month) <= useToday();
+  const status = useRead(evaluationRoutes.getMonthStatus, { month }).data;
+  const calculateMonth = useWrite(evaluationRoutes.calculate, 'evaluations.calculated');
+  const publishMonth = useWrite(evaluationRoutes.publish, 'evaluations.published');
+  const grantRewards = useWrite(evaluationRoutes.grantRewards, 'evaluations.reward.granted');
+  if (!status) return null;
+  const publishLabel = t('evaluations.publish');
+  const grantLabel = t('evaluations.grantAll', { count: status.proposedCount });
+
+  async function confirmPublication(): Promise<void> {
+    if (await ask({ title: publishLabel, text: t('evaluations.publishText'), yes: publishLabel }))
+      await publishMonth({ month });
+  }
+
+  async function confirmRewards(): Promise<void> {
+    if (
+      await ask({
+        title: grantLabel,
+        text: t('evaluations.grantAllText'),
+        yes: t('common.continue'),
+      })
+    )
+      await grantRewards({ month });
+  }
+
+  if (status.publishedAt)
+    return isAdmin && status.proposedCount > 0 ? (
+      <Button kind="main" icon="military-tech" label={grantLabel} onPress={confirmRewards} />
+    ) : (
+      <StatusRow icon="lock" text={t('evaluations.frozen')} />
+    );
+  const canPublish = isAdmin && hasEnded && status.count > 0;
+  return (
+    <>
+      <Button
+        kind={canPublish ? 'outlined' : 'main'}
+        icon="calculate"
+        label={t('evaluations.calculate')}
+        onPress={() => calculateMonth({ month })}
+      />
+      {canPublish && (
+        <Button kind="main" icon="publish" label={publishLabel} onPress={confirmPublication} />
+      )}
+    </>
+  );
+}
+
+/** Opens on the month of the day `month`, or else on last month. */
+export function EvaluationsScreen(props: { month?: string }) {
+  const t = useText();
+  const lastMonth = getPreviousMonth(getMonth(useToday()));
+  const [month, setMonth] = useState(getMonth(day.catch(lastMonth).parse(props.month)));
+  const [search, setSearch] = useState('');
+  const [postId, setPostId] = useState<string>();
+  return (
+    <ListDetailScreen
+      title={t('evaluations.title')}
+      basePath="/record/evaluations"
+      actions={
+        <HeaderButton
+          icon="bar-chart"
+          label={t('common.statistics')}
+          onPress={() => router.push('/evaluations/statistics')}
+        />
+      }
+      header={
+        <>
+          <MonthStepper month={month} onChange={setMonth} />
+          <Row>
+            <Column grow>
+              <SearchInput label={t('people.search')} onSearch={setSearch} />
+            </Column>
+            <Column grow>
+              <PostFilter value={postId} onChange={setPostId} />
+            </Column>
+          </Row>
+        </>
+      }
+      query={usePages(evaluationRoutes.list, { month, search, postId })}
+      empty={{
+        icon: 'leaderboard',
+        title: t('evaluations.empty'),
+        hint: t('evaluations.emptyHint'),
+      }}
+      renderItem={(evaluation, selection) => (
+        <EvaluationCard title={evaluation.memberName} evaluation={evaluation} {...selection} />
+      )}
+      renderDetail={(id) => <EvaluationScreen evaluationId={id} />}
+      footer={<MonthActions month={month} />}
+    />
+  );
+}
