@@ -1,3 +1,5 @@
-export const contractsApi = {};
+import { idNumberRoutes } from '../routes/idNumbers';
+
+export const contractsApi = { idNumbers: idNumberRoutes };
 
 export type ContractsTopic = never;

@@ -1,1 +1,3 @@
-export const contractsTexts = {};
+import { idNumbers } from './contracts/idNumbers';
+
+export const contractsTexts = { idNumbers };
