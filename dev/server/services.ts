@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 import { diskMediaStore } from '../../server/src/adapters/diskMediaStore';
+import * as documentEngine from '../../server/src/adapters/documents/worker';
 import { threadedFaceEngine } from '../../server/src/adapters/faces/threadedFaceEngine';
 import { systemClock } from '../../server/src/platform/clock';
 import type { Services } from '../../server/src/platform/runtime';
@@ -24,7 +25,7 @@ export const realFaceEngine = threadedFaceEngine(new URL('faceWorker.mjs', impor
 
 export const DEV_APP_SECRET = 'development-secret-that-protects-nothing';
 
-/** The real adapters, except that mail and SMS go to `onMessage`. */
+/** The real adapters, except that mail and SMS go to `onMessage` and documents use no thread. */
 export function createDevServices(
   { databaseUrl, mediaDirectory, environment }: DevServicesOptions,
   onMessage: (message: SentMessage) => void,
@@ -43,5 +44,6 @@ export function createDevServices(
     pushSender: null,
     mediaStore: diskMediaStore(mediaDirectory),
     faceEngine: realFaceEngine,
+    documentEngine,
   };
 }

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { z } from 'zod';
 import { diskMediaStore } from './adapters/diskMediaStore';
+import { createThreadedDocumentEngine } from './adapters/documents/threadedDocumentEngine';
 import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
 import { createS3MediaStore } from './adapters/s3MediaStore';
 import { smsGateway } from './adapters/smsGateway';
@@ -49,6 +50,7 @@ function createServices(settings: z.output<typeof schema>): Services {
       ? createS3MediaStore(settings.S3_URL)
       : diskMediaStore(settings.MEDIA_DIR),
     faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
+    documentEngine: createThreadedDocumentEngine(new URL('documentsWorker.js', import.meta.url)),
   };
 }
 

@@ -4,7 +4,7 @@ import { MINUTE } from '@watchround/core/time';
 import { inviteMember } from '../../dev/actions/accounts';
 import { sendPosition, submitClocking } from '../../dev/actions/duty';
 import { raiseSos, startEmergency } from '../../dev/actions/emergency';
-import { pdfDocument } from '../../server/src/platform/pdf';
+import { renderReport } from '../../server/src/adapters/documents/report';
 import { test } from '../support/browser/browserTest';
 import {
   chooseFiles,
@@ -20,9 +20,13 @@ const holdSosButton = (page) => getButton(page, 'Hold for SOS').click({ delay: 2
 async function createPlanOnScreen(page) {
   await clickButton(page, 'New plan');
   await fillField(page, 'What is the plan called?', 'Guard in danger');
-  const { body } = await pdfDocument('Harbour Guard', 'Guard in danger', 'Never go alone');
+  const pdf = await renderReport({
+    companyName: 'Harbour Guard',
+    title: 'Guard in danger',
+    content: 'Never go alone',
+  });
   await chooseFiles(page, 'Choose a file', [
-    { name: 'plan.pdf', mimeType: 'application/pdf', buffer: body },
+    { name: 'plan.pdf', mimeType: 'application/pdf', buffer: pdf },
   ]);
   await page.getByRole('checkbox', { name: 'SOS' }).click();
   await clickButton(page, 'Add a step');

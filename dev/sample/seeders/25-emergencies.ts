@@ -6,7 +6,6 @@ import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategori
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { planRoutes, type PlanStep } from '@watchround/core/routes/plans';
 import { DAY, MINUTE, plus, SECOND } from '@watchround/core/time';
-import { pdfDocument } from '../../../server/src/platform/pdf';
 import { createPosition } from '../../actions/duty';
 import { raiseSos, reportResponderState, startEmergency } from '../../actions/emergency';
 import { reportIncident } from '../../actions/patrol';
@@ -32,10 +31,12 @@ async function createPlan(
   const categoryId = (await supervisor.call(incidentCategoryRoutes.list, {})).find(
     ({ key }) => key === categoryKey,
   )!.id;
-  const { body } = await pdfDocument('Aurora Security', title, {
-    ol: steps.map(({ text }) => text),
+  const pdf = await supervisor.server.runtime.documentEngine.renderReport({
+    companyName: 'Aurora Security',
+    title,
+    content: { ol: steps.map(({ text }) => text) },
   });
-  const fileId = await supervisor.uploadFile(body as Uint8Array, 'pdf');
+  const fileId = await supervisor.uploadFile(pdf, 'pdf');
   const { id: planId } = await supervisor.call(planRoutes.create, {
     title,
     fileId,

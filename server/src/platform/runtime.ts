@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { DocumentEngine } from '../ports/documentEngine';
 import type { FaceEngine } from '../ports/faceEngine';
 import type { MediaStore } from '../ports/mediaStore';
 import type { Mailer, SmsSender } from '../ports/messages';
@@ -19,6 +20,7 @@ export interface Services {
   pushSender: PushSender | null;
   mediaStore: MediaStore;
   faceEngine: FaceEngine;
+  documentEngine: DocumentEngine;
 }
 
 export interface Runtime extends Services {

@@ -5,7 +5,7 @@ import { between } from '@watchround/core/time';
 import { translator } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
 import type { MemberContext } from '../../platform/context';
-import { pdfDocument } from '../../platform/pdf';
+import { renderPdfReport } from '../../platform/pdf';
 import {
   createPdfDetails,
   createPdfHeading,
@@ -14,7 +14,7 @@ import {
 } from '../../platform/pdfContent';
 
 export function createAfterActionReport(
-  { company, caller }: MemberContext,
+  { runtime, company, caller }: MemberContext,
   emergency: Emergency,
 ): Promise<Download> {
   const t = translator(caller.language);
@@ -32,8 +32,8 @@ export function createAfterActionReport(
         ]
       : [];
 
-  return pdfDocument(
-    company.name,
+  return renderPdfReport(
+    { runtime, company },
     t(emergency.isDrill ? 'emergencies.report.drillTitle' : 'emergencies.report.title'),
     [
       createPdfDetails([

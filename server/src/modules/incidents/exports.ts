@@ -12,7 +12,7 @@ import { translator, type Translate } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
 import sharp from 'sharp';
 import type { Call } from '../../platform/handlers';
-import { pdfDocument } from '../../platform/pdf';
+import { renderPdfReport } from '../../platform/pdf';
 import { createPdfDetails, createPdfHeading, createPdfHistory } from '../../platform/pdfContent';
 import { audit } from '../audit';
 import { csvExport } from '../csvExport';
@@ -132,8 +132,8 @@ export async function exportIncidentPdf(
     createPdfHeading(t('common.history')),
     createPdfHistory(incident.history, t, formats),
   );
-  return pdfDocument(
-    company.name,
+  return renderPdfReport(
+    { runtime: call.runtime, company },
     `${t('incidents.incident')} ${getIncidentTitle(t, incident)}`,
     content,
   );

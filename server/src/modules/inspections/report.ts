@@ -4,7 +4,7 @@ import type { FullInspection } from '@watchround/core/routes/inspections';
 import { translator, type Translate } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
 import type { Call } from '../../platform/handlers';
-import { pdfDocument } from '../../platform/pdf';
+import { renderPdfReport } from '../../platform/pdf';
 import {
   createPdfDetails,
   createPdfHeading,
@@ -67,12 +67,16 @@ export async function createInspectionReport(
   });
   const t = translator(call.caller.language);
   const formats = createFormats(company.timeZone, call.caller.language);
-  return pdfDocument(company.name, `${t('inspections.report')} · ${inspection.postName}`, [
-    renderSummary(inspection, t, formats),
-    createPdfHeading(inspection.checklistName),
-    renderItems(inspection, t),
-    await renderPhotos(call, inspection, t),
-    createPdfHeading(t('common.history')),
-    createPdfHistory(inspection.history, t, formats),
-  ]);
+  return renderPdfReport(
+    { runtime: call.runtime, company },
+    `${t('inspections.report')} · ${inspection.postName}`,
+    [
+      renderSummary(inspection, t, formats),
+      createPdfHeading(inspection.checklistName),
+      renderItems(inspection, t),
+      await renderPhotos(call, inspection, t),
+      createPdfHeading(t('common.history')),
+      createPdfHistory(inspection.history, t, formats),
+    ],
+  );
 }

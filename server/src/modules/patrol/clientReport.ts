@@ -10,8 +10,9 @@ import {
   type Translate,
 } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
-import { pdfDocument } from '../../platform/pdf';
+import { renderPdfReport } from '../../platform/pdf';
 import { createPdfDetails, createPdfHeading, createPdfTable } from '../../platform/pdfContent';
+import type { Runtime } from '../../platform/runtime';
 import type { ClientReport } from './clientReportData';
 
 interface TimedRow {
@@ -170,7 +171,11 @@ const sections: Section[] = [
   },
 ];
 
-export function renderClientReport(report: ClientReport, language: Language): Promise<Download> {
+export function renderClientReport(
+  runtime: Runtime,
+  report: ClientReport,
+  language: Language,
+): Promise<Download> {
   const { company, post, day, counts } = report;
   const t = translator(language);
   const formats = createFormats(company.timeZone, language);
@@ -190,7 +195,7 @@ export function renderClientReport(report: ClientReport, language: Language): Pr
     ];
   }
 
-  return pdfDocument(company.name, `${t('patrolReports.dailyReport')} · ${post.name}`, [
+  return renderPdfReport({ runtime, company }, `${t('patrolReports.dailyReport')} · ${post.name}`, [
     createPdfDetails([
       [t('common.day'), formats.longDay(day)],
       [t('patrolReports.pointsHit'), formatRatio(counts.pointsHit, counts.pointsDue)],

@@ -1,6 +1,6 @@
 import type { Download } from '@watchround/core/route';
 import type { TableCell } from 'pdfmake/interfaces';
-import { pdfDocument } from '../../platform/pdf';
+import { renderPdfReport, type ReportContext } from '../../platform/pdf';
 
 interface PrintedRoute {
   name: string;
@@ -8,14 +8,8 @@ interface PrintedRoute {
   checkpoints: { seq: number; name: string; code: string }[];
 }
 
-const cutLine = {
-  width: () => 0.5,
-  colour: () => '#999999',
-  style: () => ({ dash: { length: 4 } }),
-};
-
 /** Labels to cut out and fix at the checkpoints, six to a page. */
-export function codeSheet(companyName: string, route: PrintedRoute): Promise<Download> {
+export function renderCodeSheet(ctx: ReportContext, route: PrintedRoute): Promise<Download> {
   const labels = route.checkpoints.map(({ seq, name, code }): TableCell => ({
     alignment: 'center',
     margin: [8, 22, 8, 10],
@@ -28,15 +22,8 @@ export function codeSheet(companyName: string, route: PrintedRoute): Promise<Dow
   const body = labels.flatMap((label, index) =>
     index % 2 ? [] : [[label, labels[index + 1] ?? '']],
   );
-  return pdfDocument(companyName, route.name, {
+  return renderPdfReport(ctx, route.name, {
     table: { widths: ['50%', '50%'], body, dontBreakRows: true },
-    layout: {
-      hLineWidth: cutLine.width,
-      vLineWidth: cutLine.width,
-      hLineColor: cutLine.colour,
-      vLineColor: cutLine.colour,
-      hLineStyle: cutLine.style,
-      vLineStyle: cutLine.style,
-    },
+    layout: 'cutLines',
   });
 }

@@ -40,6 +40,7 @@ export const patrolReportHandlers: Handlers<typeof patrolReportRoutes> = {
   exportClientReport: {
     detached: async (call, { postId, day, language }) =>
       renderClientReport(
+        call.runtime,
         await call.transact((ctx) => loadClientReport(ctx, postId, day)),
         language,
       ),

@@ -12,7 +12,7 @@ import { randomCode } from '../../platform/secrets';
 import { audit } from '../audit';
 import { postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
-import { codeSheet } from './codeSheet';
+import { renderCodeSheet } from './codeSheet';
 import { lockRoute, replanRounds } from './rounds';
 
 interface Version {
@@ -168,6 +168,6 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
     const checkpoints = route.checkpoints.filter((checkpoint) => acceptsMethod(checkpoint, 'qr'));
     if (checkpoints.length === 0) throw conflict('routes.noCodes');
     await audit(ctx, 'audit.codesPrinted', { name: route.name });
-    return codeSheet(ctx.company.name, { ...route, checkpoints });
+    return renderCodeSheet(ctx, { ...route, checkpoints });
   },
 };
