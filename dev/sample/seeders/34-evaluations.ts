@@ -7,7 +7,7 @@ import type { SampleCompany } from '../company';
 
 const MINUTES_LATE = [0, 20, -5];
 
-/** Three guards work on the last day of an earlier month, which is then rated and published. */
+/** Three guards work one day of last month, which is then rated and published. */
 export async function seedRecords({
   server,
   now,
@@ -16,8 +16,8 @@ export async function seedRecords({
   guards,
   posts,
 }: SampleCompany): Promise<void> {
-  // Two weeks back is before the other seeders' shifts.
-  const day = plusDays(getMonth(plusDays(now, -14)), -1);
+  // This is at least two weeks back, before the other seeders' shifts.
+  const day = plusDays(getMonth(now), -14);
   const startsAt = plus(day, 6 * HOUR);
   const endsAt = plus(startsAt, 8 * HOUR);
   for (const [index, minutesLate] of MINUTES_LATE.entries()) {

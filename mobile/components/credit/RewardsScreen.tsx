@@ -24,7 +24,7 @@ export function RewardsScreen() {
   return (
     <ListDetailScreen
       title={t('credit.title')}
-      basePath="/record/entries"
+      basePath="/rewards"
       actions={
         <>
           <HeaderButton

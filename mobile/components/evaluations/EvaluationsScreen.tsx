@@ -108,7 +108,7 @@ export function EvaluationsScreen(props: { month?: string }) {
   return (
     <ListDetailScreen
       title={t('evaluations.title')}
-      basePath="/record/evaluations"
+      basePath="/evaluations"
       actions={
         <HeaderButton
           icon="bar-chart"

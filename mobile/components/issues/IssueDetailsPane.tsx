@@ -14,7 +14,7 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { IssueCard } from './IssueCard';
 
-const progressOptions = [0, 25, 50, 75, 90].map((value) => ({ value, label: `${value}%` }));
+const progressOptions = [0, 25, 50, 75].map((value) => ({ value, label: `${value}%` }));
 
 function ProgressCard({ issue }: { issue: FullIssue }) {
   const t = useText();

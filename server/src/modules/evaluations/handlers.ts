@@ -99,10 +99,11 @@ export const evaluationHandlers: Handlers<typeof evaluationRoutes> = {
     await addHistoryEntry(ctx, evaluationId, { text: 'evaluations.comment', note: comment });
     if (!publishedAt) return;
     const reviewerIds = raterId ? [raterId] : await idsInRole(ctx, 'admin');
-    await notify(ctx, memberId === ctx.me.id ? reviewerIds : [memberId], {
+    const isOwn = memberId === ctx.me.id;
+    await notify(ctx, isOwn ? reviewerIds : [memberId], {
       text: 'evaluations.notice.commented',
       params: { name: ctx.me.name },
-      link: getEvaluationLink(evaluationId),
+      link: isOwn ? `/evaluations/${evaluationId}` : getEvaluationLink(evaluationId),
     });
   },
 

@@ -46,7 +46,7 @@ const listWaitingAppeals: WaitingSource = async (ctx) => {
     id,
     text: 'waiting.appeal',
     params: { name: memberName },
-    link: getCreditEventLink(id),
+    link: `/rewards/${id}`,
     at: respondedAt!,
     hasDeadline: false,
   }));

@@ -47,7 +47,7 @@ async function assignAppeal(ctx: Context, event: AppealedEvent): Promise<void> {
   await notify(ctx, [id], {
     text: 'waiting.appeal',
     params: { name: event.memberName },
-    link: getCreditEventLink(event.id),
+    link: `/rewards/${event.id}`,
   });
   ctx.live.changed('credit');
 }
