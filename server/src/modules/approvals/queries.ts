@@ -34,11 +34,19 @@ export function listApprovals(
   ctx: MemberContext,
   filter: ApprovalFilter & { cursor?: string; size?: number },
 ) {
-  const { view, kind, state, from, to } = filter;
+  const { view, search, kind, state, from, to } = filter;
   const { timeZone } = ctx.company;
-  let query = selectNamedApprovals(ctx).where(
-    contains(['requester.name', 'reason'], filter.search),
-  );
+  let query = selectNamedApprovals(ctx);
+  if (search) {
+    // A subquery, so that only the matching requests are joined to their members.
+    const requesterIds = ctx.db
+      .selectFrom('members')
+      .select('id')
+      .where(contains(['name'], search));
+    query = query.where((eb) =>
+      eb('requesterId', 'in', requesterIds).or(contains(['reason'], search)),
+    );
+  }
   if (view === 'mine') query = query.where('requesterId', '=', ctx.me.id);
   if (view === 'toDecide') query = query.where('approverId', '=', ctx.me.id);
   if (view === 'decided') query = query.where('approvals.id', 'in', selectDecidedIds(ctx));

@@ -180,6 +180,15 @@ test('a decision moves a request from "to decide" to "decided"', async ({
   expect(await listIds(supervisor, { view: 'decided' })).toEqual([approvalId]);
 });
 
+test.for(['gia', 'WEDDING'])(
+  'a search for "%s" finds the request',
+  async (search, { company: { admin, guard, secondGuard } }) => {
+    await requestLeave(secondGuard, LEAVE_DAY);
+    const approvalId = await requestLeave(guard, LEAVE_DAY, LEAVE_DAY, 'A wedding');
+    expect(await listIds(admin, { search })).toEqual([approvalId]);
+  },
+);
+
 test('a returned request waits for its requester', async ({ company: { supervisor, guard } }) => {
   await decideRequest(supervisor, await requestLeave(guard, LEAVE_DAY), 'returned', 'Which day?');
   expect(await guard.call(waitingRoutes.list, {})).toMatchObject([

@@ -6,11 +6,16 @@ import { reassignInspections } from '../inspections/planning';
 import { reassignIssues } from '../issues/lifecycle';
 import { reassignAppeals } from '../scoring/appeals';
 
+/** For a member who is no longer a supervisor or admin. */
+async function reassignReviews(ctx: MemberContext, reviewerId: string): Promise<void> {
+  await reassignApprovals(ctx, reviewerId);
+  await reassignAppeals(ctx, reviewerId);
+  await reassignFeedback(ctx, reviewerId);
+}
+
 export async function reassignOfficeWork(ctx: MemberContext, leaverId: string): Promise<void> {
   await withdrawLeaverRequests(ctx, leaverId);
-  await reassignApprovals(ctx, leaverId);
-  await reassignAppeals(ctx, leaverId);
-  await reassignFeedback(ctx, leaverId);
+  await reassignReviews(ctx, leaverId);
   await reassignInspections(ctx, leaverId);
   await reassignIssues(ctx, leaverId);
 }
