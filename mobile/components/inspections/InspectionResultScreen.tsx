@@ -101,10 +101,10 @@ function ResultForm({ assignment }: { assignment: Assignment }) {
     dueOn: plusDays(useToday(), DEFAULT_DAYS_TO_FIX),
   });
   const { control } = form;
-  const hasFailure = useWatch({
+  const results = useWatch({
     control,
     name: 'answers',
-    compute: (answers) => answers.some(({ result }) => result === 'fail'),
+    compute: (answers) => answers.map(({ result }) => result),
   });
 
   async function submitResult(report: Report): Promise<void> {
@@ -137,7 +137,10 @@ function ResultForm({ assignment }: { assignment: Assignment }) {
       {assignment.items.map((item, index) => (
         <AnswerCard key={index} control={control} item={item} index={index} />
       ))}
-      {hasFailure && (
+      {results.every((result) => result === 'not_applicable') && (
+        <StatusRow isError icon="error" text={t('inspections.nothingApplies')} />
+      )}
+      {results.includes('fail') && (
         <Card title={t(assignment.parentId ? 'inspections.recheck' : 'inspections.failedItems')}>
           {!assignment.parentId && (
             <SelectField

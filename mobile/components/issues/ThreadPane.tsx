@@ -43,7 +43,9 @@ export function ThreadPane({ issue }: { issue: FullIssue }) {
           />
         ))}
         empty={{ icon: 'forum', title: t('issues.noPosts'), hint: t('issues.noPostsHint') }}
-        renderItem={(post) => <IssuePostCard post={post} onReply={() => setReplyTo(post)} />}
+        renderItem={(post) => (
+          <IssuePostCard key={post.id} post={post} onReply={() => setReplyTo(post)} />
+        )}
       />
     </Column>
   );

@@ -7,7 +7,7 @@ import { reassignIssues } from '../issues/lifecycle';
 import { reassignAppeals } from '../scoring/appeals';
 
 /** For a member who is no longer a supervisor or admin. */
-async function reassignReviews(ctx: MemberContext, reviewerId: string): Promise<void> {
+export async function reassignReviews(ctx: MemberContext, reviewerId: string): Promise<void> {
   await reassignApprovals(ctx, reviewerId);
   await reassignAppeals(ctx, reviewerId);
   await reassignFeedback(ctx, reviewerId);
