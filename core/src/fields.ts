@@ -71,7 +71,7 @@ export const position = place.extend({
 export type Position = z.infer<typeof position>;
 
 export const PAGE_SIZE = 50;
-export const paging = { cursor: z.string().max(1000).optional() };
+export const paging = { cursor: text(1000).optional() };
 export const searching = { search: optionalText(100) };
 
 export interface Page<Item> {

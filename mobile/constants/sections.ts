@@ -51,7 +51,10 @@ const groups: Group[] = [
   },
   {
     title: 'home.group.office',
-    sections: [{ name: 'shifts', title: 'shifts.title', icon: 'calendar-month', roles: overseers }],
+    sections: [
+      { name: 'meetings', title: 'meetings.title', icon: 'video-camera-front', roles },
+      { name: 'shifts', title: 'shifts.title', icon: 'calendar-month', roles: overseers },
+    ],
   },
   {
     title: 'home.group.company',
@@ -59,6 +62,8 @@ const groups: Group[] = [
       { name: 'people', title: 'people.title', icon: 'groups', roles: overseers },
       { name: 'posts', title: 'posts.title', icon: 'location-city', roles: overseers },
       { name: 'routes', title: 'routes.title', icon: 'route', roles: overseers },
+      { name: 'gate', title: 'gate.title', icon: 'sensor-door', roles: overseers },
+      { name: 'cameras', title: 'cameras.title', icon: 'videocam', roles: overseers },
       { name: 'company', title: 'company.title', icon: 'business', roles: admins },
       { name: 'audit', title: 'audit.title', icon: 'policy', roles: admins },
     ],

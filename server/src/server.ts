@@ -41,7 +41,7 @@ export async function createServer(services: Services, webAppDirectory?: string)
     runtime,
     /** Resolves to the address that it listens on. */
     async start(): Promise<string> {
-      stopJobs = await startJobs(runtime, jobs);
+      stopJobs = startJobs(runtime, jobs);
       return app.listen({ host: runtime.settings.HOST, port: runtime.settings.PORT });
     },
     async stop(): Promise<void> {

@@ -19,7 +19,7 @@ export interface Claims {
   exp: number;
 }
 
-const session = z.object({ refreshToken: z.string().max(200) });
+const session = z.object({ refreshToken: text(200) });
 
 export const authRoutes = {
   options: {

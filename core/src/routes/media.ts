@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../fields';
+import { id, text } from '../fields';
 import { roles } from '../roles';
 import { download, type RouteTable } from '../route';
 
@@ -38,7 +38,7 @@ export const mediaRoutes = {
     method: 'GET',
     path: '/media/:ticket',
     audience: 'public',
-    input: z.object({ ticket: z.string().max(300) }),
+    input: z.object({ ticket: text(300) }),
     output: download,
   },
 } as const satisfies RouteTable;

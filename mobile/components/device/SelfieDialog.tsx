@@ -1,5 +1,5 @@
 import { CameraView, type CameraType } from 'expo-camera';
-import { useRef, useState } from 'react';
+import { useRef, useState, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FullScreenDialog } from '@/components/ui/Dialog';
@@ -10,6 +10,22 @@ import { PermissionGate } from './PermissionGate';
 import { Viewfinder } from './Viewfinder';
 
 const SELFIE_PIXELS = 720;
+const FIRST_FRAME_TIMEOUT_MS = 10_000;
+
+/** A browser reports the camera as ready before its first frame, and rejects until that arrives. */
+async function takePicture(
+  camera: RefObject<CameraView | null>,
+): Promise<{ uri: string } | undefined> {
+  const deadlineMs = Date.now() + FIRST_FRAME_TIMEOUT_MS;
+  while (Date.now() < deadlineMs) {
+    try {
+      return await camera.current?.takePictureAsync({ shutterSound: false });
+    } catch (error) {
+      if ((error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') return undefined;
+      await new Promise(requestAnimationFrame);
+    }
+  }
+}
 
 interface Props {
   title: string;
@@ -25,9 +41,7 @@ export function SelfieDialog({ title, facing = 'front', onCapture, onClose }: Pr
   const [isReady, setIsReady] = useState(false);
 
   async function capturePhoto(): Promise<void> {
-    const picture = await camera.current
-      ?.takePictureAsync({ shutterSound: false })
-      .catch(() => undefined);
+    const picture = await takePicture(camera);
     if (!picture) throw new Error(t('device.captureFailed'));
     await onCapture(await keepPhoto(picture.uri, SELFIE_PIXELS));
     onClose();

@@ -79,13 +79,11 @@ export async function setIdNumbers(
     .insertInto('idNumbers')
     .values(rows)
     .onConflict((row) =>
-      row
-        .columns(['companyId', 'memberId'])
-        .doUpdateSet({
-          hash: sql`excluded.hash`,
-          lastFour: sql`excluded.last_four`,
-          updatedAt: ctx.now,
-        }),
+      row.columns(['companyId', 'memberId']).doUpdateSet({
+        hash: sql`excluded.hash`,
+        lastFour: sql`excluded.last_four`,
+        updatedAt: ctx.now,
+      }),
     )
     .execute();
   ctx.live.changed('members');

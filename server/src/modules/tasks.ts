@@ -33,8 +33,15 @@ async function recordTaskStep(
   entry: NewHistoryEntry,
 ): Promise<void> {
   await addHistoryEntry(ctx, task.id, entry);
-  if (task.sourceId) await addHistoryEntry(ctx, task.sourceId, entry);
   ctx.live.changed('tasks');
+  if (!task.sourceId) return;
+  await addHistoryEntry(ctx, task.sourceId, entry);
+  const contributors = await ctx.db
+    .selectFrom('historyEntries')
+    .select('actorId')
+    .where('recordId', '=', task.sourceId)
+    .execute();
+  ctx.live.involve(...contributors.flatMap(({ actorId }) => actorId ?? []));
 }
 
 async function announceAssignment(

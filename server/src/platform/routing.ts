@@ -16,6 +16,7 @@ export type AnyHandler = Run | { detached: Run };
 
 // A smaller difference is the request's travel time, not a wrong clock.
 const CLOCK_NOISE_MS = 10_000;
+const MAX_TRANSLATED_ISSUES = 100;
 
 const getBearerToken = ({ headers }: FastifyRequest): string =>
   headers.authorization?.slice('Bearer '.length) ?? '';
@@ -46,18 +47,24 @@ function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
   return { runtime, caller, device, request, transact };
 }
 
-function inputOf(route: Route, { request, caller }: Call): unknown {
+function parseInput(route: Route, { request, caller }: Call): unknown {
   const { query, body, params } = request as Record<'query' | 'body' | 'params', object>;
   const given = { ...query, ...(typeof body === 'object' && body), ...params };
-  const result = route.input.safeParse(given, { error: issueWording(translator(caller.language)) });
+  const describeIssue = issueWording(translator(caller.language));
+  let issueCount = 0;
+  // Translating every issue of a huge invalid array would block the event loop for seconds.
+  const result = route.input.safeParse(given, {
+    error: (issue) =>
+      issueCount++ < MAX_TRANSLATED_ISSUES ? describeIssue(issue) : 'field.invalid',
+  });
   if (!result.success) throw new BadInput(result.error.issues);
   return result.data;
 }
 
 function run(route: Route, handler: AnyHandler, call: Call): Promise<unknown> {
-  if ('detached' in handler) return handler.detached(call, inputOf(route, call));
-  if (typeof route.audience === 'string') return handler(call, inputOf(route, call));
-  return call.transact((ctx) => handler(ctx, inputOf(route, call)));
+  if ('detached' in handler) return handler.detached(call, parseInput(route, call));
+  if (typeof route.audience === 'string') return handler(call, parseInput(route, call));
+  return call.transact((ctx) => handler(ctx, parseInput(route, call)));
 }
 
 export function mountRoute(

@@ -1,6 +1,7 @@
 import { emergencyRoutes } from '@watchround/core/routes/emergencies';
 import { emergencyCommandRoutes as commandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { emergencyResponseRoutes as responseRoutes } from '@watchround/core/routes/emergencyResponse';
+import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { planRoutes } from '@watchround/core/routes/plans';
 import { MINUTE } from '@watchround/core/time';
@@ -68,6 +69,14 @@ test('drills are left out of the statistics', async ({ company: { supervisor, gu
   expect(
     await supervisor.call(emergencyRoutes.getStatistics, { from: '2027-02-01', to: '2027-02-01' }),
   ).toMatchObject({ count: 1 });
+});
+
+test("a drill's incident is left out of the incident statistics", async ({
+  company: { supervisor, guard },
+}) => {
+  for (const isDrill of [true, false])
+    await startEmergency(supervisor, await raiseSos(guard), { isDrill });
+  expect(await supervisor.call(incidentRoutes.getStatistics, {})).toMatchObject({ count: 1 });
 });
 
 test('an emergency keeps the plan as it was when chosen', async ({

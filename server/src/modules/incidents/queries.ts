@@ -96,6 +96,15 @@ export async function listIncidents(
   );
 }
 
+/** Incidents that belong to drills only. */
+const selectDrillIncidentIds = ({ db }: Context) =>
+  db
+    .selectFrom('emergencyIncidents as link')
+    .innerJoin('emergencies', 'emergencies.id', 'emergencyId')
+    .select('link.incidentId')
+    .groupBy('link.incidentId')
+    .having(sql<boolean>`bool_and(is_drill)`);
+
 export async function getIncidentStatistics(ctx: Context, filter: IncidentFilter) {
   const selectMeanMs = (column: string) =>
     sql<number | null>`extract(epoch from avg(${sql.ref(column)} - received_at)) * 1000`;
@@ -107,7 +116,8 @@ export async function getIncidentStatistics(ctx: Context, filter: IncidentFilter
         selectMeanMs('acknowledgedAt').as('meanAcknowledgeMs'),
         selectMeanMs('closedAt').as('meanCloseMs'),
       ])
-      .where(await buildFilterCondition(ctx, filter)),
+      .where(await buildFilterCondition(ctx, filter))
+      .where('incidents.id', 'not in', selectDrillIncidentIds(ctx)),
   );
 }
 
