@@ -22,6 +22,9 @@ interface Group {
   sections: Section[];
 }
 
+const frontLineStaff = ['guard', 'gate'] as const;
+const officeStaff = [...overseers, 'editor'] as const;
+
 /** Home's tiles and the desk's side tabs, in order. */
 const groups: Group[] = [
   {
@@ -45,6 +48,7 @@ const groups: Group[] = [
       { name: 'patrol', title: 'patrol.title', icon: 'directions-walk', roles: patrollers },
       { name: 'gate', title: 'gate.title', icon: 'sensor-door', roles: ['gate'] },
       { name: 'report', title: 'incidents.report', icon: 'add-alert', roles: fieldStaff },
+      { name: 'issues', title: 'issues.title', icon: 'forum', roles: frontLineStaff },
       { name: 'record', title: 'credit.myRecord', icon: 'workspace-premium', roles },
       { name: 'tasks', title: 'tasks.title', icon: 'task-alt', roles },
     ],
@@ -52,6 +56,13 @@ const groups: Group[] = [
   {
     title: 'home.group.office',
     sections: [
+      { name: 'waiting', title: 'waiting.title', icon: 'pending-actions', roles },
+      { name: 'requests', title: 'approvals.title', icon: 'approval', roles },
+      { name: 'issues', title: 'issues.title', icon: 'forum', roles: officeStaff },
+      { name: 'inspections', title: 'inspections.title', icon: 'checklist', roles: fieldStaff },
+      { name: 'rewards', title: 'credit.title', icon: 'military-tech', roles: overseers },
+      { name: 'evaluations', title: 'evaluations.title', icon: 'leaderboard', roles: overseers },
+      { name: 'feedback', title: 'feedback.title', icon: 'rate-review', roles },
       { name: 'meetings', title: 'meetings.title', icon: 'video-camera-front', roles },
       { name: 'shifts', title: 'shifts.title', icon: 'calendar-month', roles: overseers },
     ],
@@ -71,13 +82,13 @@ const groups: Group[] = [
   {
     title: 'home.group.more',
     sections: [
-      { name: 'incidents', title: 'incidents.title', icon: 'report', roles: ['guard', 'gate'] },
+      { name: 'incidents', title: 'incidents.title', icon: 'report', roles: frontLineStaff },
       { name: 'runs', title: 'patrol.runs', icon: 'fact-check', roles: ['guard'] },
       {
         name: 'emergencies',
         title: 'emergencies.title',
         icon: 'emergency',
-        roles: ['guard', 'gate'],
+        roles: frontLineStaff,
       },
       { name: 'plans', title: 'plans.title', icon: 'menu-book', roles: fieldStaff },
       { name: 'sos', title: 'sos.title', icon: 'sos', roles: fieldStaff },

@@ -120,7 +120,7 @@ export const approvalRoutes = {
     path: '/approvals/:approvalId/decision',
     audience: roles,
     input: approvalKey.extend({
-      version: z.int().min(1),
+      version: z.int32().min(1),
       decision: z.enum(['approved', 'rejected', 'returned']),
       comment: optionalText(1000),
     }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, pageOf, paging, text } from '../fields';
+import { id, optionalText, pageOf, paging, text } from '../fields';
 import { admins, overseers } from '../roles';
 import { nothing, type RouteTable } from '../route';
 
@@ -60,10 +60,10 @@ export const cameraRoutes = {
     path: '/mediamtx/authorize',
     audience: 'public',
     input: z.object({
-      action: z.string(),
-      path: z.string().default(''),
-      password: z.string().default(''),
-      query: z.string().default(''),
+      action: text(20),
+      path: optionalText(1000),
+      password: optionalText(1000),
+      query: optionalText(1000),
     }),
     output: nothing,
   },

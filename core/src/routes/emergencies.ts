@@ -85,6 +85,7 @@ export type RollCallEntry = z.infer<typeof rollCallEntry>;
 
 const emergency = emergencySummary.extend({
   incidentId: id,
+  postId: id.nullable(),
   successorId: id.nullable(),
   successorName: z.string().nullable(),
   plan: chosenPlan.nullable(),

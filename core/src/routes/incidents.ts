@@ -48,6 +48,7 @@ const incidentRecord = incident.extend({
   receivedAt: z.string(),
   closedAt: z.string().nullable(),
   outcome: z.string().nullable(),
+  postId: id.nullable(),
   runId: id.nullable(),
   original: incidentReference.nullable(),
   duplicates: z.array(incidentReference),

@@ -17,6 +17,7 @@ import { useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
 import { CommandCard } from './CommandCard';
 import { EmergencyTimerCard } from './EmergencyCard';
+import { FollowUpButtons } from './FollowUpButtons';
 import { NoteButton } from './NoteButton';
 import { OrdersCard } from './OrdersCard';
 import { ReportsCard } from './ReportsCard';
@@ -78,19 +79,20 @@ function CommandPanels({ emergency }: { emergency: Emergency }) {
         )}
         <CommandMap emergency={emergency} />
         <RespondersCard {...cardProps} />
+        <ReportsCard emergency={emergency} />
       </Column>
       <Column>
         <OrdersCard {...cardProps} />
         <StepsCard {...cardProps} />
         <RollCallCard emergency={emergency} />
         {!emergency.resolvedAt && <CommandCard {...cardProps} />}
+        <FollowUpButtons emergency={emergency} />
         {cardProps.canCommand && <ResolveButton emergency={emergency} />}
       </Column>
       <Column>
         <HistoryCard title={t('emergencies.timeline')} entries={emergency.timeline}>
           <NoteButton emergencyId={emergency.id} />
         </HistoryCard>
-        <ReportsCard emergency={emergency} />
         {emergency.attempts.length > 0 && <AlertAttemptsCard attempts={emergency.attempts} />}
       </Column>
     </Grid>

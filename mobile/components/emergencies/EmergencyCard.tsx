@@ -23,7 +23,7 @@ export const responderStateStyles: Record<ResponderState, StateLook> = {
   released: { text: 'emergencies.state.released', icon: 'logout', tone: 'quiet' },
 };
 
-const getEmergencyName = (t: Translate, { isDrill, category }: EmergencySummary): string =>
+export const getEmergencyName = (t: Translate, { isDrill, category }: EmergencySummary): string =>
   t(isDrill ? 'emergencies.drillName' : 'emergencies.name', { category });
 const getLevelLabel = (t: Translate, { level }: EmergencySummary): string =>
   t('emergencies.levelValue', { level: formatLevel(level) });

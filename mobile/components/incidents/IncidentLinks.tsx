@@ -2,7 +2,9 @@ import { overseers } from '@watchround/core/roles';
 import type { IncidentRecord } from '@watchround/core/routes/incidents';
 import { getIncidentTitle } from '@watchround/core/rules/incident';
 import { router } from 'expo-router';
+import { CallButtons } from '@/components/calls/CallButtons';
 import { IncidentEmergencies } from '@/components/emergencies/IncidentEmergencies';
+import { OpenIssueButton } from '@/components/issues/OpenIssueButton';
 import { Button } from '@/components/ui/Button';
 import { useHasRole, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
@@ -17,6 +19,15 @@ export function IncidentLinks({ incident }: { incident: IncidentRecord }) {
     <>
       {isOverseer && (
         <IncidentEmergencies incidentId={incident.id} categoryId={incident.category.id} />
+      )}
+      {isOverseer && !!incident.reporterId && <CallButtons memberId={incident.reporterId} />}
+      {isOverseer && (
+        <OpenIssueButton
+          title={getIncidentTitle(t, incident)}
+          postId={incident.postId}
+          sourceId={incident.id}
+          sourceLink={`/incidents/${incident.id}`}
+        />
       )}
       {!!runId && (isOverseer || isReporter) && (
         <Button
