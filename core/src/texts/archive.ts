@@ -1,1 +1,3 @@
-export const archiveTexts = {};
+import { licence } from './archive/licence';
+
+export const archiveTexts = { licence };
