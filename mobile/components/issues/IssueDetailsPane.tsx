@@ -2,6 +2,7 @@ import { issueRoutes, type FullIssue } from '@watchround/core/routes/issues';
 import { router } from 'expo-router';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { HistoryCard } from '@/components/history/HistoryCard';
+import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -87,6 +88,7 @@ export function IssueDetailsPane({ issue }: { issue: FullIssue }) {
               onPress={() => router.push(sourceLink)}
             />
           )}
+          <StartMeetingButton title={issue.title} memberIds={issue.members.map(({ id }) => id)} />
         </Card>
         {canManage && issue.state === 'in_progress' && <ProgressCard issue={issue} />}
         <HistoryCard entries={issue.history} />
