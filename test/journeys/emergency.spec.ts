@@ -167,7 +167,7 @@ test('an admin takes command and hands it back', async ({ company, openApp }) =>
 });
 
 test('the service worker shows a push while the page is closed', async ({ server, openApp }) => {
-  const page = await openApp({ permissions: ['notifications'] });
+  const page = await openApp({ hasServiceWorker: true, permissions: ['notifications'] });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   const context = page.context();
   const session = await context.newCDPSession(await context.newPage());

@@ -33,7 +33,7 @@ test('5: an offline report with two photos reaches the dispatch map after a rest
     device: 'desktop',
     path: '/dispatch',
   });
-  const page = await openApp({ member: company.guard });
+  const page = await openApp({ hasServiceWorker: true, member: company.guard });
   await clickButton(page, 'Report');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);

@@ -111,7 +111,7 @@ test('a whole round works offline, with a restart in the middle', async ({
       },
     ],
   });
-  const page = await openApp({ member: guard, path: '/patrol' });
+  const page = await openApp({ hasServiceWorker: true, member: guard, path: '/patrol' });
   await expect(getButton(page, 'Start round')).toBeVisible();
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   await page.context().setOffline(true);

@@ -22,6 +22,8 @@ interface AppOptions {
   path?: string;
   location?: Place;
   permissions?: string[];
+  /** Off by default, because precaching the app doubles the cost of opening it. */
+  hasServiceWorker?: boolean;
 }
 
 export const toGeolocation = ({ lat, lng }: Place) => ({
@@ -50,6 +52,7 @@ export async function openAppPage(
     baseURL: origin,
     viewport: viewports[device],
     locale: 'en-GB',
+    serviceWorkers: options.hasServiceWorker ? 'allow' : 'block',
     timezoneId: 'Europe/Helsinki',
     geolocation: toGeolocation(location),
     permissions,
