@@ -78,6 +78,9 @@ export async function loadSampleCompany(server: ControlledServer): Promise<Sampl
   }
   server.setTime(now);
   await server.runDueJobs();
+  await server.querySql('update notices set read_at = created_at where created_at < $1', [
+    plus(now, -DAY),
+  ]);
   // Jobs that were queued under the moved clock have a wrong `run_at`.
   await server.querySql(
     `update graphile_worker._private_jobs set run_at = (payload->>'dueAt')::timestamptz`,

@@ -77,7 +77,7 @@ test('an inspection done offline survives a restart and arrives with its photo a
     postId: post.id,
     plannedOn: plusDays(server.getTime(), 1),
   });
-  const page = await openApp({ member: guard });
+  const page = await openApp({ member: guard, hasServiceWorker: true });
   await page.waitForFunction(
     () =>
       navigator.serviceWorker.controller &&

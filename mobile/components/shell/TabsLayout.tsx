@@ -86,5 +86,5 @@ const useStyles = themed((colours) => ({
     justifyContent: 'center',
     paddingTop: space.tight,
   },
-  badge: { position: 'absolute', top: 2, left: '56%' },
+  badge: { position: 'absolute', top: 2, right: 2 },
 }));

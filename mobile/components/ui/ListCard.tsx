@@ -38,10 +38,14 @@ export function ListCard({
       <Row>
         {icon && <Icon name={icon} size="action" />}
         <Column gap="none" grow>
-          <Text variant="button">{title}</Text>
+          <Row>
+            <Text variant="button" grow>
+              {title}
+            </Text>
+            {accessory && <View style={styles.accessory}>{accessory}</View>}
+          </Row>
           {!!subtitle && <Caption>{subtitle}</Caption>}
         </Column>
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </Row>
       {children}
     </>
