@@ -3,11 +3,13 @@ import { roles } from '@watchround/core/roles';
 import { SERVER_TIME_HEADER } from '@watchround/core/route';
 import { runExpo } from '../scripts/expo/runExpo';
 import { listPrintedCodes } from './actions/patrol';
+import { toSampleDeviceId } from './sample/cards';
 import { loadSampleCompany } from './sample/company';
 import { toSampleEmail } from './sample/staff';
 import { createControlledServer, type ControlledServer } from './server/controlledServer';
 import { ensureDatabase } from './server/databases';
 import { createDevServices } from './server/services';
+import { startCardSimulator } from './simulators/cards';
 import { startGuardSimulator } from './simulators/guards';
 
 const { PORT = '3000', APP_PORT = '8081' } = process.env;
@@ -50,12 +52,14 @@ await server.querySql('delete from throttles');
 await startGuardSimulator(server).catch((error: Error) =>
   console.warn(`Guard simulator failed: ${error.message}`),
 );
+startCardSimulator(server);
 printMessages(server);
 await server.start();
 
 console.log(`
 Watchround:  http://localhost:${APP_PORT}
 API:         http://localhost:${PORT}/openapi.json
+Card alarm:  curl -X POST localhost:${PORT}/dev/cards/${toSampleDeviceId(1)}/alarm
 Sign in as:  ${roles.map(toSampleEmail).join('\n             ')}
 One-time codes are printed here.
 `);

@@ -1,3 +1,11 @@
-export const workforceApi = {};
+import { cardGatewayRoutes } from '../routes/cardGateway';
+import { cardRoutes } from '../routes/cards';
+import { profileRoutes } from '../routes/profiles';
 
-export type WorkforceTopic = never;
+export const workforceApi = {
+  cardGateway: cardGatewayRoutes,
+  cards: cardRoutes,
+  profiles: profileRoutes,
+};
+
+export type WorkforceTopic = 'cardGatewayKey' | 'cards' | 'profileCodes';

@@ -27,6 +27,15 @@ export const dispatchRoutes = {
     output: z.array(incident),
     reads: ['incidents'],
   },
+  getTrack: {
+    summary: "Read a member's track for a day, up to the end of a duty that starts on it",
+    method: 'GET',
+    path: '/members/:memberId/track',
+    audience: overseers,
+    input: z.object({ memberId: id, day }),
+    output: z.array(trackPoint),
+    reads: ['duty'],
+  },
   dashboard: {
     summary: "Count a day's attendance and patrols, and what is open now",
     method: 'GET',

@@ -4,6 +4,7 @@ import type { FaceVerdict } from './face';
 
 export const attendanceFlags = [
   'outside_fence',
+  'no_position',
   'no_face',
   'other_face',
   'doubtful_face',
@@ -23,7 +24,7 @@ export const EARLIEST_CLOCK_IN_MS = 2 * HOUR;
 export const CLOCK_OUT_GRACE_MS = 4 * HOUR;
 
 interface Circumstances {
-  position: Position;
+  position: Position | null;
   insideFence: boolean;
   clockOffsetMs: number;
   hasShift: boolean;
@@ -33,9 +34,10 @@ interface Circumstances {
 /** The flags that are known before the selfie has been checked. */
 export function flagsOnArrival(record: Circumstances): AttendanceFlag[] {
   const raised: Partial<Record<AttendanceFlag, boolean>> = {
-    outside_fence: !record.insideFence,
-    poor_accuracy: record.position.accuracyM > POOR_ACCURACY_M,
-    mocked_position: record.position.mocked,
+    outside_fence: record.position !== null && !record.insideFence,
+    no_position: record.position === null,
+    poor_accuracy: (record.position?.accuracyM ?? 0) > POOR_ACCURACY_M,
+    mocked_position: record.position?.mocked,
     wrong_clock: Math.abs(record.clockOffsetMs) > WRONG_CLOCK_MS,
     no_shift: !record.hasShift,
     no_consent: !record.hasConsent,

@@ -10,7 +10,7 @@ const defaultCategoryKeys = [
   'hazard',
   'other',
 ] as const;
-const alarmCategoryKeys = ['sos', 'check_call', 'card_alarm', 'fence_exit'] as const;
+export const alarmCategoryKeys = ['sos', 'check_call', 'card_alarm', 'fence_exit'] as const;
 export const categoryKeys = [...defaultCategoryKeys, 'failed_check', ...alarmCategoryKeys] as const;
 export type CategoryKey = (typeof categoryKeys)[number];
 export type AlarmCategoryKey = (typeof alarmCategoryKeys)[number];

@@ -1,1 +1,4 @@
-export const workforceTexts = {};
+import { cards } from './workforce/cards';
+import { profiles } from './workforce/profiles';
+
+export const workforceTexts = { cards, profiles };

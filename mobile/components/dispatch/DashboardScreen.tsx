@@ -44,13 +44,18 @@ function DashboardCounts({ day }: { day: string }) {
             icon="directions-walk"
             value={formats.percent(counts.pointsHit, counts.pointsDue)}
             label={t('dashboard.patrolCompletion')}
-            onPress={() => router.push('/runs')}
+            onPress={() =>
+              router.push({
+                pathname: '/runs',
+                params: { from: day, to: day, label: t('dashboard.patrolCompletion') },
+              })
+            }
           />
           <StatTile
             icon="report"
             value={counts.openIncidents}
             label={t('dashboard.openIncidents')}
-            onPress={() => router.push('/incidents')}
+            onPress={() => router.push('/incidents/open')}
           />
           <StatTile
             icon="task-alt"

@@ -1,7 +1,7 @@
 import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
 import type { Incident } from '@watchround/core/routes/incidents';
 import { postRoutes } from '@watchround/core/routes/posts';
-import { getCategoryLabel } from '@watchround/core/rules/incident';
+import { getCategoryLabel, isAlarmCategory } from '@watchround/core/rules/incident';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { MapView } from '@/components/map/MapView';
@@ -44,19 +44,22 @@ export function DispatchMap({ guards, incidents, now, selectedGuardId, onSelectG
           ]
         : [],
     );
-    const incidentMarkers = (incidents ?? []).flatMap(({ id, place, category }): MapMarker[] =>
-      place
-        ? [
-            {
-              id,
-              location: place,
-              kind: 'alert',
-              symbol: '!',
-              label: getCategoryLabel(t, category),
-              onPress: () => router.push(`/incidents/${id}`),
-            },
-          ]
-        : [],
+    const incidentMarkers = (incidents ?? []).flatMap(
+      ({ id, place, category, reporterName }): MapMarker[] =>
+        place
+          ? [
+              {
+                id,
+                location: place,
+                kind: 'alert',
+                symbol: '!',
+                label: [getCategoryLabel(t, category), isAlarmCategory(category) && reporterName]
+                  .filter(Boolean)
+                  .join(' · '),
+                onPress: () => router.push(`/incidents/${id}`),
+              },
+            ]
+          : [],
     );
     return [...guardMarkers, ...incidentMarkers];
   }, [guards, incidents, now, selectedGuardId, onSelectGuard, t]);

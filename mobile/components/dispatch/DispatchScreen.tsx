@@ -3,12 +3,14 @@ import { SECOND } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CallButtons } from '@/components/calls/CallButtons';
+import { MemberPickerDialog } from '@/components/forms/MemberField';
 import { IncidentCard } from '@/components/incidents/IncidentCard';
+import { HeaderButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
-import { ActionBar, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { themed, widths } from '@/constants/theme';
+import { useDialog } from '@/lib/hooks/useDialog';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useLiveGuards } from '@/lib/hooks/useLiveGuards';
 import { useNow } from '@/lib/hooks/useNow';
@@ -16,6 +18,8 @@ import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { DispatchMap } from './DispatchMap';
 import { GuardCard } from './GuardCard';
+import { GuardPanel } from './GuardPanel';
+import { TrackDialog, type TrackedMember } from './TrackDialog';
 
 export function DispatchScreen() {
   const t = useText();
@@ -26,6 +30,8 @@ export function DispatchScreen() {
   const incidents = useRead(dispatchRoutes.incidents, {});
   const [tab, setTab] = useState('guards');
   const [selectedGuardId, setSelectedGuardId] = useState<string>();
+  const [trackedMember, setTrackedMember] = useState<TrackedMember>();
+  const memberPicker = useDialog();
   const selectedGuard = guards.data?.find(({ id }) => id === selectedGuardId);
   const tabOptions = [
     { value: 'guards', label: t('dispatch.guardsTab', { count: guards.data?.length ?? 0 }) },
@@ -35,8 +41,19 @@ export function DispatchScreen() {
     },
   ];
 
+  function selectTab(value: string): void {
+    setSelectedGuardId(undefined);
+    setTab(value);
+  }
+
   return (
-    <Screen title={t('dispatch.title')} layout="fill">
+    <Screen
+      title={t('dispatch.title')}
+      layout="fill"
+      actions={
+        <HeaderButton icon="timeline" label={t('dispatch.anyTrack')} onPress={memberPicker.open} />
+      }
+    >
       <View style={[styles.fill, isDesktop && styles.columns]}>
         <DispatchMap
           guards={guards.data}
@@ -51,21 +68,17 @@ export function DispatchScreen() {
               label={t('dispatch.title')}
               options={tabOptions}
               value={tab}
-              onChange={setTab}
+              onChange={selectTab}
             />
           </View>
-          {selectedGuard && (
-            <ActionBar>
-              <GuardCard
-                guard={selectedGuard}
-                now={now}
-                isSelected
-                onPress={() => router.push(`/people/${selectedGuard.id}`)}
-              />
-              <CallButtons memberId={selectedGuard.id} />
-            </ActionBar>
-          )}
-          {tab === 'guards' ? (
+          {selectedGuard ? (
+            <GuardPanel
+              guard={selectedGuard}
+              now={now}
+              onShowTrack={() => setTrackedMember(selectedGuard)}
+              onClose={() => setSelectedGuardId(undefined)}
+            />
+          ) : tab === 'guards' ? (
             <List
               key="guards"
               query={guards}
@@ -93,6 +106,16 @@ export function DispatchScreen() {
           )}
         </View>
       </View>
+      {memberPicker.isOpen && (
+        <MemberPickerDialog
+          title={t('dispatch.anyTrack')}
+          onSelect={setTrackedMember}
+          onClose={memberPicker.close}
+        />
+      )}
+      {trackedMember && (
+        <TrackDialog member={trackedMember} onClose={() => setTrackedMember(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useText } from '@/lib/hooks/useText';
 
 const STALE_FIX_MS = 3 * MINUTE;
 
-export const hasRecentFix = ({ fix }: GuardOnDuty, now: string): boolean =>
+export const hasRecentFix = ({ fix }: Pick<GuardOnDuty, 'fix'>, now: string): boolean =>
   fix !== null && between(fix.at, now) < STALE_FIX_MS;
 
 export function GuardCard({

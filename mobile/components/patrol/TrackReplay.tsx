@@ -13,6 +13,8 @@ import { useText } from '@/lib/hooks/useText';
 import { RouteMap } from './RouteMap';
 
 const FRAME_MS = 400;
+// A longer track advances several points a frame, so that a whole shift plays in a minute.
+const MAX_FRAME_COUNT = 150;
 
 function GapRows({ track }: { track: TrackPoint[] }) {
   const t = useText();
@@ -47,9 +49,10 @@ export function TrackReplay({ points, track }: { points: EvaluatedPoint[]; track
 
   useEffect(() => {
     if (!isPlaying) return;
+    const pointsPerFrame = Math.ceil(lastIndex / MAX_FRAME_COUNT);
     const next =
       shownIndex < lastIndex
-        ? { index: shownIndex + 1, isPlaying }
+        ? { index: Math.min(lastIndex, shownIndex + pointsPerFrame), isPlaying }
         : { index: null, isPlaying: false };
     const timer = setTimeout(() => setPlayback(next), FRAME_MS);
     return () => clearTimeout(timer);

@@ -2,14 +2,19 @@ import type { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import type { Handlers } from '../platform/handlers';
 import { countAttendance } from './attendance/queries';
 import { countUnclosedIncidents, listUnclosedIncidents } from './incidents/queries';
+import { memberById } from './members/directory';
 import { countRunPoints } from './patrol/statistics';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
-import { guardsOnDuty } from './tracks/duty';
+import { getTrackOfDay, guardsOnDuty } from './tracks/duty';
 
 export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
   guards: guardsOnDuty,
   incidents: listUnclosedIncidents,
+  async getTrack(ctx, { memberId, day }) {
+    await memberById(ctx, memberId);
+    return getTrackOfDay(ctx, memberId, day);
+  },
   dashboard: async (ctx, { day }) => ({
     ...(await countShifts(ctx, day)),
     ...(await countAttendance(ctx, day)),

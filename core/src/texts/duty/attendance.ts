@@ -19,6 +19,7 @@ export const attendance = {
   'flag.no_clock_out': ['No clock-out', '未打下班卡'],
   'flag.no_consent': ['No consent', '未授权'],
   'flag.no_face': ['No face', '无人脸'],
+  'flag.no_position': ['No position', '无定位'],
   'flag.no_shift': ['No shift', '无排班'],
   'flag.other_face': ["Someone else's face", '非本人人脸'],
   'flag.outside_fence': ['Outside the geofence', '不在围栏内'],

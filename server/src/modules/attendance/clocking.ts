@@ -1,4 +1,4 @@
-import type { Place } from '@watchround/core/fields';
+import type { Position } from '@watchround/core/fields';
 import type { Parsed } from '@watchround/core/route';
 import type { attendanceRoutes } from '@watchround/core/routes/attendance';
 import {
@@ -7,6 +7,7 @@ import {
   flagsOnArrival,
   isValid,
   shiftFor,
+  type AttendanceFlag,
 } from '@watchround/core/rules/attendance';
 import type { FaceVerdict } from '@watchround/core/rules/face';
 import { distanceM, isInsideFence, nearest } from '@watchround/core/rules/geo';
@@ -25,7 +26,25 @@ import { endDuty } from '../tracks/duty';
 import { beginShiftDuty, isClockOutOverdue } from './dutyEnd';
 import { raiseFlags, setMissingClockOut } from './flags';
 
-type Clocking = Parsed<typeof attendanceRoutes.clock>;
+interface Clocking {
+  id: string;
+  memberId: string;
+  type: 'in' | 'out';
+  /** `deviceAt`, corrected to the server's clock. */
+  at: string;
+  deviceAt: string;
+  position: Position | null;
+}
+
+/** What the source of a clocking says about the member's identity and the device. */
+interface Evidence {
+  source: 'app' | 'card';
+  selfieId: string | null;
+  /** Null while the selfie is unchecked, and for a card, which checks a fingerprint. */
+  face: FaceVerdict | null;
+  clockOffsetMs: number;
+  hasConsent: boolean;
+}
 
 const recordById = ({ db }: Context, id: string) =>
   db.selectFrom('attendance').selectAll().where('id', '=', id);
@@ -53,11 +72,11 @@ export async function postIdAt(ctx: Context, memberId: string, at: string): Prom
   return duty?.postId ?? null;
 }
 
-async function assignmentAt(ctx: MemberContext, at: string, place: Place) {
-  const shift = await shiftAt(ctx, ctx.me.id, at);
+async function findAssignment(ctx: Context, { memberId, at, position }: Clocking) {
+  const shift = await shiftAt(ctx, memberId, at);
   return {
     shiftId: shift?.id ?? null,
-    postId: shift?.postId ?? nearest(await allPosts(ctx), place)?.id ?? null,
+    postId: shift?.postId ?? (position && nearest(await allPosts(ctx), position))?.id ?? null,
     day: dayOf(shift?.startsAt ?? at, ctx.company.timeZone),
   };
 }
@@ -82,57 +101,38 @@ export const selfieJob: Job<{ id: string; memberId: string; selfieId: string }> 
   },
 };
 
-/** What can be said of a record before its selfie is checked. */
-async function judge(
-  ctx: MemberContext,
-  input: Clocking,
-  assignment: { postId: string | null; shiftId: string | null },
-) {
-  const { position } = input;
-  const { faceConsent, trackConsent } = await memberById(ctx, ctx.me.id);
-  const post = assignment.postId ? await postById(ctx, assignment.postId) : null;
-  const insideFence = post !== null && isInsideFence(post, position);
-  const selfieId = faceConsent ? input.selfieId : null;
-  const face = selfieId ? null : ('no_face' as const);
-  const flags = flagsOnArrival({
-    position,
-    insideFence,
-    clockOffsetMs: ctx.caller.clockOffsetMs,
-    hasShift: assignment.shiftId !== null,
-    hasConsent: Boolean(faceConsent && trackConsent),
-  });
+/** Evaluates a record as far as is possible before its selfie is checked. */
+async function evaluateClocking(
+  ctx: Context,
+  position: Position | null,
+  evidence: Evidence,
+  { postId, shiftId }: { postId: string | null; shiftId: string | null },
+): Promise<{ distanceM: number | null; valid: boolean | null; flags: AttendanceFlag[] }> {
+  const post = postId ? await postById(ctx, postId) : null;
+  const insideFence = post !== null && position !== null && isInsideFence(post, position);
+  const flags = flagsOnArrival({ ...evidence, position, insideFence, hasShift: shiftId !== null });
   return {
-    selfieId,
-    face,
-    distanceM: post && distanceM(post, position),
-    valid: isValid(insideFence, face),
-    flags: face ? [...flags, ...faceFlags[face]] : flags,
+    distanceM: post && position && distanceM(post, position),
+    valid: evidence.source === 'card' ? insideFence : isValid(insideFence, evidence.face),
+    flags: evidence.face ? [...flags, ...faceFlags[evidence.face]] : flags,
   };
 }
 
-export async function clock(ctx: MemberContext, input: Clocking): Promise<void> {
-  const { id, type, position } = input;
-  const memberId = ctx.me.id;
-  await takeTurn(ctx.db, `attendance of ${memberId}`);
-  if (await recordById(ctx, id).executeTakeFirst()) return;
-
-  const at = correctedTime(ctx, input.at);
+/** The caller must hold the member's attendance lock. */
+async function insertClocking(ctx: Context, clocking: Clocking, evidence: Evidence): Promise<void> {
+  const { id, memberId, type, at, position } = clocking;
+  const { source, selfieId, face } = evidence;
   const open = await openClockIn(ctx, memberId, at);
   // A clock-out belongs to its clock-in's shift, however near the next one is.
   const clockIn = type === 'out' ? open : undefined;
-  const { shiftId, postId, day } = clockIn ?? (await assignmentAt(ctx, at, position));
-  const { selfieId, ...verdict } = await judge(ctx, input, { postId, shiftId });
-  if (selfieId) {
-    await claimMedia(ctx, 'photo', [selfieId]);
-    await whenStored(ctx, selfieId, selfieJob, { id, memberId, selfieId });
-  }
-  const times = { day, at, deviceAt: input.at, receivedAt: ctx.now };
+  const { shiftId, postId, day } = clockIn ?? (await findAssignment(ctx, clocking));
+  const verdict = await evaluateClocking(ctx, position, evidence, { postId, shiftId });
   // An overdue clock-out is not paired, so that it adds no time worked.
   const isPaired = clockIn !== undefined && !(await isClockOutOverdue(ctx, clockIn, at));
-  const links = { memberId, shiftId, postId, selfieId, clockInId: isPaired ? clockIn.id : null };
+  const links = { shiftId, postId, selfieId, clockInId: isPaired ? clockIn.id : null };
   await ctx.db
     .insertInto('attendance')
-    .values({ id, type, position, source: 'app', ...links, ...times, ...verdict })
+    .values({ ...clocking, ...links, ...verdict, source, face, day, receivedAt: ctx.now })
     .execute();
 
   if (type === 'in') await beginShiftDuty(ctx, { id, memberId, at }, shiftId);
@@ -141,4 +141,56 @@ export async function clock(ctx: MemberContext, input: Clocking): Promise<void> 
     await setMissingClockOut(ctx, open, !isPaired);
   }
   await raiseFlags(ctx, { id, memberId }, verdict.flags);
+}
+
+const lockAttendance = ({ db }: Context, memberId: string): Promise<void> =>
+  takeTurn(db, `attendance of ${memberId}`);
+
+export async function clock(
+  ctx: MemberContext,
+  input: Parsed<typeof attendanceRoutes.clock>,
+): Promise<void> {
+  const { id, type, position, at: deviceAt } = input;
+  const memberId = ctx.me.id;
+  await lockAttendance(ctx, memberId);
+  if (await recordById(ctx, id).executeTakeFirst()) return;
+
+  const { faceConsent, trackConsent } = await memberById(ctx, memberId);
+  const selfieId = faceConsent ? input.selfieId : null;
+  if (selfieId) {
+    await claimMedia(ctx, 'photo', [selfieId]);
+    await whenStored(ctx, selfieId, selfieJob, { id, memberId, selfieId });
+  }
+  const clocking = { id, memberId, type, position, deviceAt, at: correctedTime(ctx, deviceAt) };
+  await insertClocking(ctx, clocking, {
+    source: 'app',
+    selfieId,
+    face: selfieId ? null : 'no_face',
+    clockOffsetMs: ctx.caller.clockOffsetMs,
+    hasConsent: Boolean(faceConsent && trackConsent),
+  });
+}
+
+/** A card does not show whether its holder is clocked in, so a check-in may repeat a valid one. */
+async function isRepeatedClockIn(ctx: Context, clocking: Clocking): Promise<boolean> {
+  const open = await openClockIn(ctx, clocking.memberId, clocking.at);
+  if (clocking.type !== 'in' || !open || open.valid === false) return false;
+  const { shiftId, day } = await findAssignment(ctx, clocking);
+  return open.shiftId === shiftId && open.day === day;
+}
+
+/** Records attendance for a fingerprint that the member's card has matched. */
+export async function clockByFingerprint(ctx: Context, clocking: Clocking): Promise<void> {
+  await lockAttendance(ctx, clocking.memberId);
+  if (await isRepeatedClockIn(ctx, clocking)) return;
+  const { trackConsent } = await memberById(ctx, clocking.memberId);
+  await insertClocking(ctx, clocking, {
+    source: 'card',
+    selfieId: null,
+    face: null,
+    clockOffsetMs: between(clocking.deviceAt, clocking.at),
+    hasConsent: Boolean(trackConsent),
+  });
+  ctx.live.changed('attendance');
+  ctx.live.involve(clocking.memberId);
 }

@@ -4,6 +4,7 @@ import { takeTurn } from '../../platform/database';
 import { conflict } from '../../platform/refusal';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
+import { unbindCardOfMember } from '../cards/binding';
 import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
 import { reassignMeetings } from '../meetings/leavers';
@@ -43,6 +44,7 @@ async function reassignOpenWork(
   ctx: MemberContext,
   leaver: { id: string; name: string },
 ): Promise<void> {
+  await unbindCardOfMember(ctx, leaver.id);
   await endAllDuty(ctx, leaver.id);
   await reassignEmergencies(ctx, leaver.id);
   await reassignOpenTasks(ctx, leaver.id);

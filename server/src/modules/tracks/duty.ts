@@ -1,7 +1,7 @@
 import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
 import type { TrackPoint } from '@watchround/core/routes/tracks';
 import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
-import { plus } from '@watchround/core/time';
+import { dayBounds, plus } from '@watchround/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
@@ -42,6 +42,23 @@ export async function findDutyEnd({ db }: Context, id: string): Promise<string |
     .where('id', '=', id)
     .executeTakeFirst();
   return span?.endsAt;
+}
+
+/** The id of the member's earliest duty span that contains `at`. */
+export async function findDutyIdAt(
+  { db }: Context,
+  memberId: string,
+  at: string,
+): Promise<string | undefined> {
+  const span = await db
+    .selectFrom('dutySpans')
+    .select('id')
+    .where('memberId', '=', memberId)
+    .where('startsAt', '<=', at)
+    .where('endsAt', '>', at)
+    .orderBy('startsAt')
+    .executeTakeFirst();
+  return span?.id;
 }
 
 export async function endDuty({ db, live }: Context, id: string, at: string): Promise<void> {
@@ -115,3 +132,21 @@ export const trackOf = (
     .where('at', '<=', to)
     .orderBy('at')
     .execute();
+
+/** A night shift belongs to the day it starts, so its points after midnight are included. */
+export async function getTrackOfDay(
+  ctx: Context,
+  memberId: string,
+  day: string,
+): Promise<TrackPoint[]> {
+  const { from, to } = dayBounds(day, ctx.company.timeZone);
+  const overnightSpan = await ctx.db
+    .selectFrom('dutySpans')
+    .select('endsAt')
+    .where('memberId', '=', memberId)
+    .where('startsAt', '<', to)
+    .where('endsAt', '>=', to)
+    .orderBy('endsAt', 'desc')
+    .executeTakeFirst();
+  return trackOf(ctx, memberId, from, overnightSpan?.endsAt ?? plus(to, -1));
+}

@@ -8,7 +8,7 @@ import { perRuntime, type Runtime } from '../../platform/runtime';
 import { publishFixes } from './livePositions';
 
 // A point from the future would stay its guard's "last" fix until that time came.
-const FURTHEST_AHEAD_MS = 2 * MINUTE;
+export const FURTHEST_AHEAD_MS = 2 * MINUTE;
 
 interface Batch {
   companyId: string;
@@ -57,8 +57,8 @@ async function commit(runtime: Runtime, batches: Batch[]): Promise<boolean[]> {
 
 const committer = perRuntime((runtime) => grouped((batches: Batch[]) => commit(runtime, batches)));
 
-/** Resolves once the points are committed; to false if the member has left. */
-function storeTrack(runtime: Runtime, batch: Batch): Promise<boolean> {
+/** Resolves once the points are committed; to false if the member has left. Call it outside any transaction. */
+export function storeTrack(runtime: Runtime, batch: Batch): Promise<boolean> {
   const latest = toInstant(runtime.clock.now() + FURTHEST_AHEAD_MS);
   return committer(runtime)({ ...batch, points: batch.points.filter(({ at }) => at <= latest) });
 }

@@ -1,0 +1,66 @@
+import { cardRoutes, type WorkCardDetails } from '@watchround/core/routes/cards';
+import { ReasonButton } from '@/components/forms/ReasonDialog';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useDialog } from '@/lib/hooks/useDialog';
+import { useHasRole } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { ask } from '@/lib/stores/questionStore';
+import { BindCardDialog } from './BindCardDialog';
+
+export function CardCallButtons({ cardId }: { cardId: string }) {
+  const t = useText();
+  const canListenIn = useHasRole(cardRoutes.requestListenIn.audience);
+  const requestIntercom = useWrite(cardRoutes.requestIntercom, 'cards.commandSent');
+  const requestListenIn = useWrite(cardRoutes.requestListenIn, 'cards.commandSent');
+  return (
+    <Row wrap>
+      <Button
+        grow
+        icon="record-voice-over"
+        label={t('cards.event.intercom')}
+        onPress={() => requestIntercom({ cardId })}
+      />
+      {canListenIn && (
+        <ReasonButton
+          grow
+          icon="hearing"
+          label={t('cards.listenIn')}
+          hint={t('cards.listenInHint')}
+          onSubmit={(reason) => requestListenIn({ cardId, reason })}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function CardBindingButtons({ card }: { card: WorkCardDetails }) {
+  const t = useText();
+  const dialog = useDialog();
+  const unbindCard = useWrite(cardRoutes.unbind, 'common.saved');
+  const { memberName } = card;
+
+  async function confirmUnbinding(name: string): Promise<void> {
+    const question = {
+      title: card.deviceId,
+      text: t('cards.unbindWarning', { name }),
+      yes: t('cards.unbind'),
+    };
+    if (await ask(question)) await unbindCard({ cardId: card.id });
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        grow
+        label={t(memberName ? 'cards.changeFence' : 'cards.bindThis')}
+        onPress={dialog.open}
+      />
+      {!!memberName && (
+        <Button grow label={t('cards.unbind')} onPress={() => confirmUnbinding(memberName)} />
+      )}
+      {dialog.isOpen && <BindCardDialog card={card} onClose={dialog.close} />}
+    </Row>
+  );
+}

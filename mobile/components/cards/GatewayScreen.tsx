@@ -1,0 +1,88 @@
+import { cardRoutes } from '@watchround/core/routes/cards';
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { Caption, Text } from '@/components/ui/Text';
+import { useFormats } from '@/lib/hooks/useFormats';
+import { useRead } from '@/lib/hooks/useRead';
+import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
+import { announceSuccess } from '@/lib/services/outcome';
+import { serverUrl } from '@/lib/api/client';
+import { ask } from '@/lib/stores/questionStore';
+
+function NewKeyCard({ gatewayKey }: { gatewayKey: string }) {
+  const t = useText();
+  const copyKey = () => setStringAsync(gatewayKey).then(() => announceSuccess(t('common.copied')));
+  return (
+    <Card title={t('cards.key')}>
+      <Text selectable>{gatewayKey}</Text>
+      <Caption>{t('cards.keyHint')}</Caption>
+      <Button icon="content-copy" label={t('common.copy')} onPress={copyKey} />
+    </Card>
+  );
+}
+
+export function GatewayScreen() {
+  const t = useText();
+  const formats = useFormats();
+  const [newKey, setNewKey] = useState('');
+  const status = useRead(cardRoutes.getKeyStatus, {});
+  const createKey = useWrite(cardRoutes.createKey);
+  const revokeKey = useWrite(cardRoutes.revokeKey);
+  const hasKey = Boolean(status.data?.createdAt);
+  const confirmKeyChange = (label: string) =>
+    ask({ title: label, text: t('cards.keyWarning'), yes: label });
+
+  async function issueKey(): Promise<void> {
+    if (!hasKey || (await confirmKeyChange(t('cards.replaceKey'))))
+      setNewKey((await createKey({})).key);
+  }
+
+  async function confirmRevocation(): Promise<void> {
+    if (!(await confirmKeyChange(t('cards.revokeKey')))) return;
+    await revokeKey({});
+    setNewKey('');
+  }
+
+  return (
+    <Screen
+      title={t('cards.gateway')}
+      footer={
+        status.data && (
+          <Button
+            kind="main"
+            icon="vpn-key"
+            label={t(hasKey ? 'cards.replaceKey' : 'cards.createKey')}
+            onPress={issueKey}
+          />
+        )
+      }
+    >
+      <QueryView query={status}>
+        {({ createdAt }) => (
+          <Card>
+            <Text>{t('cards.gatewayHint')}</Text>
+            <DetailRow label={t('cards.gatewayAddress')} value={`${serverUrl()}/card-gateway`} />
+            <DetailRow
+              label={t('cards.key')}
+              value={
+                createdAt
+                  ? t('cards.keyCreatedAt', { time: formats.fullDateTime(createdAt) })
+                  : t('cards.noKey')
+              }
+            />
+            {hasKey && (
+              <Button kind="danger" label={t('cards.revokeKey')} onPress={confirmRevocation} />
+            )}
+          </Card>
+        )}
+      </QueryView>
+      {!!newKey && <NewKeyCard gatewayKey={newKey} />}
+    </Screen>
+  );
+}
