@@ -59,13 +59,12 @@ export function startCardSimulator(server: ControlledServer): void {
   scheduleStep(reportPositions, TRACK_INTERVAL_MS);
   scheduleStep(confirmCommands, COMMAND_POLL_INTERVAL_MS);
 
-  server.app.post<{ Body: object | undefined }>(
-    '/dev/cards/:deviceId/:type',
-    async ({ params, body }) => {
-      const { deviceId, type } = gatewayEvent.pick({ deviceId: true, type: true }).parse(params);
-      const gateway = await findSampleGateway(server);
-      if (!gateway) throw new Error('The sample company has no card gateway key');
-      return gateway.sendEvent(deviceId, type, body);
-    },
-  );
+  server.app.post('/dev/cards/:deviceId/:type', async ({ params, body }) => {
+    const event = gatewayEvent
+      .partial({ id: true, at: true })
+      .parse(Object.assign({}, body, params));
+    const gateway = await findSampleGateway(server);
+    if (!gateway) throw new Error('The sample company has no card gateway key');
+    return gateway.sendEvent(event.deviceId, event.type, event);
+  });
 }

@@ -1,6 +1,7 @@
 import { attendanceRoutes } from '../routes/attendance';
 import { dispatchRoutes } from '../routes/dispatch';
 import { postRoutes } from '../routes/posts';
+import { rosterRoutes } from '../routes/roster';
 import { shiftRoutes } from '../routes/shifts';
 import { trackRoutes } from '../routes/tracks';
 
@@ -8,6 +9,7 @@ export const dutyApi = {
   attendance: attendanceRoutes,
   dispatch: dispatchRoutes,
   posts: postRoutes,
+  roster: rosterRoutes,
   shifts: shiftRoutes,
   tracks: trackRoutes,
 };

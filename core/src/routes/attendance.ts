@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { day, id, instant, pageOf, paging, position, queryFlag } from '../fields';
+import { day, id, instant, optionalText, pageOf, paging, position, queryFlag } from '../fields';
+import { historyEntry } from '../history';
 import { fieldStaff, overseers } from '../roles';
 import { download, nothing, type RouteTable } from '../route';
-import { attendanceFlags } from '../rules/attendance';
+import { attendanceFlags, reviewDecisions } from '../rules/attendance';
 import { faceVerdicts } from '../rules/face';
 import { attachment } from './media';
 import { post } from './posts';
@@ -22,6 +23,9 @@ const attendance = z.object({
   /** Null while the selfie waits for its check. */
   valid: z.boolean().nullable(),
   flags: z.array(z.enum(attendanceFlags)),
+  /** A supervisor's latest decision on the flags, which also sets `valid`. */
+  review: z.enum(reviewDecisions).nullable(),
+  source: z.enum(['app', 'card']),
   /** On a clock-out: the time since its clock-in. */
   workedMs: z.number().nullable(),
   /** The latest approved correction. `at` above stays as it was recorded. */
@@ -29,6 +33,7 @@ const attendance = z.object({
 });
 export type Attendance = z.infer<typeof attendance>;
 
+/** `flagged` selects the records with a flag that nobody has reviewed. */
 const filter = { day, flagged: queryFlag.default(false) };
 
 export const attendanceRoutes = {
@@ -80,7 +85,22 @@ export const attendanceRoutes = {
       selfie: attachment.nullable(),
       deviceAt: z.string(),
       receivedAt: z.string(),
+      canReview: z.boolean(),
+      history: z.array(historyEntry),
     }),
     reads: ['attendance', 'media'],
+  },
+  review: {
+    summary: 'Accept or reject a flagged record, or vouch for a member who declines face checks',
+    method: 'POST',
+    path: '/attendance/:attendanceId/review',
+    audience: overseers,
+    input: z.object({
+      attendanceId: id,
+      decision: z.enum(reviewDecisions),
+      reason: optionalText(1000),
+    }),
+    output: nothing,
+    changes: ['attendance'],
   },
 } as const satisfies RouteTable;

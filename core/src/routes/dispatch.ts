@@ -46,6 +46,7 @@ export const dispatchRoutes = {
       shifts: z.number(),
       clockedIn: z.number(),
       flagged: z.number(),
+      lateOrAbsent: z.number(),
       pointsDue: z.number(),
       pointsHit: z.number(),
       openIncidents: z.number(),

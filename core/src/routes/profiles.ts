@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { created, id } from '../fields';
 import { admins, roles } from '../roles';
 import { download, nothing, type RouteTable } from '../route';
+import { licenceStatuses } from '../rules/licence';
 import { feedbackDetails } from './feedback';
 import { attachment } from './media';
 
@@ -13,6 +14,7 @@ export const parseProfileCode = (scannedText: string): string | undefined =>
 
 const serviceRecord = z.object({
   photo: attachment.nullable(),
+  licenceStatus: z.enum(licenceStatuses),
   /** Completed years since the hiring date. */
   dutyYears: z.number(),
   score: z.number(),

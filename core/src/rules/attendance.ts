@@ -17,6 +17,9 @@ export const attendanceFlags = [
 ] as const;
 export type AttendanceFlag = (typeof attendanceFlags)[number];
 
+export const reviewDecisions = ['accepted', 'rejected', 'vouched'] as const;
+
+export const LATE_AFTER_MINUTES = 5;
 const POOR_ACCURACY_M = 100;
 const WRONG_CLOCK_MS = 2 * MINUTE;
 export const EARLIEST_CLOCK_IN_MS = 2 * HOUR;
@@ -74,3 +77,7 @@ export function validityOf({ valid }: { valid: boolean | null }): 'valid' | 'inv
   if (valid === null) return 'checking';
   return valid ? 'valid' : 'invalid';
 }
+
+/** True for a record without a face check because its member withholds consent. */
+export const canVouch = (flags: AttendanceFlag[]): boolean =>
+  flags.includes('no_consent') && flags.includes('no_face');

@@ -26,6 +26,7 @@ export function AttendanceCard({ record, ...selection }: SelectionProps & { reco
         !isOwn && type,
         formats.dateTime(record.at),
         record.postName,
+        record.source === 'card' && t('attendance.byFingerprint'),
         record.workedMs !== null && formats.duration(record.workedMs),
       ]}
       accessory={<StatePill state={validityStates[validityOf(record)]} />}
@@ -45,6 +46,9 @@ export function AttendanceCard({ record, ...selection }: SelectionProps & { reco
           {record.flags.map((flag) => (
             <Pill key={flag} tone="outline" icon="flag" label={t(`attendance.flag.${flag}`)} />
           ))}
+          {record.review && (
+            <Pill icon="how-to-reg" label={t(`attendance.review.${record.review}`)} />
+          )}
         </Row>
       )}
     </ListCard>

@@ -1,5 +1,6 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { router } from 'expo-router';
+import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
 import { Button } from '@/components/ui/Button';
@@ -11,13 +12,18 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { AttendanceCard } from './AttendanceCard';
+import { ReviewButtons } from './ReviewButtons';
 
 export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
   const t = useText();
   const formats = useFormats();
+  const query = useRead(attendanceRoutes.get, { attendanceId });
   return (
-    <Screen title={t('attendance.title')}>
-      <QueryView query={useRead(attendanceRoutes.get, { attendanceId })}>
+    <Screen
+      title={t('attendance.title')}
+      footer={query.data?.canReview && <ReviewButtons record={query.data} />}
+    >
+      <QueryView query={query}>
         {({ position, post, selfie, ...record }) => (
           <>
             <AttendanceCard record={record} />
@@ -28,6 +34,7 @@ export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
                 onPress={() => router.push(`/requests/${record.correction?.approvalId}`)}
               />
             )}
+            {record.history.length > 0 && <HistoryCard entries={record.history} />}
             <Card title={t('attendance.evidence')}>
               <AttachmentList attachments={selfie ? [selfie] : []} />
               <DetailRow

@@ -1,5 +1,6 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { dispatchRoutes } from '@watchround/core/routes/dispatch';
+import { MINUTE } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { AttendanceCard } from '@/components/attendance/AttendanceCard';
@@ -15,6 +16,7 @@ import { StatusRow } from '@/components/ui/StatusRow';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useToday } from '@/lib/hooks/useNow';
+import { usePolling } from '@/lib/hooks/usePolling';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 
@@ -24,15 +26,23 @@ function DashboardCounts({ day }: { day: string }) {
   const t = useText();
   const formats = useFormats();
   const isDesktop = useIsDesktop();
+  const query = useRead(dispatchRoutes.dashboard, { day });
+  usePolling(query, MINUTE);
   return (
-    <QueryView query={useRead(dispatchRoutes.dashboard, { day })}>
+    <QueryView query={query}>
       {(counts) => (
-        <Grid minColumnWidth={isDesktop ? 200 : 140}>
+        <Grid minColumnWidth={isDesktop ? 170 : 140}>
           <StatTile
             icon="how-to-reg"
             value={`${counts.clockedIn} / ${counts.shifts}`}
             label={t('dashboard.clockedIn')}
             onPress={() => router.push(`/attendance?day=${day}`)}
+          />
+          <StatTile
+            icon="person-off"
+            value={counts.lateOrAbsent}
+            label={t('roster.tab.late')}
+            onPress={() => router.push(`/shifts?tab=late&day=${day}`)}
           />
           <StatTile
             icon="flag"

@@ -39,6 +39,11 @@ function IdentityCard({ profile: { name, companyName, record } }: { profile: Pub
       {record ? (
         <Row wrap>
           <Pill tone="solid" icon="check" label={t('profiles.employed')} />
+          <Pill
+            tone={record.licenceStatus === 'expired' ? 'danger' : 'outline'}
+            icon="badge"
+            label={t(`licence.status.${record.licenceStatus}`)}
+          />
         </Row>
       ) : (
         <StatusRow isError icon="person-off" text={t('profiles.left')} />

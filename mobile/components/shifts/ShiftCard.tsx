@@ -34,14 +34,23 @@ function CoverRow({ shiftId }: { shiftId: string }) {
   );
 }
 
-export function ShiftCard({ shift, accessory }: { shift: Shift; accessory?: ReactNode }) {
+interface Props {
+  shift: Shift;
+  /** Defaults to the post and the period. */
+  details?: string[];
+  pills?: ReactNode[];
+  accessory?: ReactNode;
+}
+
+export function ShiftCard({ shift, details, pills = [], accessory }: Props) {
   const formats = useFormats();
   return (
     <ListCard
       title={shift.memberName}
-      details={[shift.postName, formats.period(shift.startsAt, shift.endsAt)]}
+      details={details ?? [shift.postName, formats.period(shift.startsAt, shift.endsAt)]}
       accessory={accessory}
     >
+      {pills.length > 0 && <Row wrap>{pills}</Row>}
       {shift.isUncovered && <CoverRow shiftId={shift.id} />}
     </ListCard>
   );

@@ -1,65 +1,82 @@
-import { shiftRoutes, type Shift } from '@watchround/core/routes/shifts';
+import { postRoutes } from '@watchround/core/routes/posts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { DayStepper } from '@/components/ui/DayStepper';
-import { IconButton } from '@/components/ui/IconButton';
-import { List } from '@/components/ui/List';
-import { Screen } from '@/components/ui/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { HeaderButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen, ScrollPage } from '@/components/ui/Screen';
+import { TopTabs } from '@/components/ui/TopTabs';
+import { useDialog } from '@/lib/hooks/useDialog';
 import { useToday } from '@/lib/hooks/useNow';
-import { usePages } from '@/lib/hooks/useRead';
+import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
-import { ShiftCard } from './ShiftCard';
+import { HoursDialog } from './HoursDialog';
+import { DayShiftList, LateAndAbsentList, UncoveredShiftList } from './ShiftLists';
+import { WeekRoster } from './WeekRoster';
 
-function CancellableShiftCard({ shift }: { shift: Shift }) {
+const tabs = ['week', 'day', 'late', 'uncovered'] as const;
+
+export function ShiftsScreen(initialView: { tab?: string; day?: string }) {
   const t = useText();
-  const cancelShift = useWrite(shiftRoutes.cancel, 'shifts.cancelled');
-
-  async function confirmCancellation(): Promise<void> {
-    if (
-      await ask({
-        title: t('shifts.remove'),
-        text: t('shifts.removeText', { name: shift.memberName }),
-        yes: t('common.remove'),
-      })
-    )
-      await cancelShift({ shiftId: shift.id });
-  }
-
-  return (
-    <ShiftCard
-      shift={shift}
-      accessory={
-        <IconButton icon="event-busy" label={t('shifts.remove')} onPress={confirmCancellation} />
-      }
-    />
-  );
-}
-
-export function ShiftsScreen() {
-  const t = useText();
-  const [day, setDay] = useState(useToday());
+  const today = useToday();
+  const hoursDialog = useDialog();
+  const postsQuery = useRead(postRoutes.list, {});
+  const [tab, setTab] = useState(tabs.find((name) => name === initialView.tab) ?? 'week');
+  const [day, setDay] = useState(initialView.day ?? today);
+  const [selectedPostId, setSelectedPostId] = useState<string>();
+  const postId = selectedPostId ?? postsQuery.data?.[0]?.id;
   return (
     <Screen
       title={t('shifts.title')}
       layout="fill"
+      actions={
+        <HeaderButton icon="download" label={t('roster.exportHours')} onPress={hoursDialog.open} />
+      }
+      tabs={
+        <TopTabs
+          label={t('shifts.title')}
+          options={tabs.map((value) => ({ value, label: t(`roster.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
       footer={
         <Button
           kind="main"
           icon="add"
           label={t('shifts.new')}
-          onPress={() => router.push(`/shifts/new?day=${day}`)}
+          onPress={() => router.push({ pathname: '/shifts/new', params: { day, postId } })}
         />
       }
     >
-      <List
-        query={usePages(shiftRoutes.list, { day })}
-        header={<DayStepper day={day} onChange={setDay} />}
-        empty={{ icon: 'calendar-month', title: t('shifts.empty'), hint: t('shifts.emptyHint') }}
-        renderItem={(shift) => <CancellableShiftCard shift={shift} />}
-      />
+      {tab === 'week' && (
+        <ScrollPage wide>
+          <QueryView query={postsQuery}>
+            {(posts) =>
+              postId ? (
+                <WeekRoster
+                  posts={posts}
+                  postId={postId}
+                  day={day}
+                  onChangePost={setSelectedPostId}
+                  onChangeDay={setDay}
+                />
+              ) : (
+                <EmptyState
+                  icon="calendar-month"
+                  title={t('roster.noShifts')}
+                  hint={t('posts.addFirst')}
+                />
+              )
+            }
+          </QueryView>
+        </ScrollPage>
+      )}
+      {tab === 'day' && <DayShiftList day={day} onChange={setDay} />}
+      {tab === 'late' && <LateAndAbsentList day={day} onChange={setDay} />}
+      {tab === 'uncovered' && <UncoveredShiftList />}
+      {hoursDialog.isOpen && <HoursDialog onClose={hoursDialog.close} />}
     </Screen>
   );
 }

@@ -1,24 +1,10 @@
-import { day, id, timeOfDay } from '@watchround/core/fields';
-import { instantAt, plusDays } from '@watchround/core/time';
+import { shiftTimes } from '@watchround/core/routes/roster';
 import { z } from 'zod';
 
-export const shiftForm = z.object({
-  postId: id,
-  memberId: id,
-  day,
-  startsAt: timeOfDay,
-  endsAt: timeOfDay,
+/** The server validates `weekdays` and `lastDay`, which apply only to a repeating shift. */
+export const shiftForm = shiftTimes.extend({
+  isRepeating: z.boolean(),
+  weekdays: z.array(z.number()),
+  lastDay: z.string().nullable(),
 });
-
-/** An end time at or before the start time falls on the next day. */
-export function toShiftInput(
-  { day: startDay, startsAt, endsAt, ...ids }: z.output<typeof shiftForm>,
-  timeZone: string,
-) {
-  const endDay = endsAt > startsAt ? startDay : plusDays(startDay, 1);
-  return {
-    ...ids,
-    startsAt: instantAt(startDay, startsAt, timeZone),
-    endsAt: instantAt(endDay, endsAt, timeZone),
-  };
-}
+export type ShiftFormValues = z.infer<typeof shiftForm>;

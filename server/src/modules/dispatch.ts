@@ -4,6 +4,7 @@ import { countAttendance } from './attendance/queries';
 import { countUnclosedIncidents, listUnclosedIncidents } from './incidents/queries';
 import { memberById } from './members/directory';
 import { countRunPoints } from './patrol/statistics';
+import { countLateAndAbsent } from './roster/queries';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
 import { getTrackOfDay, guardsOnDuty } from './tracks/duty';
@@ -18,6 +19,7 @@ export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
   dashboard: async (ctx, { day }) => ({
     ...(await countShifts(ctx, day)),
     ...(await countAttendance(ctx, day)),
+    ...(await countLateAndAbsent(ctx, day)),
     ...(await countRunPoints(ctx, day)),
     ...(await countUnclosedIncidents(ctx)),
     ...(await countOpenTasks(ctx)),

@@ -2,6 +2,7 @@ import { fieldStaff, hasRole } from '@watchround/core/roles';
 import { LONGEST_SHIFT_MS, type Shift, type shiftRoutes } from '@watchround/core/routes/shifts';
 import { DAY, dayBounds, plus, timeFormats } from '@watchround/core/time';
 import type { TextKey, TextParams } from '@watchround/core/translate';
+import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import { takeTurn } from '../platform/database';
 import type { Handlers } from '../platform/handlers';
@@ -19,13 +20,21 @@ const startingOn = (ctx: Context, day: string) => {
   return standing(ctx).where('startsAt', '>=', from).where('startsAt', '<', to);
 };
 
+export const isUncovered = sql<boolean>`(leave_id is not null or is_vacated)`;
+
 const withNames = (shifts: ReturnType<typeof standing>) =>
   shifts
     .innerJoin('posts', 'posts.id', 'postId')
     .innerJoin('members', 'members.id', 'memberId')
     .select(['shifts.id', 'postId', 'memberId', 'startsAt', 'endsAt'])
     .select(['posts.name as postName', 'members.name as memberName'])
-    .select((eb) => eb('leaveId', 'is not', null).$castTo<boolean>().as('isUncovered'));
+    .select(isUncovered.as('isUncovered'));
+
+const isOnRoster = sql<boolean>`(cancelled_at is null or is_vacated)`;
+
+/** Includes the cancelled shifts of leavers that still need cover. */
+export const selectShiftsWithVacated = ({ db }: Context) =>
+  withNames(db.selectFrom('shifts').where(isOnRoster));
 
 /** A member's shifts that overlap a period, earliest first. */
 export const shiftsOf = (
@@ -65,28 +74,26 @@ export const findShift = async (ctx: Context, shiftId: string): Promise<Shift | 
 export const countShifts = (ctx: Context, day: string) =>
   found(startingOn(ctx, day).select(ctx.db.fn.countAll<number>().as('shifts')));
 
-const cancelling = ({ db, now }: Context) =>
-  db
-    .updateTable('shifts')
-    .set({ cancelledAt: now })
-    .where('cancelledAt', 'is', null)
-    .returningAll();
+const cancelShifts = ({ db, now }: Context, { isVacated }: { isVacated: boolean }) =>
+  db.updateTable('shifts').set({ cancelledAt: now, isVacated }).where(isOnRoster).returningAll();
 
 export async function cancelComingShifts(ctx: Context, memberId: string): Promise<number> {
-  const cancelled = await cancelling(ctx)
+  const cancelled = await cancelShifts(ctx, { isVacated: true })
     .where('memberId', '=', memberId)
     .where('startsAt', '>', ctx.now)
     .execute();
   return cancelled.length;
 }
 
-async function tellMember(
+export async function notifyOfShift(
   ctx: Context,
   text: TextKey,
   shift: Pick<Shift, 'memberId' | 'postId' | 'startsAt'>,
-) {
+  extraParams: TextParams = {},
+): Promise<void> {
   const { language } = await memberById(ctx, shift.memberId);
   const params = {
+    ...extraParams,
     post: (await postById(ctx, shift.postId)).name,
     time: timeFormats(ctx.company.timeZone, language).dateTime(shift.startsAt),
   };
@@ -125,10 +132,10 @@ async function assertAvailable(ctx: Context, memberId: string, period: ShiftPeri
 export async function setShiftMember(ctx: Context, shift: Shift, memberId: string): Promise<void> {
   await ctx.db
     .updateTable('shifts')
-    .set({ memberId, leaveId: null })
+    .set({ memberId, leaveId: null, cancelledAt: null, isVacated: false })
     .where('id', '=', shift.id)
     .execute();
-  await tellMember(ctx, 'shifts.plannedNotice', { ...shift, memberId });
+  await notifyOfShift(ctx, 'shifts.plannedNotice', { ...shift, memberId });
   ctx.live.changed('shifts');
 }
 
@@ -138,15 +145,15 @@ export const shiftHandlers: Handlers<typeof shiftRoutes> = {
 
   async create(ctx, input) {
     await assertAvailable(ctx, input.memberId, input);
-    await tellMember(ctx, 'shifts.plannedNotice', input);
+    await notifyOfShift(ctx, 'shifts.plannedNotice', input);
     return ctx.db.insertInto('shifts').values(input).returning('id').executeTakeFirstOrThrow();
   },
 
   async cover(ctx, { shiftId, memberId }) {
     const shift = await found(
-      withNames(standing(ctx))
+      selectShiftsWithVacated(ctx)
         .where('shifts.id', '=', shiftId)
-        .where('leaveId', 'is not', null)
+        .where(isUncovered)
         .forUpdate('shifts'),
     );
     await assertAvailable(ctx, memberId, shift);
@@ -154,10 +161,10 @@ export const shiftHandlers: Handlers<typeof shiftRoutes> = {
   },
 
   async cancel(ctx, { shiftId }) {
-    await tellMember(
+    await notifyOfShift(
       ctx,
       'shifts.cancelledNotice',
-      await found(cancelling(ctx).where('id', '=', shiftId)),
+      await found(cancelShifts(ctx, { isVacated: false }).where('id', '=', shiftId)),
     );
   },
 };

@@ -2,6 +2,7 @@ import { selfieJob } from '../modules/attendance/clocking';
 import { attendanceHandlers } from '../modules/attendance/handlers';
 import { dispatchHandlers } from '../modules/dispatch';
 import { postHandlers } from '../modules/posts';
+import { rosterHandlers } from '../modules/roster/handlers';
 import { shiftHandlers } from '../modules/shifts';
 import { trackHandlers } from '../modules/tracks/ingest';
 import type { Job } from '../platform/jobs';
@@ -10,6 +11,7 @@ export const dutyAreaHandlers = {
   attendance: attendanceHandlers,
   dispatch: dispatchHandlers,
   posts: postHandlers,
+  roster: rosterHandlers,
   shifts: shiftHandlers,
   tracks: trackHandlers,
 };

@@ -1,1 +1,6 @@
-export { ShiftsScreen as default } from '@/components/shifts/ShiftsScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { ShiftsScreen } from '@/components/shifts/ShiftsScreen';
+
+export default function ShiftsRoute() {
+  return <ShiftsScreen {...useLocalSearchParams<{ tab?: string; day?: string }>()} />;
+}

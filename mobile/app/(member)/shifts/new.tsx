@@ -2,5 +2,5 @@ import { useLocalSearchParams } from 'expo-router';
 import { ShiftFormScreen } from '@/components/shifts/ShiftFormScreen';
 
 export default function ShiftFormRoute() {
-  return <ShiftFormScreen {...useLocalSearchParams<{ day?: string }>()} />;
+  return <ShiftFormScreen {...useLocalSearchParams<{ day?: string; postId?: string }>()} />;
 }

@@ -84,7 +84,9 @@ async function findAssignment(ctx: Context, { memberId, at, position }: Clocking
 async function recordFace(ctx: Context, id: string, face: FaceVerdict): Promise<void> {
   const record = await found(recordById(ctx, id).forUpdate());
   if (record.face) return;
-  const valid = isValid(!record.flags.includes('outside_fence'), face);
+  const valid = record.review
+    ? record.valid
+    : isValid(!record.flags.includes('outside_fence'), face);
   const flags = [...record.flags, ...faceFlags[face]];
   await ctx.db.updateTable('attendance').set({ face, valid, flags }).where('id', '=', id).execute();
   await raiseFlags(ctx, record, faceFlags[face]);

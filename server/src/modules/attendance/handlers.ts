@@ -4,17 +4,20 @@ import { assertMaySee } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { found } from '../../platform/refusal';
 import { csvExport } from '../csvExport';
+import { listHistory } from '../history';
 import { attachmentOf } from '../media/attachments';
 import { postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { clock } from './clocking';
 import { records, recordsOfDay } from './queries';
+import { mayReviewAttendance, reviewAttendance } from './review';
 
 const LATEST_SHOWN = 10;
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
   clock,
   list: recordsOfDay,
+  review: reviewAttendance,
 
   mine: async (ctx) => ({
     shifts: await comingShiftsOf(ctx, ctx.me.id),
@@ -33,6 +36,8 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
       ...record,
       post: record.postId ? await postById(ctx, record.postId) : null,
       selfie: await attachmentOf(ctx, record.selfieId),
+      canReview: record.needsReview && (await mayReviewAttendance(ctx, record.memberId)),
+      history: await listHistory(ctx, attendanceId),
     };
   },
 
@@ -47,7 +52,15 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
           ['attendance.record', (row, { t }) => t(`attendance.type.${row.type}`)],
           ['common.time', (row, { time }) => time(row.at)],
           ['approvals.kind.correction', (row, { time }) => time(row.correction?.at ?? null)],
-          ['common.state', (row, { t }) => t(`attendance.validity.${validityOf(row)}`)],
+          [
+            'common.state',
+            (row, { t }) =>
+              t(
+                row.review
+                  ? `attendance.review.${row.review}`
+                  : `attendance.validity.${validityOf(row)}`,
+              ),
+          ],
           [
             'attendance.flags',
             (row, { t }) => row.flags.map((flag) => t(`attendance.flag.${flag}`)).join('; '),

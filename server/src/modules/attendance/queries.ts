@@ -3,7 +3,8 @@ import type { Context } from '../../platform/context';
 import { page } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 
-const isFlagged = sql<boolean>`attendance.flags <> '{}'`;
+const needsReview = sql<boolean>`not attendance.flags <@ attendance.reviewed_flags`;
+const isCountedClockIn = sql<boolean>`type = 'in' and review is distinct from 'rejected'`;
 
 const latestCorrection = sql<{ approvalId: string; at: string } | null>`(
   select jsonb_build_object('approvalId', id, 'at', details->>'at') from approvals
@@ -21,6 +22,7 @@ export const records = ({ db }: Context) =>
       'members.name as memberName',
       'posts.name as postName',
       latestCorrection.as('correction'),
+      needsReview.as('needsReview'),
     ])
     .select(
       sql<number | null>`(select extract(epoch from attendance.at - clock_in.at) * 1000
@@ -32,7 +34,7 @@ export function recordsOfDay(
   filter: { day: string; flagged: boolean; cursor?: string },
 ) {
   const all = records(ctx).where('day', '=', filter.day);
-  return page(filter.flagged ? all.where(isFlagged) : all, ['attendance.at', 'desc'], filter);
+  return page(filter.flagged ? all.where(needsReview) : all, ['attendance.at', 'desc'], filter);
 }
 
 export const countAttendance = ({ db }: Context, day: string) =>
@@ -40,8 +42,8 @@ export const countAttendance = ({ db }: Context, day: string) =>
     db
       .selectFrom('attendance')
       .select(({ fn }) => [
-        fn.count<number>('memberId').distinct().filterWhere('type', '=', 'in').as('clockedIn'),
-        fn.countAll<number>().filterWhere(isFlagged).as('flagged'),
+        fn.count<number>('memberId').distinct().filterWhere(isCountedClockIn).as('clockedIn'),
+        fn.countAll<number>().filterWhere(needsReview).as('flagged'),
       ])
       .where('day', '=', day),
   );

@@ -1,11 +1,10 @@
+import { LATE_AFTER_MINUTES } from '@watchround/core/rules/attendance';
 import { getNextMonth, type EvaluationRates } from '@watchround/core/rules/evaluation';
 import { plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { selectApprovedCorrections } from '../approvals/periods';
 import { getPeriodBounds } from '../office/periodBounds';
-
-const LATE_AFTER_MINUTES = 5;
 
 type MeasuredRates = Omit<EvaluationRates, 'rating'> & { memberId: string; postId: string | null };
 

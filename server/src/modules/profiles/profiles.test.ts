@@ -9,6 +9,7 @@ import { submitClocking } from '../../../../dev/actions/duty';
 import { raiseSos } from '../../../../dev/actions/emergency';
 import { reportIncident } from '../../../../dev/actions/patrol';
 import { readFacePhoto } from '../../../../dev/actions/photos';
+import { LICENCE_NO, setLicenceExpiry } from '../../../../test/support/licences';
 import { test as serverTest } from '../../../../test/support/serverTest';
 
 const getCode = async (member) =>
@@ -44,6 +45,7 @@ test("another company's user gets the record and no contact or ID data", async (
     canGiveFeedback: true,
     record: {
       photo: null,
+      licenceStatus: 'none',
       dutyYears: 0,
       score: 100,
       shiftCount: 1,
@@ -147,4 +149,15 @@ test("an author's eleventh feedback in a day is refused", async ({
   for (let count = 0; count < 11; count++)
     statuses.push(await sendPraise(outsider, codes[count % codes.length]));
   expect(statuses).toEqual([...Array(10).fill(200), 429]);
+});
+
+test('an expired licence shows without its number', async ({
+  company,
+  outsider,
+  profileCodeId,
+}) => {
+  await setLicenceExpiry(company.guard, '2027-01-31');
+  const { body } = await outsider.send(profileRoutes.get, { profileCodeId });
+  expect(JSON.parse(body).record.licenceStatus).toBe('expired');
+  expect(body).not.toContain(LICENCE_NO);
 });

@@ -1,5 +1,6 @@
 import type { ServiceRecord } from '@watchround/core/routes/profiles';
 import { alarmCategoryKeys } from '@watchround/core/rules/incident';
+import { getLicenceStatus, type LicenceStatus } from '@watchround/core/rules/licence';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 import { getCreditScore } from '../credit';
@@ -36,9 +37,19 @@ async function countTotals(ctx: Context, memberId: string): Promise<Totals> {
   return rows[0]!;
 }
 
+async function loadLicenceStatus(ctx: Context, memberId: string): Promise<LicenceStatus> {
+  const licence = await ctx.db
+    .selectFrom('staffDetails')
+    .select(['licenceNo', 'licenceExpiresOn'])
+    .where('memberId', '=', memberId)
+    .executeTakeFirst();
+  return licence ? getLicenceStatus(licence, getToday(ctx)) : 'none';
+}
+
 export async function loadServiceRecord(ctx: Context, memberId: string): Promise<ServiceRecord> {
   return {
     ...(await countTotals(ctx, memberId)),
+    licenceStatus: await loadLicenceStatus(ctx, memberId),
     score: await getCreditScore(ctx, memberId),
     photo: await attachmentOf(ctx, await findPortraitId(ctx, memberId)),
   };
