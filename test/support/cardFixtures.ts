@@ -6,19 +6,14 @@ export const DEVICE_ID = 'WR1001';
 
 /** Adds a `gateway`, and the `cardId` of a card that `guard` wears at the company's post. */
 export const test = serverTest.extend({
-  async cardId({ company: { admin, guard, post } }, provide) {
-    await provide(
-      (
-        await admin.call(cardRoutes.bind, {
-          deviceId: DEVICE_ID,
-          memberId: guard.id,
-          postId: post.id,
-        })
-      ).id,
-    );
-  },
-  gateway: async ({ company, cardId: _cardId }, provide) =>
-    provide(await createGateway(company.admin)),
+  cardId: [
+    async ({ company: { admin, guard, post } }, provide) => {
+      const binding = { deviceId: DEVICE_ID, memberId: guard.id, postId: post.id };
+      await provide((await admin.call(cardRoutes.bind, binding)).id);
+    },
+    { auto: true },
+  ],
+  gateway: async ({ company }, provide) => provide(await createGateway(company.admin)),
 });
 
 export const listCardEvents = async ({ supervisor }, cardId, log) =>

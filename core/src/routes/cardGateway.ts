@@ -22,7 +22,7 @@ export const gatewayEvent = z.object({
   /** The kind of alarm, or the reader of a swipe. */
   detail: optionalText(200).catch(''),
   /** For a fingerprint. */
-  direction: z.enum(['in', 'out']).nullish(),
+  clocking: z.enum(['in', 'out']).nullish(),
 });
 export type GatewayEvent = z.infer<typeof gatewayEvent>;
 

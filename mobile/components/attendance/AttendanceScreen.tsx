@@ -50,7 +50,9 @@ export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
                 value={position && `±${formats.distance(position.accuracyM)}`}
               />
               <DetailRow
-                label={t('attendance.deviceTime')}
+                label={t(
+                  record.source === 'card' ? 'attendance.cardTime' : 'attendance.deviceTime',
+                )}
                 value={formats.dateTime(record.deviceAt)}
               />
               <DetailRow label={t('common.received')} value={formats.dateTime(record.receivedAt)} />

@@ -9,7 +9,7 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { ask } from '@/lib/stores/questionStore';
 import { BindCardDialog } from './BindCardDialog';
 
-export function CardCallButtons({ cardId }: { cardId: string }) {
+export function CardCallButtons({ cardId, onRequested }: { cardId: string; onRequested(): void }) {
   const t = useText();
   const canListenIn = useHasRole(cardRoutes.requestListenIn.audience);
   const requestIntercom = useWrite(cardRoutes.requestIntercom, 'cards.commandSent');
@@ -20,7 +20,7 @@ export function CardCallButtons({ cardId }: { cardId: string }) {
         grow
         icon="record-voice-over"
         label={t('cards.event.intercom')}
-        onPress={() => requestIntercom({ cardId })}
+        onPress={() => requestIntercom({ cardId }).then(onRequested)}
       />
       {canListenIn && (
         <ReasonButton
@@ -28,7 +28,7 @@ export function CardCallButtons({ cardId }: { cardId: string }) {
           icon="hearing"
           label={t('cards.listenIn')}
           hint={t('cards.listenInHint')}
-          onSubmit={(reason) => requestListenIn({ cardId, reason })}
+          onSubmit={(reason) => requestListenIn({ cardId, reason }).then(onRequested)}
         />
       )}
     </Row>

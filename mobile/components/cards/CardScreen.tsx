@@ -83,7 +83,7 @@ export function CardScreen({ cardId }: { cardId: string }) {
         <Screen
           title={t('cards.single')}
           layout="fill"
-          footer={<CardCallButtons cardId={cardId} />}
+          footer={<CardCallButtons cardId={cardId} onRequested={() => setLog('calls')} />}
         >
           <List
             query={events}

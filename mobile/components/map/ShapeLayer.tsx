@@ -5,9 +5,9 @@ import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
 import { fonts, mapColours } from '@/constants/theme';
 import { getMetresPerPixel, toPixel, type Viewport } from '@/lib/utils/viewport';
 import type { MarkerCluster } from './clusterMarkers';
+import { selectLabelledClusters } from './selectLabels';
 import type { MapFence, MapMarker, MapPath, MapShapes } from './shapes';
 
-const MAX_LABELLED_MARKERS = 40;
 const MIN_FENCE_PIXELS = 4;
 const MIN_LABELLED_FENCE_PIXELS = 20;
 
@@ -105,7 +105,7 @@ export function ShapeLayer({
   fences = [],
   paths = [],
 }: MapShapes & { viewport: Viewport; clusters: MarkerCluster[] }) {
-  const hasLabels = clusters.length <= MAX_LABELLED_MARKERS;
+  const labelledIds = selectLabelledClusters(clusters).map(({ marker }) => marker.id);
   return (
     <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
       {fences.map((fence) => (
@@ -127,7 +127,7 @@ export function ShapeLayer({
               kind={marker.kind}
               symbol={marker.symbol}
               isSelected={marker.isSelected}
-              label={hasLabels || marker.isSelected ? marker.label : undefined}
+              label={labelledIds.includes(marker.id) ? marker.label : undefined}
             />
           )}
         </G>

@@ -11,6 +11,7 @@ export const attendance = {
     'Vouching is for someone who declines face checks',
     '仅可为未同意人脸核验的人员作证',
   ],
+  cardTime: ["Card's clock", '工牌时间'],
   clockOutText: ['Your duty ends now, and tracking stops.', '您将结束本次值勤，并停止记录轨迹。'],
   comingShifts: ['Coming shifts', '后续班次'],
   'decide.accepted': ['Accept', '认可'],

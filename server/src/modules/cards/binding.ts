@@ -27,9 +27,9 @@ export async function bindCard(
   ctx: MemberContext,
   { deviceId, memberId, postId }: Parsed<typeof cardRoutes.bind>,
 ): Promise<{ id: string }> {
+  const heldCard = await lockCardOfMember(ctx, memberId);
   const member = await activeMember(ctx, memberId);
   if (!hasRole(member, fieldStaff)) throw invalid('memberId', 'shifts.notFieldStaff');
-  const heldCard = await lockCardOfMember(ctx, memberId);
   if (heldCard && heldCard.deviceId !== deviceId)
     throw invalid('memberId', 'cards.hasOtherCard', {
       name: member.name,

@@ -176,8 +176,8 @@ describe('fingerprints and swipes', () => {
     gateway,
   }) => {
     await createShift(company);
-    for (const direction of ['in', 'in', 'out']) {
-      await gateway.sendEvent(DEVICE_ID, 'fingerprint', { position: company.post, direction });
+    for (const clocking of ['in', 'in', 'out']) {
+      await gateway.sendEvent(DEVICE_ID, 'fingerprint', { position: company.post, clocking });
       await server.advanceTime(HOUR);
     }
     expect(await listAttendance(company)).toMatchObject([

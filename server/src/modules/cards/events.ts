@@ -113,7 +113,7 @@ async function recordFingerprint(
     await clockByFingerprint(ctx, {
       id,
       memberId,
-      type: event.direction ?? 'in',
+      type: event.clocking ?? 'in',
       at,
       deviceAt: event.at,
       position,

@@ -4,7 +4,6 @@ import { contains } from '../../platform/database';
 import { createDeviceCredential } from '../../platform/devices';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
-import { found } from '../../platform/refusal';
 import { audit } from '../audit';
 import { postById } from '../posts';
 import { bindCard, unbindCard } from './binding';

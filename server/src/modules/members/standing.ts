@@ -56,7 +56,7 @@ async function reassignOpenWork(
     await notify(ctx, await supervisorIds(ctx), {
       text: 'shifts.leaverNotice',
       params,
-      link: '/shifts',
+      link: '/shifts/uncovered',
     });
   }
 }
