@@ -113,12 +113,12 @@ export const cardRoutes = {
     changes: ['cards'],
   },
   getKeyStatus: {
-    summary: "Read when the company's gateway key was created",
+    summary: "Read the gateway API's address, and when the company's key was created",
     method: 'GET',
     path: '/card-gateway-key',
     audience: admins,
     input: nothing,
-    output: z.object({ createdAt: z.string().nullable() }),
+    output: z.object({ url: z.string(), createdAt: z.string().nullable() }),
     reads: ['cardGatewayKey'],
   },
   createKey: {

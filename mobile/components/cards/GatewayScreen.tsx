@@ -12,7 +12,6 @@ import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { announceSuccess } from '@/lib/services/outcome';
-import { serverUrl } from '@/lib/api/client';
 import { ask } from '@/lib/stores/questionStore';
 
 function NewKeyCard({ gatewayKey }: { gatewayKey: string }) {
@@ -64,10 +63,10 @@ export function GatewayScreen() {
       }
     >
       <QueryView query={status}>
-        {({ createdAt }) => (
+        {({ url, createdAt }) => (
           <Card>
             <Text>{t('cards.gatewayHint')}</Text>
-            <DetailRow label={t('cards.gatewayAddress')} value={`${serverUrl()}/card-gateway`} />
+            <DetailRow label={t('cards.gatewayAddress')} value={url} />
             <DetailRow
               label={t('cards.key')}
               value={

@@ -42,10 +42,13 @@ export const cardHandlers: Handlers<typeof cardRoutes> = {
   requestListenIn: (ctx, { cardId, reason }) => createCommand(ctx, cardId, 'listen_in', reason),
   requestIntercom: (ctx, { cardId }) => createCommand(ctx, cardId, 'intercom'),
 
-  getKeyStatus: async ({ db }) =>
-    (await db.selectFrom('cardGatewayKeys').select('createdAt').executeTakeFirst()) ?? {
-      createdAt: null,
-    },
+  async getKeyStatus({ db, runtime }) {
+    const key = await db.selectFrom('cardGatewayKeys').select('createdAt').executeTakeFirst();
+    return {
+      url: new URL('/card-gateway', runtime.settings.PUBLIC_URL).href,
+      createdAt: key?.createdAt ?? null,
+    };
+  },
 
   async createKey(ctx) {
     const values = { id: randomUUID(), createdAt: ctx.now };
