@@ -10,11 +10,14 @@ const POOL_SIZE = 16;
 // One company's burst must leave connections for other companies' alarms.
 const MAX_TRANSACTIONS_PER_COMPANY = 6;
 
+/** Converts `2027-01-08 21:00:00.5+00`, as sent in a UTC session, without the cost of a `Date`. */
+const toIsoInstant = (text: string): string =>
+  `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+
 // Times are ISO strings throughout, days are plain text, and no count outgrows a number.
 const { builtins } = pg.types;
-const parseTime = pg.types.getTypeParser(builtins.TIMESTAMPTZ);
 const types = new pg.TypeOverrides();
-types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTime(text).toISOString());
+types.setTypeParser(builtins.TIMESTAMPTZ, toIsoInstant);
 types.setTypeParser(builtins.DATE, String);
 types.setTypeParser(builtins.INT8, Number);
 types.setTypeParser(builtins.NUMERIC, Number);
@@ -36,7 +39,10 @@ export function openDatabase(url: string, log: Logger) {
   const kysely = new Kysely<Tables>({
     // Compiling a query takes longer than running any of ours.
     dialect: new PostgresDialect({
-      pool: openPool(url, POOL_SIZE, log, { types, options: '-c jit=off' }),
+      pool: openPool(url, POOL_SIZE, log, {
+        types,
+        options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+      }),
     }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });

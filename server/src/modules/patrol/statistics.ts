@@ -68,8 +68,11 @@ export async function listMostMissed(
       (select name from checkpoints where route_id = missed.route_id and id = missed.id
         order by version desc limit 1) as name
     from (
-      select route_id, unnest(missed_checkpoint_ids) as id, count(*) as miss_count from runs
-      where day between ${from} and ${to} and missed_checkpoint_ids <> '{}'
+      select route_id, unnest(missed_checkpoint_ids) as id, count(*) as miss_count from (
+        select route_id, missed_checkpoint_ids from runs
+        where day between ${from} and ${to} and missed_checkpoint_ids <> '{}'
+        offset 0 -- Stops the planner from scanning all runs in route order to save a sort.
+      ) incomplete_runs
       group by 1, 2 order by 3 desc, 2 limit ${MOST_MISSED_COUNT}
     ) missed join routes on routes.id = missed.route_id
     order by miss_count desc, missed.id`.execute(db);

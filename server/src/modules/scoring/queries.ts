@@ -38,7 +38,14 @@ export function listCreditEvents(
   ctx: Context,
   filter: CreditFilter & { cursor?: string; size?: number },
 ) {
-  let query = selectCreditEvents(ctx).where(contains(['members.name'], filter.search));
+  let query = selectCreditEvents(ctx);
+  // Resolving the names first lets the planner read only those members' entries.
+  if (filter.search)
+    query = query.where(
+      'memberId',
+      '=',
+      sql<string>`any(array(select id from members where ${contains(['name'], filter.search)}))`,
+    );
   if (filter.kind) query = query.where('kind', '=', filter.kind);
   if (filter.appealed) query = query.where('state', '=', 'appealed');
   return page(query, ['creditEvents.at', 'desc'], filter);
