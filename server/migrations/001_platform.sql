@@ -1,11 +1,16 @@
--- Superusers and table owners bypass row-level security, so all work is done as this role.
-do $$ begin
-  if not exists (select from pg_roles where rolname = 'watchround_app') then
-    create role watchround_app nologin;
-  end if;
-  if not pg_has_role('watchround_app', 'usage') then
-    grant watchround_app to current_user;
-  end if;
+-- Superusers and table owners bypass row-level security, so all work is done as one of these roles.
+do $$
+declare
+  role_name text;
+begin
+  foreach role_name in array '{watchround_app, watchround_ingest}'::text[] loop
+    if not exists (select from pg_roles where rolname = role_name) then
+      execute format('create role %I nologin', role_name);
+    end if;
+    if not pg_has_role(role_name, 'usage') then
+      execute format('grant %I to current_user', role_name);
+    end if;
+  end loop;
 exception when duplicate_object or unique_violation then
   null; -- Roles belong to the cluster: another database is being migrated at this moment.
 end $$;
