@@ -2,6 +2,7 @@ import { pino } from 'pino';
 import { diskMediaStore } from '../../server/src/adapters/diskMediaStore';
 import * as documentEngine from '../../server/src/adapters/documents/worker';
 import { threadedFaceEngine } from '../../server/src/adapters/faces/threadedFaceEngine';
+import { createLibreOfficeConverter } from '../../server/src/adapters/libreOfficeConverter';
 import { systemClock } from '../../server/src/platform/clock';
 import type { Services } from '../../server/src/platform/runtime';
 import { readSettings, settingsSchema } from '../../server/src/platform/settings';
@@ -45,5 +46,6 @@ export function createDevServices(
     mediaStore: diskMediaStore(mediaDirectory),
     faceEngine: realFaceEngine,
     documentEngine,
+    wordConverter: createLibreOfficeConverter(),
   };
 }

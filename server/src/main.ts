@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { diskMediaStore } from './adapters/diskMediaStore';
 import { createThreadedDocumentEngine } from './adapters/documents/threadedDocumentEngine';
 import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
+import { createLibreOfficeConverter } from './adapters/libreOfficeConverter';
 import { createS3MediaStore } from './adapters/s3MediaStore';
 import { smsGateway } from './adapters/smsGateway';
 import { smtpMailer } from './adapters/smtpMailer';
@@ -50,6 +51,7 @@ function createServices(settings: z.output<typeof schema>): Services {
       ? createS3MediaStore(settings.S3_URL)
       : diskMediaStore(settings.MEDIA_DIR),
     faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
+    wordConverter: createLibreOfficeConverter(),
     documentEngine: createThreadedDocumentEngine(new URL('documentsWorker.js', import.meta.url)),
   };
 }

@@ -1,5 +1,11 @@
+import { contractRoutes } from '../routes/contracts';
 import { idNumberRoutes } from '../routes/idNumbers';
+import { signingRoutes } from '../routes/signing';
 
-export const contractsApi = { idNumbers: idNumberRoutes };
+export const contractsApi = {
+  contracts: contractRoutes,
+  idNumbers: idNumberRoutes,
+  signing: signingRoutes,
+};
 
-export type ContractsTopic = never;
+export type ContractsTopic = 'contracts';

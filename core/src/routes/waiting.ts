@@ -24,6 +24,15 @@ export const waitingRoutes = {
     audience: roles,
     input: nothing,
     output: z.array(waitingItem),
-    reads: ['approvals', 'credit', 'evaluations', 'feedback', 'inspections', 'issues', 'tasks'],
+    reads: [
+      'approvals',
+      'contracts',
+      'credit',
+      'evaluations',
+      'feedback',
+      'inspections',
+      'issues',
+      'tasks',
+    ],
   },
 } as const satisfies RouteTable;

@@ -4,6 +4,7 @@ import type { FaceEngine } from '../ports/faceEngine';
 import type { MediaStore } from '../ports/mediaStore';
 import type { Mailer, SmsSender } from '../ports/messages';
 import type { PushSender } from '../ports/pushSender';
+import type { WordConverter } from '../ports/wordConverter';
 import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Database } from './database';
@@ -21,6 +22,7 @@ export interface Services {
   mediaStore: MediaStore;
   faceEngine: FaceEngine;
   documentEngine: DocumentEngine;
+  wordConverter: WordConverter;
 }
 
 export interface Runtime extends Services {

@@ -12,5 +12,10 @@ export function createThreadedDocumentEngine(worker: URL): DocumentEngine {
   const bindTask = (name: keyof DocumentEngine) => (input: unknown) => pool.run(input, { name });
   return {
     renderReport: bindTask('renderReport'),
+    detectFormat: bindTask('detectFormat'),
+    freezeDocx: bindTask('freezeDocx'),
+    preparePdf: bindTask('preparePdf'),
+    issueCertificate: bindTask('issueCertificate'),
+    sealPdf: bindTask('sealPdf'),
   };
 }

@@ -1,1 +1,6 @@
+export { issueCertificate } from './certificates';
+export { freezeDocx } from './docx';
+export { detectFormat } from './format';
+export { preparePdf } from './preparation';
 export { renderReport } from './report';
+export { sealPdf } from './signatures';

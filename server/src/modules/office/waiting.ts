@@ -7,6 +7,7 @@ import {
 import { instantAt } from '@watchround/core/time';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
+import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
 import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
@@ -185,6 +186,8 @@ const sources: WaitingSource[] = [
   listWaitingInspections,
   listWaitingIssues,
   listWaitingTasks,
+  listContractsToSign,
+  listFaceChecksToVouchFor,
 ];
 
 export const waitingHandlers: Handlers<typeof waitingRoutes> = {

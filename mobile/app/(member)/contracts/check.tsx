@@ -1,0 +1,1 @@
+export { CheckContractScreen as default } from '@/components/contracts/CheckContractScreen';

@@ -1,0 +1,1 @@
+export { ContractsScreen as default } from '@/components/contracts/ContractsScreen';

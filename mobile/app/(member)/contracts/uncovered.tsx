@@ -1,0 +1,1 @@
+export { UncoveredMembersScreen as default } from '@/components/contracts/UncoveredMembersScreen';
