@@ -2,7 +2,7 @@ import { fieldStaff, hasRole, overseers } from '@watchround/core/roles';
 import { formatLevel } from '@watchround/core/routes/emergencies';
 import type { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { MINUTE, plus } from '@watchround/core/time';
-import type { Updateable } from 'kysely';
+import type { UpdateObject } from 'kysely';
 import type { Context, MemberContext } from '../../platform/context';
 import { asJson } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
@@ -37,7 +37,7 @@ async function lockAsCommander(ctx: MemberContext, emergencyId: string): Promise
 async function updateEmergency(
   ctx: Context,
   emergencyId: string,
-  changes: Updateable<Tables['emergencies']>,
+  changes: UpdateObject<Tables, 'emergencies'>,
   entry: NewHistoryEntry,
   recipientIds: string[] = [],
 ): Promise<void> {
