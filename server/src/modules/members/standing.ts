@@ -5,6 +5,7 @@ import { conflict } from '../../platform/refusal';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
 import { unbindCardOfMember } from '../cards/binding';
+import { withdrawLeaverFromContracts } from '../contracts/workflow';
 import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
 import { reassignMeetings } from '../meetings/leavers';
@@ -50,6 +51,7 @@ async function reassignOpenWork(
   await reassignOpenTasks(ctx, leaver.id);
   await reassignOfficeWork(ctx, leaver.id);
   await reassignMeetings(ctx, leaver.id);
+  await withdrawLeaverFromContracts(ctx, leaver.id);
   const count = await cancelComingShifts(ctx, leaver.id);
   if (count > 0) {
     const params = { name: leaver.name, count };
