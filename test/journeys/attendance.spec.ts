@@ -27,7 +27,7 @@ test('2: a clock-in 40 m away with a face is valid on the dashboard @acceptance'
     path: '/dashboard',
   });
   await clockInAtDistance(company, openApp, 40);
-  await expect(getButton(dashboard, /^Gia Guard.*Valid$/)).toBeVisible();
+  await expect(getButton(dashboard, /^Gia Guard.*Valid.*Clock-in/)).toBeVisible();
   await expect(getButton(dashboard, 'Flagged records: 0')).toBeVisible();
 });
 

@@ -99,7 +99,7 @@ test('a guard tapped on the map shows their fix and track, and is given a task',
   const page = await openApp({ member: supervisor, path: '/dispatch' });
   await page.getByTestId(`marker-${guard.id}`).locator('circle').last().click({ force: true });
   await expect(getButton(page, /^Video/)).toBeVisible();
-  await expect(getButton(page, /^Gia Guard.*20 min ago.*No signal/)).toBeVisible();
+  await expect(getButton(page, /^Gia Guard.*No signal.*20 min ago/)).toBeVisible();
 
   await clickButton(page, 'Track');
   await clickButton(page, 'Previous position');
