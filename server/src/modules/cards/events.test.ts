@@ -6,6 +6,7 @@ import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { moved } from '@watchround/core/rules/geo';
 import { HOUR, MINUTE, SECOND } from '@watchround/core/time';
+import pg from 'pg';
 import { describe, expect } from 'vitest';
 import { submitClocking } from '../../../../dev/actions/duty';
 import { DEVICE_ID, listCardEvents, test } from '../../../../test/support/cardFixtures';
@@ -65,6 +66,21 @@ describe('alarms', () => {
       expect(await listIncidents(company)).toMatchObject([{ reportedAt: START_TIME }]);
     },
   );
+
+  test('an alarm does not wait for a backlog of status reports', async ({
+    server,
+    company,
+    gateway,
+  }) => {
+    const lockHolder = new pg.Client(server.options.databaseUrl);
+    await lockHolder.connect();
+    await lockHolder.query('begin; select from cards for update');
+    const backlog = Array.from({ length: 20 }, () => gateway.sendEvent(DEVICE_ID, 'status'));
+    await gateway.sendEvent('SECOND', 'alarm');
+    expect(await listRingingKinds(company)).toEqual(['card_alarm']);
+    await lockHolder.end();
+    await Promise.all(backlog);
+  });
 
   test('an alarm from an unknown device rings', async ({ company, gateway }) => {
     await gateway.sendEvent('UNKNOWN', 'alarm');
