@@ -32,6 +32,7 @@ export const waitingRoutes = {
       'feedback',
       'inspections',
       'issues',
+      'meetings',
       'tasks',
     ],
   },

@@ -8,6 +8,7 @@ import { instantAt } from '@watchround/core/time';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
+import { listPendingInvitations } from '../meetings/queries';
 import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
@@ -157,6 +158,16 @@ const listWaitingIssues: WaitingSource = async ({ db, me, company }) => {
   }));
 };
 
+const listWaitingInvitations: WaitingSource = async (ctx) =>
+  (await listPendingInvitations(ctx)).map(({ id, title, startsAt }) => ({
+    id,
+    text: 'waiting.invitation',
+    params: { title },
+    link: `/meetings/${id}`,
+    at: startsAt,
+    hasDeadline: true,
+  }));
+
 const listWaitingTasks: WaitingSource = async ({ db, me }) => {
   const rows = await db
     .selectFrom('tasks')
@@ -186,6 +197,7 @@ const sources: WaitingSource[] = [
   listWaitingInspections,
   listWaitingIssues,
   listWaitingTasks,
+  listWaitingInvitations,
   listContractsToSign,
   listFaceChecksToVouchFor,
 ];
