@@ -16,7 +16,8 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/server/database
 export async function createTestServer(
   options: Partial<ControlledServerOptions> = {},
 ): Promise<ControlledServer> {
-  const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const databaseUrl =
+    options.databaseUrl ?? (await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL));
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'watchround-test-'));
   const server = await createControlledServer({ databaseUrl, mediaDirectory, ...options });
   return {

@@ -1,4 +1,4 @@
-import type { Role } from '@watchround/core/roles';
+import { hasRole, overseers, type Role } from '@watchround/core/roles';
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { conflict } from '../../platform/refusal';
@@ -9,7 +9,7 @@ import { withdrawLeaverFromContracts } from '../contracts/workflow';
 import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
 import { reassignMeetings } from '../meetings/leavers';
-import { reassignOfficeWork } from '../office/leavers';
+import { reassignOfficeWork, reassignReviews } from '../office/leavers';
 import { cancelComingShifts } from '../shifts';
 import { reassignOpenTasks } from '../tasks';
 import { endAllDuty } from '../tracks/duty';
@@ -36,6 +36,7 @@ export async function changeRole(ctx: MemberContext, memberId: string, role: Rol
   await assertAnotherAdmin(ctx, memberId);
   await updateMember(ctx, memberId, { role });
   await reassignEmergencies(ctx, memberId);
+  if (!hasRole({ role }, overseers)) await reassignReviews(ctx, memberId);
   await audit(ctx, 'audit.roleChanged', { name: member.name, role: `people.role.${role}` });
   dropSockets(ctx, memberId);
 }
