@@ -14,7 +14,7 @@ function createProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@noble|@shopify))',
+      '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@noble|@shopify|marked))',
     ],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.js'],

@@ -1,3 +1,6 @@
-export const publishingApi = {};
+import { articleRoutes } from '../routes/articles';
+import { tenderRoutes } from '../routes/tenders';
 
-export type PublishingTopic = never;
+export const publishingApi = { articles: articleRoutes, tenders: tenderRoutes };
+
+export type PublishingTopic = 'articles' | 'tenders' | 'tenderSubscription';

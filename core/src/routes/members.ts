@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { id, pageOf, paging, searching, text } from '../fields';
+import { id, pageOf, paging, queryFlag, searching, text } from '../fields';
 import { admins, overseers, roles } from '../roles';
 import { nothing, type RouteTable } from '../route';
+import { licenceStatuses } from '../rules/licence';
 import { languages } from '../translate';
 
 export const memberStatuses = ['active', 'left'] as const;
@@ -18,6 +19,33 @@ const member = colleague.extend({
   trackConsent: z.boolean().nullable(),
 });
 export type Member = z.infer<typeof member>;
+
+export const staffRecord = member.extend({
+  /** False for a person who was added to the archive and has not signed in. */
+  hasAccount: z.boolean(),
+  employeeNo: z.string().nullable(),
+  jobTitle: z.string().nullable(),
+  licenceNo: z.string().nullable(),
+  licenceExpiresOn: z.string().nullable(),
+  emergencyContact: z.string().nullable(),
+  address: z.string().nullable(),
+  idLastFour: z.string().nullable(),
+});
+export type StaffRecord = z.infer<typeof staffRecord>;
+
+/** Completed years of service. Each band ends where the next begins. */
+export const serviceBands = ['under1', 'from1', 'from3', 'from5', 'from10'] as const;
+export type ServiceBand = (typeof serviceBands)[number];
+
+export const staffFilters = z.object({
+  ...searching,
+  status: z.enum(memberStatuses).default('active'),
+  role: z.enum(roles).optional(),
+  licence: z.enum(licenceStatuses).optional(),
+  service: z.enum(serviceBands).optional(),
+  hasPendingSubmission: queryFlag.default(false),
+});
+export type StaffFilters = z.infer<typeof staffFilters>;
 
 const profile = member.extend({
   language: z.enum(languages),
@@ -82,17 +110,17 @@ export const memberRoutes = {
     method: 'GET',
     path: '/members',
     audience: overseers,
-    input: z.object({ ...paging, ...searching, status: z.enum(memberStatuses).default('active') }),
-    output: pageOf(member),
+    input: staffFilters.extend(paging),
+    output: pageOf(staffRecord.omit({ address: true, idLastFour: true })),
     reads: ['members'],
   },
   get: {
-    summary: 'Read one member',
+    summary: "Read a member's staff record. The address and idLastFour are null for a supervisor",
     method: 'GET',
     path: '/members/:memberId',
     audience: overseers,
     input: z.object({ memberId: id }),
-    output: member,
+    output: staffRecord,
     reads: ['members'],
   },
   setRole: {

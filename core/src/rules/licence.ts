@@ -3,7 +3,7 @@ import { plusDays } from '../time';
 export const licenceStatuses = ['valid', 'expiring', 'expired', 'none'] as const;
 export type LicenceStatus = (typeof licenceStatuses)[number];
 
-const EXPIRY_WARNING_DAYS = 30;
+export const EXPIRY_WARNING_DAYS = 30;
 
 interface Licence {
   licenceNo: string | null;

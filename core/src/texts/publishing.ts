@@ -1,1 +1,3 @@
-export const publishingTexts = {};
+import { culture, publications, tenders } from './publishing/publications';
+
+export const publishingTexts = { culture, publications, tenders };

@@ -1,5 +1,5 @@
 import type { Role } from '@watchround/core/roles';
-import { memberRoutes, type Member } from '@watchround/core/routes/members';
+import { memberRoutes, type StaffRecord } from '@watchround/core/routes/members';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -11,7 +11,7 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { ask } from '@/lib/stores/questionStore';
 import { InviteDialog, useRoleOptions } from './InviteDialog';
 
-export function AccessCard({ member }: { member: Member }) {
+export function AccessCard({ member }: { member: StaffRecord }) {
   const t = useText();
   const roleOptions = useRoleOptions();
   const inviteDialog = useDialog();
@@ -19,6 +19,7 @@ export function AccessCard({ member }: { member: Member }) {
   const removeMember = useWrite(memberRoutes.remove, 'common.saved');
   const { id: memberId, name } = member;
   const isActive = member.status === 'active';
+  const inviteLabel = member.hasAccount ? 'people.reinvite' : 'archive.inviteToApp';
 
   const confirmRole = useAction(async (role: Role) => {
     const text = t('people.changeRoleText', { name, role: t(`people.role.${role}`) });
@@ -54,7 +55,7 @@ export function AccessCard({ member }: { member: Member }) {
         <Button
           grow
           icon="vpn-key"
-          label={t(isActive ? 'people.reinvite' : 'people.rehire')}
+          label={t(isActive ? inviteLabel : 'people.rehire')}
           onPress={inviteDialog.open}
         />
         {isActive && (

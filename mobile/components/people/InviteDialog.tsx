@@ -1,7 +1,7 @@
 import { roles, type Role } from '@watchround/core/roles';
 import type { Output } from '@watchround/core/route';
 import { inviteRoutes } from '@watchround/core/routes/invites';
-import type { Member } from '@watchround/core/routes/members';
+import type { StaffRecord } from '@watchround/core/routes/members';
 import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceField';
@@ -48,13 +48,7 @@ function InviteCodeCard({ invite }: { invite: Invite }) {
 }
 
 /** With `member`, the invite joins an account to that existing record. */
-export function InviteDialog({
-  member,
-  onClose,
-}: {
-  member?: Pick<Member, 'id' | 'name' | 'role'>;
-  onClose(): void;
-}) {
+export function InviteDialog({ member, onClose }: { member?: StaffRecord; onClose(): void }) {
   const t = useText();
   const roleOptions = useRoleOptions();
   const createInvite = useWrite(inviteRoutes.create);
@@ -94,7 +88,13 @@ export function InviteDialog({
       }
     >
       {invite && <InviteCodeCard invite={invite} />}
-      {!invite && member && <Text>{t('people.reinviteText', { name: member.name })}</Text>}
+      {!invite && member && (
+        <Text>
+          {t(member.hasAccount ? 'people.reinviteText' : 'archive.inviteToAppText', {
+            name: member.name,
+          })}
+        </Text>
+      )}
       {!invite && !member && (
         <>
           <TextField control={form.control} name="name" label={t('people.name')} autoFocus />

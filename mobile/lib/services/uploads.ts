@@ -12,8 +12,9 @@ const STALLED_MS = MINUTE;
 /** The share sent so far of the file that is going up. */
 export const useUploadProgress = create<Record<string, number>>(() => ({}));
 
-export async function uploadFile(file: LocalFile): Promise<void> {
-  const body = await uploadBody(file.id);
+/** Posts the stored file `fileId` to `url` as multipart form data, and returns the response body. */
+export async function postFile<Body>(url: string, fileId: string): Promise<Body> {
+  const body = await uploadBody(fileId);
   if (!body) throw new RequestFailure(translate('sync.fileGone'), 410);
 
   // A slow upload may take any time, but one that has stopped moving must free the queue.
@@ -22,19 +23,24 @@ export async function uploadFile(file: LocalFile): Promise<void> {
   const onUploadProgress = ({ progress = 0 }) => {
     clearTimeout(timer);
     timer = setTimeout(() => stall.abort(), STALLED_MS);
-    useUploadProgress.setState({ [file.id]: progress }, true);
+    useUploadProgress.setState({ [fileId]: progress }, true);
   };
   try {
-    await client.request({
+    const { data } = await client.request<Body>({
       method: 'POST',
-      url: uploadPath(file),
+      url,
       timeout: 0,
       signal: stall.signal,
       onUploadProgress,
       ...body,
     });
+    return data;
   } finally {
     clearTimeout(timer);
     useUploadProgress.setState({}, true);
   }
+}
+
+export async function uploadFile(file: LocalFile): Promise<void> {
+  await postFile(uploadPath(file), file.id);
 }

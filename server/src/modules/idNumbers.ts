@@ -58,22 +58,25 @@ async function assertUniqueHashes(
   }
 }
 
-/** Upserts one entry per member in one statement. An invalid or duplicate number refuses them all. */
-export async function setIdNumbers(
+interface IdDigest {
+  hash: string;
+  lastFour: string;
+}
+
+/** Returns the stored form of `input`. Throws a refusal for the field `idNumber` if it is invalid. */
+export function digestIdNumber(ctx: Context, input: string): IdDigest {
+  const errorText = validateIdNumber(input);
+  if (errorText) throw invalid('idNumber', errorText);
+  return { hash: hashIdNumber(ctx, input), lastFour: normalizeIdNumber(input).slice(-4) };
+}
+
+/** Upserts one digest per member in one statement. A duplicate hash refuses them all. */
+export async function storeIdDigests(
   ctx: Context,
-  entries: { memberId: string; idNumber: string }[],
+  digests: (IdDigest & { memberId: string })[],
 ): Promise<void> {
-  if (entries.length === 0) return;
-  const rows = entries.map(({ memberId, idNumber }) => {
-    const errorText = validateIdNumber(idNumber);
-    if (errorText) throw invalid('idNumber', errorText);
-    return {
-      memberId,
-      hash: hashIdNumber(ctx, idNumber),
-      lastFour: normalizeIdNumber(idNumber).slice(-4),
-      updatedAt: ctx.now,
-    };
-  });
+  if (digests.length === 0) return;
+  const rows = digests.map((digest) => ({ ...digest, updatedAt: ctx.now }));
   await assertUniqueHashes(ctx, rows);
   await ctx.db
     .insertInto('idNumbers')
@@ -87,6 +90,16 @@ export async function setIdNumbers(
     )
     .execute();
   ctx.live.changed('members');
+}
+
+export async function setIdNumbers(
+  ctx: Context,
+  entries: { memberId: string; idNumber: string }[],
+): Promise<void> {
+  await storeIdDigests(
+    ctx,
+    entries.map(({ memberId, idNumber }) => ({ memberId, ...digestIdNumber(ctx, idNumber) })),
+  );
 }
 
 export const setIdNumber = (ctx: Context, memberId: string, idNumber: string): Promise<void> =>

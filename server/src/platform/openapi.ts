@@ -1,6 +1,7 @@
 import { api } from '@watchround/core/api';
 import { download, pathFields, type Route } from '@watchround/core/route';
 import { mediaRoutes } from '@watchround/core/routes/media';
+import { staffRoutes } from '@watchround/core/routes/staff';
 import { z } from 'zod';
 
 const jsonSchema = (schema: z.ZodType, io: 'input' | 'output') =>
@@ -11,6 +12,7 @@ const file = { type: 'string', format: 'binary' };
 const upload = {
   content: { 'multipart/form-data': { schema: { type: 'object', properties: { file } } } },
 };
+const multipartRoutes: Route[] = [mediaRoutes.upload, staffRoutes.importFile];
 const refusal = z.object({
   code: z.string(),
   message: z.string(),
@@ -21,7 +23,7 @@ function describeInput(route: Route) {
   const schema = jsonSchema(route.input, 'input');
   const { properties = {}, required = [] } = schema;
   const inPath = pathFields(route);
-  const hasJsonBody = route.method !== 'GET' && route !== mediaRoutes.upload;
+  const hasJsonBody = route.method !== 'GET' && !multipartRoutes.includes(route);
   const isInBody = (name: string) => hasJsonBody && !inPath.includes(name);
   const parameters = Object.entries(properties)
     .filter(([name]) => !isInBody(name))

@@ -2,6 +2,8 @@ import type { TextTable } from '../textTable';
 
 export const people = {
   access: ['Role and access', '角色与权限'],
+  add: ['Add a record', '新增档案'],
+  address: ['Home address', '住址'],
   badInvite: ['This invite code is wrong, used or expired', '邀请码错误、已使用或已过期'],
   changeRole: ['Change role', '更改角色'],
   changeRoleText: [
@@ -11,9 +13,13 @@ export const people = {
   createCode: ['Create code', '生成邀请码'],
   editorsNeedAssociation: ['Only an association can have editors', '只有协会可以设置编辑'],
   email: ['E-mail', '邮箱'],
+  emergencyContact: ['Emergency contact', '紧急联系人'],
+  employeeNo: ['Employee number', '工号'],
   empty: ['Nobody found', '未找到人员'],
   hasLeft: ['{{name}} has left the company', '{{name}}已离职'],
   hiredOn: ['Hired', '入职日期'],
+  idLastFour: ['Last 4 of ID', '证件号后四位'],
+  idNumber: ['ID number', '证件号码'],
   invite: ['Invite a person', '邀请人员'],
   inviteCode: ['Invite code', '邀请码'],
   inviteCodeHint: [
@@ -21,7 +27,10 @@ export const people = {
     '请将此邀请码交给{{name}}。邀请码仅可使用一次，且不会再次显示。',
   ],
   inviteRevoked: ['Invite revoked', '邀请已撤销'],
+  jobTitle: ['Job title', '职务'],
   lastAdmin: ['The company needs at least one admin', '公司至少需要一名管理员'],
+  licenceExpiresOn: ['Licence expiry', '保安员证有效期至'],
+  licenceNo: ['Licence number', '保安员证号'],
   markLeft: ['Mark as left', '办理离职'],
   markLeftText: [
     '{{name}} is signed out at once, and their open work is handed on. Their records are kept.',
@@ -45,6 +54,7 @@ export const people = {
   'role.guard': ['Guard', '保安员'],
   'role.supervisor': ['Supervisor', '主管'],
   search: ['Search people', '搜索人员'],
+  status: ['Status', '状态'],
   'status.active': ['Employed', '在职'],
   'status.left': ['Left', '已离职'],
   title: ['People', '人员'],

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Job } from '../../platform/jobs';
 import { invalid } from '../../platform/refusal';
 import type { Runtime } from '../../platform/runtime';
+import type { Settings } from '../../platform/settings';
 
 export interface Contact {
   kind: 'email' | 'phone';
@@ -10,7 +11,10 @@ export interface Contact {
 }
 
 /** Reads a contact as people type it, and gives it the one spelling that is stored. */
-export function parseContact(runtime: Runtime, typed: string): Contact | null {
+export function parseContact(
+  { settings }: { settings: Pick<Settings, 'PHONE_REGION'> },
+  typed: string,
+): Contact | null {
   const plain = typed
     .normalize('NFKC')
     .replace(/[\s\p{Cf}]/gu, '')
@@ -19,7 +23,7 @@ export function parseContact(runtime: Runtime, typed: string): Contact | null {
   if (plain.includes('@'))
     return z.email().safeParse(plain).success ? { kind: 'email', value: plain } : null;
   const phone = parsePhoneNumberFromString(plain, {
-    defaultCountry: runtime.settings.PHONE_REGION,
+    defaultCountry: settings.PHONE_REGION,
     extract: false,
   });
   return phone?.isValid() ? { kind: 'phone', value: phone.number } : null;

@@ -17,12 +17,14 @@ export async function activeMember(ctx: Context, id: string) {
   return member;
 }
 
+/** Excludes people who have not signed in: they cannot act on work or notifications. */
 export async function idsInRole({ db }: Context, role: Role): Promise<string[]> {
   const rows = await db
     .selectFrom('members')
     .select('id')
     .where('role', '=', role)
     .where('status', '=', 'active')
+    .where('accountId', 'is not', null)
     .execute();
   return rows.map((row) => row.id);
 }
@@ -42,13 +44,29 @@ export async function assertRoleAllowed({ db }: Context, role: Role): Promise<vo
 
 export function addMember(
   { db, now, company }: Omit<Context, 'live'>,
-  member: Omit<Insertable<Members>, 'hiredOn'>,
+  member: Omit<Insertable<Members>, 'hiredOn'> & { hiredOn?: string },
 ) {
   return db
     .insertInto('members')
-    .values({ ...member, hiredOn: dayOf(now, company.timeZone) })
+    .values({ ...member, hiredOn: member.hiredOn ?? dayOf(now, company.timeZone) })
     .returning('id')
     .executeTakeFirstOrThrow();
+}
+
+/** Inserts new members. Of an existing member, only `hiredOn` is updated. */
+export async function upsertImportedMembers(
+  { db }: Context,
+  members: Insertable<Members>[],
+): Promise<void> {
+  await db
+    .insertInto('members')
+    .values(members)
+    .onConflict((row) =>
+      row
+        .columns(['companyId', 'id'])
+        .doUpdateSet(({ ref }) => ({ hiredOn: ref('excluded.hiredOn') })),
+    )
+    .execute();
 }
 
 export async function updateMember(ctx: Context, id: string, changes: Updateable<Members>) {

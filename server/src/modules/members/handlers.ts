@@ -1,5 +1,4 @@
-import type { Member, memberRoutes } from '@watchround/core/routes/members';
-import type { Context } from '../../platform/context';
+import type { memberRoutes } from '@watchround/core/routes/members';
 import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
@@ -8,10 +7,8 @@ import { audit } from '../audit';
 import { forgetFaces } from '../faces';
 import { forgetLastFix } from '../tracks/duty';
 import { memberById, updateMember } from './directory';
+import { getStaffRecord, listStaffRecords } from './records';
 import { changeRole, markAsLeft } from './standing';
-
-const inStatus = ({ db }: Context, status: Member['status']) =>
-  db.selectFrom('members').selectAll().where('status', '=', status);
 
 const answer = (given: boolean) => (given ? 'common.yes' : 'common.no');
 
@@ -41,7 +38,11 @@ export const memberHandlers: Handlers<typeof memberRoutes> = {
   },
 
   colleagues(ctx, input) {
-    const named = inStatus(ctx, 'active').where(contains(['name'], input.search));
+    const named = ctx.db
+      .selectFrom('members')
+      .selectAll()
+      .where('status', '=', 'active')
+      .where(contains(['name'], input.search));
     return page(
       input.role ? named.where('role', '=', input.role) : named,
       ['members.name', 'asc'],
@@ -50,13 +51,11 @@ export const memberHandlers: Handlers<typeof memberRoutes> = {
   },
   colleague: (ctx, { memberId }) => memberById(ctx, memberId),
 
-  list: (ctx, input) =>
-    page(
-      inStatus(ctx, input.status).where(contains(['name', 'phone', 'email'], input.search)),
-      ['members.name', 'asc'],
-      input,
-    ),
-  get: (ctx, { memberId }) => memberById(ctx, memberId),
+  list: listStaffRecords,
+  async get(ctx, { memberId }) {
+    const record = await getStaffRecord(ctx, memberId);
+    return ctx.me.role === 'admin' ? record : { ...record, address: null, idLastFour: null };
+  },
   setRole: (ctx, { memberId, role }) => changeRole(ctx, memberId, role),
   remove: (ctx, { memberId }) => markAsLeft(ctx, memberId),
 };

@@ -18,6 +18,7 @@ const listOverseersByWorkload = ({ db }: Context) =>
     .select(['id', 'name', 'role'])
     .where('status', '=', 'active')
     .where('role', 'in', overseers)
+    .where('accountId', 'is not', null)
     .orderBy((eb) =>
       eb
         .selectFrom('approvals')

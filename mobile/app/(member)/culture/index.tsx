@@ -1,0 +1,1 @@
+export { CultureScreen as default } from '@/components/publishing/CultureScreen';

@@ -1,0 +1,1 @@
+export { ArticleFormScreen as default } from '@/components/publishing/ArticleFormScreen';

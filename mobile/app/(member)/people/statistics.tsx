@@ -1,0 +1,1 @@
+export { StaffStatisticsScreen as default } from '@/components/people/StaffStatisticsScreen';

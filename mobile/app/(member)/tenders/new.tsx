@@ -1,0 +1,1 @@
+export { TenderFormScreen as default } from '@/components/publishing/TenderFormScreen';

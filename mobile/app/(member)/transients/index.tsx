@@ -1,0 +1,1 @@
+export { TransientsScreen as default } from '@/components/archive/TransientsScreen';
