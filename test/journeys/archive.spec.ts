@@ -56,7 +56,6 @@ test('an admin previews, imports and exports a GBK staff list', async ({ company
   await page.getByRole('radio', { name: 'Day first' }).click();
   await expect(getButton(page, 'Import (1)')).toBeVisible();
   await expect(getText(page, /^Phone: Enter a full phone number/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/archive-shot-import.png' });
   await clickButton(page, 'Import (1)');
   await expect(getButton(page, /王小明/)).toBeVisible();
   expect(String(await downloadFile(page, 'Export as CSV'))).toMatch(/王小明,Guard,.*2021-04-03/);

@@ -35,6 +35,7 @@ describe('file formats', () => {
     ['UTF-8 with a BOM', `\ufeff${CHINESE_CSV}`],
     ['GBK', iconv.encode(CHINESE_CSV, 'gbk')],
     ['UTF-16 with tabs', iconv.encode(CHINESE_CSV.replaceAll(',', '\t'), 'utf16')],
+    ['a formatted phone number', CHINESE_CSV.replace('13800138000', '"13,800,138,000.0"')],
     ['semicolons', CHINESE_CSV.replaceAll(',', ';')],
     ['title, blank and total rows', `员工花名册,,,\n\n${CHINESE_CSV},,,\n合计,1,,\n`],
     [

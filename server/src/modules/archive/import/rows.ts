@@ -12,6 +12,8 @@ import { findRole, findStatus, type Column } from './vocabulary';
 
 const EXPONENT_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 const NO_EXPIRY_PATTERN = /^(长期|长期有效|永久|permanent|never)$/i;
+// At least one letter, and no control character.
+const NAME_PATTERN = /^(?=.*\p{L})\P{Cc}+$/u;
 const MAX_QUOTED_LENGTH = 80;
 
 export interface RowError {
@@ -64,6 +66,8 @@ function parseText(column: keyof typeof staffFields, cell: string): CellResult {
 function parseCell(column: Column, cell: string, options: ParseOptions): CellResult {
   if (EXPONENT_PATTERN.test(cell)) return { text: 'staffImport.truncatedNumber' };
   switch (column) {
+    case 'name':
+      return NAME_PATTERN.test(cell) ? parseText(column, cell) : { text: 'field.invalid' };
     case 'role':
       return parseRole(cell, options);
     case 'status':

@@ -5,6 +5,8 @@ import { createRowLimitError, HEADER_SEARCH_ROWS, readSheets, type Sheet } from 
 import { findColumn, type Column } from './vocabulary';
 
 const PLACEHOLDER_PATTERN = /^([-–—/]+|#?n\/a|null|none|无|暂无)$/i;
+// A whole number with a cell format, such as 13,800,138,000 or 13800138000.0.
+const FORMATTED_INTEGER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
 const FOOTER_PATTERN =
   /^(((grand |sub)?totals?|合\s*计|总\s*计|小\s*计)($|[\s\d:：])|制表|备注|#)/i;
 
@@ -30,6 +32,7 @@ function cleanCell(cell: string): string {
     .trim()
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[\d=+@-])/, '');
+  if (FORMATTED_INTEGER_PATTERN.test(text)) return text.replace(/,|\.0+$/g, '');
   return PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 
