@@ -49,6 +49,8 @@ export interface SealingRequest {
 /** CPU-heavy work on documents, which must not run on the request thread. */
 export interface DocumentEngine {
   renderReport(report: PdfReport): Promise<Uint8Array>;
+  /** Returns the cell texts of an XLSX file by sheet and row, with dates as ISO days. */
+  readWorkbook(bytes: Uint8Array): Promise<string[][][]>;
   detectFormat(file: Uint8Array): Promise<DocumentResult<{ format: 'pdf' | 'docx' | 'doc' }>>;
   /** Replaces fields with their saved values, and rejects content that a conversion would alter. */
   freezeDocx(input: {

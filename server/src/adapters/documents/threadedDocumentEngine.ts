@@ -17,5 +17,6 @@ export function createThreadedDocumentEngine(worker: URL): DocumentEngine {
     preparePdf: bindTask('preparePdf'),
     issueCertificate: bindTask('issueCertificate'),
     sealPdf: bindTask('sealPdf'),
+    readWorkbook: bindTask('readWorkbook'),
   };
 }

@@ -4,3 +4,4 @@ export { detectFormat } from './format';
 export { preparePdf } from './preparation';
 export { renderReport } from './report';
 export { sealPdf } from './signatures';
+export { readWorkbook } from './workbook';

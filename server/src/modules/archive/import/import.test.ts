@@ -5,6 +5,7 @@ import { describe, expect } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { createCompany } from '../../../../../dev/actions/accounts';
 import { test as serverTest } from '../../../../../test/support/serverTest';
+import * as documentEngine from '../../../adapters/documents/worker';
 import { listPossibleDays } from './dates';
 import { readStaffTable } from './table';
 
@@ -51,7 +52,7 @@ describe('file formats', () => {
       ]),
     ],
   ])('%s gives the same cells', async ([, content]) => {
-    const { rows } = await readStaffTable(Buffer.from(await content));
+    const { rows } = await readStaffTable(documentEngine, Buffer.from(await content));
     expect(rows.map(({ cells }) => cells)).toEqual([
       { name: '王小明', phone: '13800138000', idNumber: ID_NUMBER, hiredOn: '2021-03-04' },
     ]);
@@ -64,7 +65,9 @@ describe('file formats', () => {
     ['invalidQuotes', 'Name\n"Ann\nBob'],
     ['tooManyRows', `Name\n${'Ann\n'.repeat(MAX_IMPORT_ROWS + 1)}`],
   ])('a file is refused with %s', async ([code, content]) => {
-    await expect(readStaffTable(Buffer.from(content))).rejects.toThrow(`staffImport.${code}`);
+    await expect(readStaffTable(documentEngine, Buffer.from(content))).rejects.toThrow(
+      `staffImport.${code}`,
+    );
   });
 
   test.for([

@@ -135,7 +135,7 @@ export async function importStaffFile(
   const { isAssociation } = await call.transact(({ db }) =>
     found(db.selectFrom('companies').select('isAssociation')),
   );
-  const table = await readStaffTable(await receiveFile(call.request));
+  const table = await readStaffTable(call.runtime.documentEngine, await receiveFile(call.request));
   const rows = await parseRows(table.rows, { runtime: call.runtime, isAssociation, dateOrder });
   const plannedRows = await call.transact((ctx) =>
     isPreview ? planImport(ctx, rows) : commitImport(ctx, rows),

@@ -5,9 +5,8 @@ import { fileTypeFromBuffer } from 'file-type';
 import { chardet } from 'jschardet';
 import { Readable } from 'node:stream';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-import readXlsxFile from 'read-excel-file/node';
-import { mapInBatches } from '../../../platform/batches';
 import { invalid, Refusal } from '../../../platform/refusal';
+import type { DocumentEngine } from '../../../ports/documentEngine';
 import { findColumn } from './vocabulary';
 
 export const HEADER_SEARCH_ROWS = 30;
@@ -58,13 +57,6 @@ async function readCsv(bytes: Buffer): Promise<Sheet> {
   return rows;
 }
 
-function formatCell(value: unknown): string {
-  if (value instanceof Date) return value.toISOString().slice(0, 10);
-  // Excel keeps 15 digits of a number. Exponent form marks the loss, as it does in a CSV file.
-  if (typeof value === 'number' && value >= 1e15) return value.toExponential();
-  return String(value ?? '');
-}
-
 function getUnzippedSize(bytes: Buffer): number {
   let byteCount = 0;
   unzipSync(bytes, {
@@ -76,21 +68,18 @@ function getUnzippedSize(bytes: Buffer): number {
   return byteCount;
 }
 
-async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
+async function readXlsx(engine: DocumentEngine, bytes: Buffer): Promise<Sheet[]> {
   if (getUnzippedSize(bytes) > MAX_UNZIPPED_BYTES) throw createRowLimitError();
-  const sheets: Sheet[] = [];
-  for (const { data } of await readXlsxFile(bytes)) {
-    if (data.length > MAX_SHEET_ROWS) throw createRowLimitError();
-    sheets.push(await mapInBatches(data, (row) => row.map(formatCell)));
-  }
+  const sheets = await engine.readWorkbook(bytes);
+  if (sheets.some((sheet) => sheet.length > MAX_SHEET_ROWS)) throw createRowLimitError();
   return sheets;
 }
 
 /** Reads an XLSX workbook or a CSV file, according to the content of `bytes`. */
-export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+export async function readSheets(engine: DocumentEngine, bytes: Buffer): Promise<Sheet[]> {
   try {
     const isWorkbook = (await fileTypeFromBuffer(bytes))?.ext === 'xlsx';
-    return isWorkbook ? await readXlsx(bytes) : [await readCsv(bytes)];
+    return isWorkbook ? await readXlsx(engine, bytes) : [await readCsv(bytes)];
   } catch (error) {
     if (error instanceof Refusal) throw error;
     if (error instanceof CsvError)

@@ -1,6 +1,7 @@
 import { MAX_IMPORT_ROWS } from '@watchround/core/routes/staff';
 import { mapInBatches } from '../../../platform/batches';
 import { invalid } from '../../../platform/refusal';
+import type { DocumentEngine } from '../../../ports/documentEngine';
 import { createRowLimitError, HEADER_SEARCH_ROWS, readSheets, type Sheet } from './sheets';
 import { findColumn, type Column } from './vocabulary';
 
@@ -78,9 +79,10 @@ function readRow({ sheet, columns }: Header, rowIndex: number): TableRow | null 
 }
 
 export async function readStaffTable(
+  engine: DocumentEngine,
   bytes: Buffer,
 ): Promise<{ rows: TableRow[]; ignoredColumns: string[] }> {
-  const header = getSingleHeader(await readSheets(bytes));
+  const header = getSingleHeader(await readSheets(engine, bytes));
   const rowIndexes = [...header.sheet.keys()].slice(header.rowIndex + 1);
   const rows = (await mapInBatches(rowIndexes, (rowIndex) => readRow(header, rowIndex))).filter(
     (row) => row !== null,
