@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
-import { View } from 'react-native';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { CountBadge } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +12,9 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useUnreadCounts } from '@/lib/hooks/useNotices';
 import { useText } from '@/lib/hooks/useText';
 import { SectionGate } from './RoleGate';
+
+// Takes an inactive tab out of a browser's focus order, and keeps its layout for a quick return.
+const hiddenSceneStyle = { visibility: 'hidden' } as ViewStyle;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
@@ -62,11 +65,8 @@ export function TabsLayout() {
       )}
       screenOptions={({ route, navigation }) => {
         const { routes, index } = navigation.getState();
-        // Otherwise the controls of inactive tabs stay in a browser's focus order.
-        return {
-          headerShown: false,
-          sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },
-        };
+        const isHidden = Platform.OS === 'web' && routes[index]?.key !== route.key;
+        return { headerShown: false, sceneStyle: isHidden ? hiddenSceneStyle : undefined };
       }}
     />
   );
