@@ -154,3 +154,12 @@ test('removing a schedule keeps past rounds and cancels future ones', async ({
   await company.supervisor.call(patrolRouteRoutes.setSchedules, { routeId, schedules: [] });
   expect(await listDueTimes(company, MONDAY)).toEqual(['09:00']);
 });
+
+test('editing a route does not repeat the reminder of a due round', async ({ server, company }) => {
+  await createShift(company);
+  const { routeId } = await createScheduledRoute(company, { mode: 'times', times: ['10:00'] });
+  await advanceToTime(server, '09:58');
+  const route = await company.supervisor.call(patrolRouteRoutes.get, { routeId });
+  await company.supervisor.call(patrolRouteRoutes.update, { ...route, routeId, name: 'Renamed' });
+  expect(await listNoticesByText(company.guard, 'rounds.reminder')).toHaveLength(1);
+});

@@ -129,17 +129,26 @@ export const scheduleJob: Job<{ routeId: string }> = {
 
 /** Replaces a route's future rounds after an edit. Past and started rounds are kept. */
 export async function replanRounds(ctx: Context, routeId: string): Promise<void> {
-  await ctx.db
+  const deletedRounds = await ctx.db
     .deleteFrom('rounds')
     .where('routeId', '=', routeId)
     .where('dueAt', '>', ctx.now)
     .where('runId', 'is', null)
+    .returning(['postId', 'dueAt', 'isReminderSent'])
     .execute();
   await ctx.db
     .updateTable('routes')
     .set({ plannedUntil: ctx.now })
     .where('id', '=', routeId)
     .execute();
+  await extendPlan(ctx, routeId);
+  // A round that keeps its post and time must not send its reminder again.
+  for (const { postId, dueAt } of deletedRounds.filter((round) => round.isReminderSent))
+    await ctx.db
+      .updateTable('rounds')
+      .set({ isReminderSent: true })
+      .where((eb) => eb.and({ routeId, postId, dueAt }))
+      .execute();
   await advanceSchedule(ctx, routeId);
 }
 
