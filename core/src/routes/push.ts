@@ -37,9 +37,7 @@ const createKeySchema = (length: number) =>
     .regex(new RegExp(`^[\\w-]{${length}}=*$`))
     .meta({ examples: ['A'.repeat(length)] });
 
-const preferences = z.object({
-  mutedKinds: z.array(z.enum(optionalPushKinds)).max(optionalPushKinds.length),
-});
+const optionalPushKind = z.enum(optionalPushKinds);
 
 export const pushRoutes = {
   getSettings: {
@@ -48,15 +46,15 @@ export const pushRoutes = {
     path: '/push/settings',
     audience: roles,
     input: nothing,
-    output: preferences.extend({ publicKey: z.string().nullable() }),
+    output: z.object({ mutedKinds: z.array(optionalPushKind), publicKey: z.string().nullable() }),
     reads: ['push'],
   },
-  updateSettings: {
-    summary: 'Mute notification kinds. Alarms cannot be muted',
+  setMuted: {
+    summary: 'Mute or unmute one notification kind. Alarms cannot be muted',
     method: 'PUT',
     path: '/push/settings',
     audience: roles,
-    input: preferences,
+    input: z.object({ kind: optionalPushKind, isMuted: z.boolean() }),
     output: nothing,
     changes: ['push'],
   },

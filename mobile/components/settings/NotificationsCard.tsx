@@ -14,7 +14,7 @@ import { openDeviceSettings } from '@/lib/services/permissions';
 export function NotificationsCard() {
   const t = useText();
   const status = usePushStatus() ?? 'off';
-  const updateSettings = useWrite(pushRoutes.updateSettings);
+  const setMuted = useWrite(pushRoutes.setMuted);
   return (
     <Card title={t('push.title')}>
       <StatusRow
@@ -47,13 +47,7 @@ export function NotificationsCard() {
               key={kind}
               label={t(`push.kind.${kind}`)}
               isChecked={!mutedKinds.includes(kind)}
-              onChange={(isOn) =>
-                updateSettings({
-                  mutedKinds: isOn
-                    ? mutedKinds.filter((other) => other !== kind)
-                    : [...mutedKinds, kind],
-                })
-              }
+              onChange={(isOn) => setMuted({ kind, isMuted: !isOn })}
             />
           ))
         }

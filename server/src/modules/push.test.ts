@@ -91,10 +91,19 @@ test('with every kind muted, only the alarm is pushed', async ({
   company: { supervisor, guard },
 }) => {
   const send = await subscribeWithSpy(supervisor);
-  await supervisor.call(pushRoutes.updateSettings, { mutedKinds: [...optionalPushKinds] });
+  await Promise.all(
+    optionalPushKinds.map((kind) => supervisor.call(pushRoutes.setMuted, { kind, isMuted: true })),
+  );
   await raiseSos(guard);
   await server.runDueJobs();
   expect(send.mock.calls.map(([, payload]) => payload.type)).toEqual(['alarm']);
+});
+
+test('unmuting one kind keeps the others muted', async ({ company: { guard } }) => {
+  await guard.call(pushRoutes.setMuted, { kind: 'office', isMuted: true });
+  await guard.call(pushRoutes.setMuted, { kind: 'duty', isMuted: true });
+  await guard.call(pushRoutes.setMuted, { kind: 'duty', isMuted: false });
+  expect((await guard.call(pushRoutes.getSettings, {})).mutedKinds).toEqual(['office']);
 });
 
 test('signing out removes the subscription', async ({ server, company }) => {

@@ -1,10 +1,12 @@
 import {
   getPushKind,
+  type OptionalPushKind,
   type PushKind,
   type PushPayload,
   type pushRoutes,
 } from '@watchround/core/routes/push';
 import { translator, type Translate } from '@watchround/core/translate';
+import { sql } from 'kysely';
 import { crc32 } from 'node:zlib';
 import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
@@ -84,12 +86,16 @@ export const pushHandlers: Handlers<typeof pushRoutes> = {
     };
   },
 
-  updateSettings: ({ db, me }, preferences) =>
-    db
+  async setMuted({ db, me }, { kind, isMuted }) {
+    const mutedKinds = sql<
+      OptionalPushKind[]
+    >`array_remove(push_preferences.muted_kinds, ${kind}) || excluded.muted_kinds`;
+    await db
       .insertInto('pushPreferences')
-      .values({ memberId: me.id, ...preferences })
-      .onConflict((row) => row.columns(['companyId', 'memberId']).doUpdateSet(preferences))
-      .execute(),
+      .values({ memberId: me.id, mutedKinds: isMuted ? [kind] : [] })
+      .onConflict((row) => row.columns(['companyId', 'memberId']).doUpdateSet({ mutedKinds }))
+      .execute();
+  },
 
   async subscribe({ db, me, runtime, caller }, subscription) {
     if (!runtime.pushSender?.isEndpointAllowed(subscription.endpoint))
