@@ -38,6 +38,8 @@ export const incident = incidentReference.extend({
   place: place.nullable(),
   reportedAt: z.string(),
   acknowledgedAt: z.string().nullable(),
+  /** Set on a duplicate. */
+  originalId: id.nullable(),
 });
 export type Incident = z.infer<typeof incident>;
 

@@ -42,6 +42,7 @@ export type Issue = z.infer<typeof issue>;
 const fullIssue = issue.extend({
   description: z.string(),
   result: z.string(),
+  creatorId: id,
   sourceLink: z.string().nullable(),
   members: z.array(z.object({ id, name: z.string() })),
   history: z.array(historyEntry),

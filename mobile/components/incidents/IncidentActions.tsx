@@ -79,6 +79,7 @@ function OriginalPickerDialog({ incidentId, onClose }: { incidentId: string; onC
   const t = useText();
   const [search, setSearch] = useState('');
   const query = usePages(incidentRoutes.list, { search });
+  const candidates = query.data?.filter(({ id, originalId }) => id !== incidentId && !originalId);
   const linkDuplicate = useWrite(incidentRoutes.linkDuplicate, 'common.saved');
   const { runAction: confirmLink } = useAction(async (original: Incident) => {
     const title = t('incidents.linkDuplicate');
@@ -96,7 +97,7 @@ function OriginalPickerDialog({ incidentId, onClose }: { incidentId: string; onC
   return (
     <FullScreenDialog title={t('incidents.originalQuestion')} onClose={onClose}>
       <List
-        query={{ ...query, data: query.data?.filter(({ id }) => id !== incidentId) }}
+        query={{ ...query, data: candidates }}
         header={<SearchInput label={t('incidents.search')} onSearch={setSearch} />}
         empty={{ icon: 'search-off', title: t('incidents.empty') }}
         renderItem={(original) => (

@@ -53,6 +53,7 @@ export function IncidentsScreen() {
   const [filter, setFilter] = useState<IncidentFilter>({ search: '' });
   const updateFilter = (changes: IncidentFilter) =>
     setFilter((current) => ({ ...current, ...changes }));
+  const isFiltered = Object.values(filter).some(Boolean);
   const stateOptions = [
     { value: undefined, label: t('common.all') },
     ...incidentStates.map((value) => ({ value, label: t(`incidents.state.${value}`) })),
@@ -93,7 +94,11 @@ export function IncidentsScreen() {
           <PendingItems labels={['incidents.queued', 'media.kind.photo', 'media.kind.voice']} />
         </>
       }
-      empty={{ icon: 'verified-user', title: t('incidents.empty'), hint: t('incidents.emptyHint') }}
+      empty={
+        isFiltered
+          ? { icon: 'search-off', title: t('incidents.noMatch'), hint: t('incidents.noMatchHint') }
+          : { icon: 'verified-user', title: t('incidents.empty'), hint: t('incidents.emptyHint') }
+      }
       renderItem={(incident, selection) => <IncidentCard incident={incident} {...selection} />}
       renderDetail={(id) => <IncidentScreen incidentId={id} />}
       footer={

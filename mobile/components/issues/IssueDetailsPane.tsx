@@ -1,8 +1,6 @@
 import { issueRoutes, type FullIssue } from '@watchround/core/routes/issues';
-import { router } from 'expo-router';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { HistoryCard } from '@/components/history/HistoryCard';
-import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
@@ -14,6 +12,7 @@ import { useAction } from '@/lib/hooks/useAction';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { IssueCard } from './IssueCard';
+import { IssueLinks } from './IssueLinks';
 
 const progressOptions = [0, 25, 50, 75].map((value) => ({ value, label: `${value}%` }));
 
@@ -68,7 +67,7 @@ function StateButtons({ issue: { id: issueId, state } }: { issue: FullIssue }) {
 
 export function IssueDetailsPane({ issue }: { issue: FullIssue }) {
   const t = useText();
-  const { description, sourceLink, canManage } = issue;
+  const { description, canManage } = issue;
   return (
     <Column gap="none" grow>
       <ScrollPage>
@@ -81,14 +80,7 @@ export function IssueDetailsPane({ issue }: { issue: FullIssue }) {
             label={t('issues.group')}
             value={issue.members.map(({ name }) => name).join(', ')}
           />
-          {!!sourceLink && (
-            <Button
-              icon="link"
-              label={t('issues.openSource')}
-              onPress={() => router.push(sourceLink)}
-            />
-          )}
-          <StartMeetingButton title={issue.title} memberIds={issue.members.map(({ id }) => id)} />
+          <IssueLinks issue={issue} />
         </Card>
         {canManage && issue.state === 'in_progress' && <ProgressCard issue={issue} />}
         <HistoryCard entries={issue.history} />

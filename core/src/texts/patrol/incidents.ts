@@ -51,7 +51,7 @@ export const incidents = {
   justNow: ['Just now', '刚刚'],
   linkDuplicate: ['Mark as duplicate', '标记为重复'],
   linkDuplicateText: [
-    'This incident is closed and linked to {{title}}.',
+    'This incident will be closed and linked to {{title}}.',
     '本事件将被关闭，并关联到 {{title}}。',
   ],
   location: ['Where on site', '具体位置'],
@@ -66,6 +66,8 @@ export const incidents = {
   'moveTo.handling': ['Start handling', '开始处置'],
   'moveTo.open': ['Reopen', '重新打开'],
   nearestFirst: ['On duty, nearest first', '在岗人员（由近到远）'],
+  noMatch: ['No incidents match', '没有符合条件的事件'],
+  noMatchHint: ['Change the search or the filters.', '请调整搜索词或筛选条件。'],
   noteNotice: [
     '{{name}} added a note to incident #{{number}}',
     '{{name}}为事件 #{{number}} 添加了跟进记录',

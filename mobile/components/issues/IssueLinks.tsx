@@ -1,0 +1,35 @@
+import { overseers } from '@watchround/core/roles';
+import type { FullIssue } from '@watchround/core/routes/issues';
+import { router } from 'expo-router';
+import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
+import { Button } from '@/components/ui/Button';
+import { useHasRole, useMe } from '@/lib/hooks/useMe';
+import { useText } from '@/lib/hooks/useText';
+
+export function IssueLinks({ issue }: { issue: FullIssue }) {
+  const t = useText();
+  const isOverseer = useHasRole(overseers);
+  // Membership of the issue's group gives no access to its source record.
+  const canOpenSource = useMe().id === issue.creatorId || isOverseer;
+  const { id, title, ownerId, sourceLink } = issue;
+  const rewardParams = { title, memberIds: ownerId, sourceId: id, sourceLink: `/issues/${id}` };
+  return (
+    <>
+      {!!sourceLink && canOpenSource && (
+        <Button
+          icon="link"
+          label={t('issues.openSource')}
+          onPress={() => router.push(sourceLink)}
+        />
+      )}
+      <StartMeetingButton title={title} memberIds={issue.members.map((member) => member.id)} />
+      {isOverseer && (
+        <Button
+          icon="military-tech"
+          label={t('credit.issue')}
+          onPress={() => router.push({ pathname: '/rewards/new', params: rewardParams })}
+        />
+      )}
+    </>
+  );
+}

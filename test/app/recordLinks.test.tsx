@@ -1,0 +1,57 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { incidentRoutes } from '@watchround/core/routes/incidents';
+import { issueRoutes } from '@watchround/core/routes/issues';
+import { createExampleOutput } from '../support/app/memoryServer';
+import { flushUpdates, renderApp } from '../support/app/renderApp';
+
+const incident = { ...createExampleOutput(incidentRoutes.get), original: null };
+const issue = { ...createExampleOutput(issueRoutes.get), sourceLink: `/incidents/${incident.id}` };
+
+async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+async function renderIssueDetails(role) {
+  await renderApp(`/issues/${issue.id}`, { role, outputs: [[issueRoutes.get, issue]] });
+  await pressControl('tab', 'Details');
+}
+
+test('an issue leads to a reward or penalty for its responsible person', async () => {
+  await renderIssueDetails('supervisor');
+  await pressControl('button', 'Reward or penalise');
+  expect(screen.getSearchParams()).toMatchObject({ memberIds: issue.ownerId, sourceId: issue.id });
+});
+
+test.each([
+  ['supervisor', 1],
+  ['guard', 0],
+])("a %s has %i buttons to an issue's source", async (role, expectedCount) => {
+  await renderIssueDetails(role);
+  expect(screen.queryAllByRole('button', { name: 'Open where it came from' })).toHaveLength(
+    expectedCount,
+  );
+});
+
+test('a duplicate is not offered as the original of another incident', async () => {
+  const items = [
+    { ...createExampleOutput(incidentRoutes.get), number: 71, originalId: null },
+    { ...createExampleOutput(incidentRoutes.get), number: 72, originalId: incident.id },
+  ];
+  await renderApp(`/incidents/${incident.id}`, {
+    role: 'supervisor',
+    outputs: [
+      [incidentRoutes.get, incident],
+      [incidentRoutes.list, { items, next: null }],
+    ],
+  });
+  await pressControl('button', 'Mark as duplicate');
+  expect(screen.getByText(/^#71/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^#72/)).toBeNull();
+});
+
+test('an empty filter result does not claim that there are no incidents', async () => {
+  await renderApp('/incidents', { outputs: [[incidentRoutes.list, { items: [], next: null }]] });
+  await pressControl('tab', 'Closed');
+  expect(screen.getByText('No incidents match')).toBeOnTheScreen();
+});
