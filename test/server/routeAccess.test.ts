@@ -11,6 +11,7 @@ import { ApiClient } from '../../dev/server/apiClient';
 import { createExample } from '../../dev/server/examples';
 import { loadRecordIds } from '../../dev/server/recordIds';
 import { createStubFaceEngine } from '../support/faceStub';
+import { checkNoticeLinks } from '../support/noticeLinks';
 import { START_TIME } from '../support/serverTest';
 import { createTestServer } from '../support/testServer';
 
@@ -55,6 +56,14 @@ function hashSampleRows() {
 
 const getStatus = async (client, route) =>
   (await client.send(route, createInput(route))).statusCode;
+
+test("every notification's link opens for its recipient", async () => {
+  const { admin, supervisor, secondSupervisor, gate, editor, guards } = sample;
+  const members = [admin, supervisor, secondSupervisor, gate, editor, ...guards];
+  const results = (await Promise.all(members.map(checkNoticeLinks))).flat();
+  expect(results.length).toBeGreaterThan(20);
+  expect(results.filter(({ canOpen }) => !canOpen)).toEqual([]);
+});
 
 test('every company table has row-level security', () => {
   expect(companyTables.length).toBeGreaterThan(10);
