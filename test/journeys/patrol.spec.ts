@@ -154,7 +154,6 @@ async function createRouteInEditor(page) {
   await clickButton(page, 'Done');
   await clickButton(page, 'Move Door up');
   await clickButton(page, 'Save');
-  await clickButton(page, /^Night round/);
   await expect(page.getByRole('listitem')).toHaveText([/1\. Door/, /2\. Yard/]);
 }
 

@@ -12,6 +12,7 @@ export const setupRoutes = {
     output: z.object({
       hasPost: z.boolean(),
       hasStaff: z.boolean(),
+      hasOpenInvite: z.boolean(),
       hasShift: z.boolean(),
       hasRoute: z.boolean(),
     }),

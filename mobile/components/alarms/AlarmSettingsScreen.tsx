@@ -11,6 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { Text } from '@/components/ui/Text';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
@@ -45,7 +46,11 @@ function EscalationDialog({
 
 function CheckCallDialog({ onClose }: { onClose(): void }) {
   const t = useText();
-  const form = useSchemaForm(alarmRoutes.setCheckCall.input, { postId: '', intervalMinutes: 60 });
+  const defaultPostId = useDefaultPostId();
+  const form = useSchemaForm(alarmRoutes.setCheckCall.input, {
+    postId: defaultPostId,
+    intervalMinutes: 60,
+  });
   return (
     <FormDialog
       title={t('alarms.checkCalls')}

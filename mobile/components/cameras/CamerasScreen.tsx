@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { usePolling } from '@/lib/hooks/usePolling';
@@ -66,7 +67,8 @@ function NewCameraDialog({
   onClose(): void;
 }) {
   const t = useText();
-  const form = useSchemaForm(cameraDetails, { name: '', postId: '' });
+  const defaultPostId = useDefaultPostId();
+  const form = useSchemaForm(cameraDetails, { name: '', postId: defaultPostId });
   const createCamera = useWrite(cameraRoutes.create);
   return (
     <FormDialog

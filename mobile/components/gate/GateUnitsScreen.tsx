@@ -14,6 +14,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { usePages } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -56,7 +57,8 @@ function GateUnitCard({ unit }: { unit: GateUnit }) {
 
 function NewGateUnitDialog({ onCode, onClose }: { onCode(code: string): void; onClose(): void }) {
   const t = useText();
-  const form = useSchemaForm(gateUnitRoutes.create.input, { name: '', postId: '' });
+  const defaultPostId = useDefaultPostId();
+  const form = useSchemaForm(gateUnitRoutes.create.input, { name: '', postId: defaultPostId });
   const createUnit = useWrite(gateUnitRoutes.create);
   return (
     <FormDialog

@@ -3,6 +3,7 @@ import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MemberField } from '@/components/forms/MemberField';
 import { PostField } from '@/components/forms/PostField';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useToday } from '@/lib/hooks/useNow';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
@@ -13,9 +14,10 @@ import { ChecklistField } from './ChecklistField';
 export function InspectionFormScreen() {
   const t = useText();
   const createInspection = useWrite(inspectionRoutes.create, 'inspections.planned');
+  const defaultPostId = useDefaultPostId();
   const form = useSchemaForm(inspectionRoutes.create.input, {
     inspectorId: '',
-    postId: '',
+    postId: defaultPostId,
     plannedOn: useToday(),
     checklistId: null,
   });

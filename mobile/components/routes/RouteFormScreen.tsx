@@ -1,12 +1,15 @@
+import type { Input } from '@watchround/core/route';
 import {
   patrolRouteRoutes,
   routeDetails,
   type PatrolRoute,
 } from '@watchround/core/routes/patrolRoutes';
+import { router } from 'expo-router';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { PostField } from '@/components/forms/PostField';
 import { TextField } from '@/components/forms/TextField';
 import { QueryScreen } from '@/components/ui/QueryScreen';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
@@ -18,15 +21,20 @@ export function RouteFormScreen({ route }: { route?: PatrolRoute }) {
   const t = useText();
   const createRoute = useWrite(patrolRouteRoutes.create, 'common.saved');
   const updateRoute = useWrite(patrolRouteRoutes.update, 'common.saved');
-  const form = useSchemaForm(routeDetails, route ?? { name: '', postId: '', checkpoints: [] });
+  const defaultPostId = useDefaultPostId();
+  const form = useSchemaForm(
+    routeDetails,
+    route ?? { name: '', postId: defaultPostId, checkpoints: [] },
+  );
+
+  /** A new route opens, because its codes must be printed and its rounds scheduled next. */
+  async function saveRoute(values: Input<typeof patrolRouteRoutes.create>): Promise<void> {
+    if (route) await updateRoute({ ...values, routeId: route.id }).then(goBack);
+    else router.replace(`/routes/${(await createRoute(values)).id}`);
+  }
+
   return (
-    <FormScreen
-      title={t(route ? 'routes.edit' : 'routes.new')}
-      form={form}
-      onSubmit={(values) =>
-        (route ? updateRoute({ ...values, routeId: route.id }) : createRoute(values)).then(goBack)
-      }
-    >
+    <FormScreen title={t(route ? 'routes.edit' : 'routes.new')} form={form} onSubmit={saveRoute}>
       <TextField control={form.control} name="name" label={t('routes.nameQuestion')} />
       <PostField control={form.control} name="postId" label={t('posts.which')} />
       <CheckpointsField control={form.control} />

@@ -1,6 +1,7 @@
 import { rosterRoutes } from '@watchround/core/routes/roster';
 import { shiftRoutes } from '@watchround/core/routes/shifts';
 import { getShiftPeriod } from '@watchround/core/rules/roster';
+import { plusDays } from '@watchround/core/time';
 import { useWatch } from 'react-hook-form';
 import { CheckboxField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
@@ -9,6 +10,7 @@ import { MemberField } from '@/components/forms/MemberField';
 import { MultiChipsField } from '@/components/forms/MultiChoiceField';
 import { PostField } from '@/components/forms/PostField';
 import { weekdays } from '@/components/routes/ScheduleDialog';
+import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useMe } from '@/lib/hooks/useMe';
 import { useToday } from '@/lib/hooks/useNow';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -17,21 +19,25 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { shiftForm, type ShiftFormValues } from '@/lib/schemas/shiftForm';
 import { goBack } from '@/lib/utils/navigation';
 
+const DEFAULT_SERIES_DAYS = 28;
+
 export function ShiftFormScreen(defaults: { day?: string; postId?: string }) {
   const t = useText();
   const today = useToday();
   const { timeZone } = useMe().company;
   const createShift = useWrite(shiftRoutes.create, 'shifts.planned');
   const createSeries = useWrite(rosterRoutes.createSeries, 'roster.seriesPlanned');
+  const defaultPostId = useDefaultPostId();
+  const firstDay = defaults.day ?? today;
   const form = useSchemaForm(shiftForm, {
-    postId: defaults.postId ?? '',
+    postId: defaults.postId ?? defaultPostId,
     memberId: '',
-    day: defaults.day ?? today,
+    day: firstDay,
     startTime: '08:00',
     endTime: '20:00',
     isRepeating: false,
     weekdays: [1, 2, 3, 4, 5],
-    lastDay: null,
+    lastDay: plusDays(firstDay, DEFAULT_SERIES_DAYS - 1),
   });
   const { control } = form;
   const isRepeating = useWatch({ control, name: 'isRepeating' });

@@ -34,8 +34,12 @@ export const roster = {
   onTime: ['On time', '准时'],
   previousWeek: ['Previous week', '上一周'],
   repeat: ['Repeat every week', '每周重复'],
-  seriesNotice: [
-    'New shifts at {{post}} from {{time}}: {{count}}',
+  seriesNotice_one: [
+    '{{count}} new shift at {{post}}, on {{time}}',
+    '自 {{time}} 起，您在{{post}}新增 {{count}} 个班次',
+  ],
+  seriesNotice_other: [
+    '{{count}} new shifts at {{post}}, from {{time}}',
     '自 {{time}} 起，您在{{post}}新增 {{count}} 个班次',
   ],
   seriesPlanned: ['Shifts planned', '班次已安排'],

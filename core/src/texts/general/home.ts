@@ -12,6 +12,10 @@ export const home = {
     'The link may be old, or meant for another role.',
     '链接可能已失效，或仅供其他角色使用。',
   ],
+  'setup.awaitingStaff': [
+    'Nobody has joined yet. Shifts can be planned once they enter their code.',
+    '还没有人加入。对方输入邀请码后即可排班。',
+  ],
   'setup.hasPost': ['Add your first post', '添加第一个岗点'],
   'setup.hasRoute': ['Lay out a patrol route', '设置巡逻路线'],
   'setup.hasShift': ['Plan the first shift', '安排第一个班次'],
