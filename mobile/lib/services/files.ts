@@ -80,7 +80,8 @@ export async function uploadBody(id: string): Promise<AxiosRequestConfig | undef
 
 /** Hands a file to the person, to print, send or keep. */
 export async function offerFile(name: string, bytes: ArrayBuffer, mimeType: string): Promise<void> {
-  const file = new File(Paths.cache, name);
+  // expo-file-system does not encode these characters, and Android's URI parser rejects them.
+  const file = new File(Paths.cache, name.replace(/[[\]^|]/g, ' '));
   file.create({ overwrite: true });
   file.write(new Uint8Array(bytes));
   await shareAsync(file.uri, { mimeType });

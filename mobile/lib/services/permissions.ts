@@ -3,12 +3,23 @@ import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import type { Permission, PermissionState } from '@/lib/appServices';
 
-type Ask = () => Promise<{ status: PermissionState }>;
+type PermissionQuery = () => Promise<{ status: PermissionState; canAskAgain: boolean }>;
 
-export const expoPermission = (check: Ask, request: Ask): Permission => ({
-  check: async () => (await check()).status,
-  request: async () => (await request()).status,
-});
+export function expoPermission(check: PermissionQuery, request: PermissionQuery): Permission {
+  let wasRequestDenied = false;
+  return {
+    async check() {
+      const { status, canAskAgain } = await check();
+      // Android also reports an expired "Only this time" grant as denied.
+      return status === 'denied' && canAskAgain && !wasRequestDenied ? 'undetermined' : status;
+    },
+    async request() {
+      const { status } = await request();
+      wasRequestDenied = status === 'denied';
+      return status;
+    },
+  };
+}
 
 export const cameraPermission = expoPermission(
   Camera.getCameraPermissionsAsync,
