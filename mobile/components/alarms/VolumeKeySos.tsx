@@ -39,7 +39,7 @@ export function useVolumeKeySos(): void {
   useEffect(() => (isFieldStaff ? watchVolumeKeys(startCountdown) : undefined), [isFieldStaff]);
 }
 
-/** Not a modal, because iOS cannot present one while another is open. */
+/** Not a modal: the shell and the top dialog each render it, so that no later dialog covers it. */
 export function SosCountdown() {
   const t = useText();
   const secondsLeft = useSecondsLeft();

@@ -30,7 +30,7 @@ export function ClockButton({ type }: { type: 'in' | 'out' }) {
       if (selfieId) await discardFile(selfieId);
       throw new Error(t('device.noPosition'));
     }
-    // Closed first, because a clock-in opens the handover notes and iOS shows one modal at a time.
+    // Closed first, because a clock-in opens the handover notes.
     selfieDialog.close();
     const recordId = await recordClocking(type, position, selfieId);
     if (type === 'out' && handoverDraft.get()) {

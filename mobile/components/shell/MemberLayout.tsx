@@ -6,6 +6,7 @@ import { SosCountdown, useVolumeKeySos } from '@/components/alarms/VolumeKeySos'
 import { CallHost } from '@/components/calls/CallHost';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Column } from '@/components/ui/Layout';
+import { ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { OverlayContext } from '@/components/ui/OverlayHost';
 import { QueryView } from '@/components/ui/QueryView';
 import { ShellContext } from '@/components/ui/ScreenHeader';
@@ -61,22 +62,24 @@ export function MemberLayout() {
     <ProfileContext value={profile.data}>
       <BackgroundHooks />
       <OverlayContext value={dialogOverlay}>
-        <ShellContext value={shell}>
-          <View style={styles.columns}>
-            {isDesktop && <Sidebar />}
-            <Column gap="none" grow role="main">
-              <Stack
-                screenOptions={{ headerShown: false }}
-                screenLayout={({ route, children }) => (
-                  <SectionGate routeName={route.name}>{children}</SectionGate>
-                )}
-              />
-            </Column>
-          </View>
-        </ShellContext>
-        <CallHost />
+        <ModalLayerProvider>
+          <ShellContext value={shell}>
+            <View style={styles.columns}>
+              {isDesktop && <Sidebar />}
+              <Column gap="none" grow role="main">
+                <Stack
+                  screenOptions={{ headerShown: false }}
+                  screenLayout={({ route, children }) => (
+                    <SectionGate routeName={route.name}>{children}</SectionGate>
+                  )}
+                />
+              </Column>
+            </View>
+          </ShellContext>
+          <CallHost />
+          <SosCountdown />
+        </ModalLayerProvider>
       </OverlayContext>
-      <SosCountdown />
     </ProfileContext>
   );
 }

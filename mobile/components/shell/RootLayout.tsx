@@ -6,6 +6,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { queryClient } from '@/lib/api/cache';
 import { useStage } from '@/lib/services/lifecycle';
@@ -26,18 +27,20 @@ export function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <NativeProviders>
         <StatusBar style={stage === 'member' ? 'light' : 'auto'} />
-        <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={stage === 'member'}>
-            <Stack.Screen name="(member)" />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'noCompany'}>
-            <Stack.Screen name="welcome" />
-          </Stack.Protected>
-          <Stack.Protected guard={stage === 'signedOut'}>
-            <Stack.Screen name="sign-in" />
-          </Stack.Protected>
-        </Stack>
-        <OverlayHost />
+        <ModalLayerProvider>
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={stage === 'member'}>
+              <Stack.Screen name="(member)" />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'noCompany'}>
+              <Stack.Screen name="welcome" />
+            </Stack.Protected>
+            <Stack.Protected guard={stage === 'signedOut'}>
+              <Stack.Screen name="sign-in" />
+            </Stack.Protected>
+          </Stack>
+          <OverlayHost />
+        </ModalLayerProvider>
       </NativeProviders>
     </QueryClientProvider>
   );

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, themed, touch, widths } from '@/constants/theme';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
@@ -8,6 +9,7 @@ import { DialogFrame, type DialogFrameProps } from './DialogFrame';
 import { HeaderButton } from './IconButton';
 import { KeyboardSafeView } from './Keyboard';
 import { Row } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { OverlayHost } from './OverlayHost';
 import { Text } from './Text';
 
@@ -18,17 +20,13 @@ interface Props {
 }
 
 function AppModal({ title, onClose, children }: Props) {
+  // An alarm banner or a deep link can open a screen above this dialog's own.
+  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onRequestClose={onClose}>
       {children}
       <OverlayHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

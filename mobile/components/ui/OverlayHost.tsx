@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useId, type ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { create } from 'zustand';
 import { useText } from '@/lib/hooks/useText';
 import { useQuestion } from '@/lib/stores/questionStore';
 import { Button } from './Button';
 import { DialogFrame } from './DialogFrame';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { Toasts } from './Toasts';
 
@@ -19,13 +19,7 @@ function ConfirmDialog() {
   if (!question) return null;
   const decline = () => question.answer(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={decline}
-    >
+    <ModalLayer label={question.title} onRequestClose={decline}>
       <DialogFrame
         title={question.title}
         buttons={
@@ -37,12 +31,12 @@ function ConfirmDialog() {
       >
         <Text>{question.text}</Text>
       </DialogFrame>
-    </Modal>
+    </ModalLayer>
   );
 }
 
 /**
- * A native modal covers everything outside it. So the root and each modal mount a host, and the
+ * A modal covers everything outside it. So the root and each modal mount a host, and the
  * newest host renders the toasts and the confirmation dialog.
  */
 export function OverlayHost() {
