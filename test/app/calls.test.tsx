@@ -1,11 +1,30 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { callRoutes, RING_TIMEOUT_MS } from '@watchround/core/routes/calls';
 import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { setActiveCall } from '@/lib/stores/callStore';
 import { createExampleOutput } from '../support/app/memoryServer';
 import { advanceTime, flushUpdates, renderApp } from '../support/app/renderApp';
+
+async function startCall(kind) {
+  await renderApp('/sync');
+  act(() => setActiveCall({ id: randomUUID(), kind, peerName: 'Sam', isOutgoing: true }));
+}
+
+test('a video call starts on the speaker', async () => {
+  await startCall('video');
+  expect(InCallManager.start).toHaveBeenLastCalledWith({ media: 'video' });
+  expect(screen.getByRole('button', { name: 'Speaker off' })).toBeOnTheScreen();
+});
+
+test('a voice call can switch to the speaker', async () => {
+  await startCall('voice');
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Speaker on' })));
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(true);
+});
 
 test('ringing stops after the timeout without an event from the server', async () => {
   const call = {

@@ -7,6 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
+import { applyAudioMode, PLAYER_OPTIONS } from '@/lib/services/audioMode';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
 import { setActiveCall } from '@/lib/stores/callStore';
 
@@ -14,9 +15,10 @@ const VIBRATION_PATTERN_MS = [0, 800, 1200];
 
 function useRingtone(): void {
   // Unmounting releases the player, which stops the sound.
-  const player = useAudioPlayer(require('@/assets/sounds/ringtone.wav'));
+  const player = useAudioPlayer(require('@/assets/sounds/ringtone.wav'), PLAYER_OPTIONS);
   useAudioActivity(true);
   useEffect(() => {
+    void applyAudioMode();
     player.loop = true;
     player.play();
     Vibration.vibrate(VIBRATION_PATTERN_MS, true);

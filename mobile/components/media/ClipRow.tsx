@@ -5,6 +5,7 @@ import { StatusRow } from '@/components/ui/StatusRow';
 import { Caption } from '@/components/ui/Text';
 import { radius, space, themed } from '@/constants/theme';
 import { useText } from '@/lib/hooks/useText';
+import { applyAudioMode, PLAYER_OPTIONS } from '@/lib/services/audioMode';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
 import { SeekBar } from './SeekBar';
 
@@ -19,7 +20,7 @@ interface Props {
 
 function ClipPlayerRow({ uri, seconds, onRemove }: Props) {
   const t = useText();
-  const player = useAudioPlayer(uri);
+  const player = useAudioPlayer(uri, PLAYER_OPTIONS);
   const { playing, currentTime, duration } = useAudioPlayerStatus(player);
   useAudioActivity(playing);
   // A browser's own recording has an infinite `duration` until it has been played through.
@@ -28,6 +29,7 @@ function ClipPlayerRow({ uri, seconds, onRemove }: Props) {
   async function togglePlayback(): Promise<void> {
     if (playing) return player.pause();
     if (currentTime >= totalSeconds - END_TOLERANCE_SECONDS) await player.seekTo(0);
+    await applyAudioMode();
     player.play();
   }
 

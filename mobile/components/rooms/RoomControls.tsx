@@ -12,6 +12,7 @@ import type { IconName } from '@/constants/states';
 import { radius, themed, touch } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/useAction';
 import { useText } from '@/lib/hooks/useText';
+import { canSwitchSpeaker, setSpeakerphone, useIsSpeakerOn } from '@/lib/services/rooms/callAudio';
 import { RoomClient } from '@/lib/services/rooms/roomClient';
 
 interface ControlProps {
@@ -38,7 +39,19 @@ export function RoomControl({ icon, label, isActive, onPress, badge }: ControlPr
   );
 }
 
-/** The microphone and camera controls, followed by `children`. */
+function SpeakerControl() {
+  const t = useText();
+  const isSpeakerOn = useIsSpeakerOn();
+  return (
+    <RoomControl
+      icon={isSpeakerOn ? 'volume-up' : 'phone-in-talk'}
+      label={t(isSpeakerOn ? 'room.speakerOff' : 'room.speakerOn')}
+      onPress={() => setSpeakerphone(!isSpeakerOn)}
+    />
+  );
+}
+
+/** The microphone, camera and speaker controls, followed by `children`. */
 export function RoomControls({
   room: { media },
   children,
@@ -71,6 +84,7 @@ export function RoomControls({
           onPress={() => media.switchCamera()}
         />
       )}
+      {canSwitchSpeaker && <SpeakerControl />}
       {children}
     </Row>
   );

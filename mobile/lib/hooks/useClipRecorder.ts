@@ -1,7 +1,8 @@
 import { MAX_CLIP_SECONDS } from '@watchround/core/routes/media';
 import { SECOND } from '@watchround/core/time';
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { setRecordingAllowed } from '@/lib/services/audioMode';
 import { keepFile } from '@/lib/services/files';
 import { announceFailure } from '@/lib/services/outcome';
 import { holdSubmit } from '@/lib/stores/unfinishedInput';
@@ -23,7 +24,7 @@ export function useClipRecorder(onClip: (mediaId: string) => void): ClipRecorder
   const [startedAt, setStartedAt] = useState<string | null>(null);
 
   async function startRecording(): Promise<void> {
-    await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+    await setRecordingAllowed(true);
     await recorder.prepareToRecordAsync();
     recorder.record();
     setStartedAt(serverTime());
@@ -32,7 +33,7 @@ export function useClipRecorder(onClip: (mediaId: string) => void): ClipRecorder
   async function stopRecording(): Promise<void> {
     setStartedAt(null);
     await recorder.stop();
-    await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+    await setRecordingAllowed(false);
     if (recorder.uri) onClip(await keepFile(recorder.uri));
   }
 

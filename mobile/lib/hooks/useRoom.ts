@@ -1,5 +1,7 @@
 import type { RoomAccess } from '@watchround/core/rooms';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { startCallAudio } from '@/lib/services/rooms/callAudio';
 import { RoomClient } from '@/lib/services/rooms/roomClient';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
 
@@ -11,5 +13,7 @@ export function useRoom(requestAccess: () => Promise<RoomAccess>, hasVideo: bool
     room.startPreview(hasVideo);
     return () => room.close();
   }, [room, hasVideo]);
+  const isOpen = useStore(room.store, ({ phase }) => phase !== 'closed');
+  useEffect(() => (isOpen ? startCallAudio(hasVideo) : undefined), [isOpen, hasVideo]);
   return room;
 }

@@ -1,6 +1,7 @@
 import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Toast from 'react-native-toast-message';
+import { PLAYER_OPTIONS } from './audioMode';
 
 const cues = {
   success: {
@@ -14,7 +15,7 @@ const players: Partial<Record<keyof typeof cues, AudioPlayer>> = {};
 /** A toast with its own sound and buzz, so that it is understood in the dark. */
 function announce(type: keyof typeof cues, text: string): void {
   Toast.show({ type, text1: text, visibilityTime: type === 'error' ? 6000 : 2500 });
-  const player = (players[type] ??= createAudioPlayer(cues[type].sound));
+  const player = (players[type] ??= createAudioPlayer(cues[type].sound, PLAYER_OPTIONS));
   // A device with no speaker or motor still has the toast.
   void Promise.allSettled([
     player.seekTo(0).then(() => player.play()),

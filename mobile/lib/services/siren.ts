@@ -1,12 +1,13 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
+import { applyAudioMode, PLAYER_OPTIONS } from './audioMode';
 
 const VIBRATION_PATTERN_MS = [600, 600];
 
 /** Loops the alarm sound, also in silent mode. Returns a function that stops it. */
 export function startSiren(): () => void {
-  const player = createAudioPlayer(require('@/assets/sounds/alarm.wav'));
-  void setAudioModeAsync({ playsInSilentMode: true });
+  const player = createAudioPlayer(require('@/assets/sounds/alarm.wav'), PLAYER_OPTIONS);
+  void applyAudioMode();
   player.loop = true;
   player.play();
   Vibration.vibrate(VIBRATION_PATTERN_MS, true);

@@ -28,6 +28,8 @@ export const room = {
   shareScreen: ['Share screen', '共享屏幕'],
   speaking: ['Speaking', '正在发言'],
   stopSharing: ['Stop sharing', '停止共享'],
+  speakerOff: ['Speaker off', '关闭免提'],
+  speakerOn: ['Speaker on', '打开免提'],
   switchCamera: ['Switch camera', '切换摄像头'],
   unmute: ['Unmute', '取消静音'],
   you: ['You', '我'],

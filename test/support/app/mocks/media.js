@@ -13,11 +13,12 @@ jest.mock('expo-camera', () => ({
 
 jest.mock('expo-audio', () => ({
   RecordingPresets: {},
-  createAudioPlayer: () => mockPlayer,
+  createAudioPlayer: jest.fn(() => mockPlayer),
   useAudioPlayer: () => mockPlayer,
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 1 }),
   useAudioRecorder: () => ({}),
-  setAudioModeAsync: async () => {},
+  setAudioModeAsync: jest.fn(async () => {}),
+  setIsAudioActiveAsync: jest.fn(async () => {}),
   getRecordingPermissionsAsync: mockGrantPermission,
   requestRecordingPermissionsAsync: mockGrantPermission,
 }));
