@@ -12,6 +12,7 @@ import { advanceTime, flushUpdates, renderApp } from '../support/app/renderApp';
 async function startCall(kind) {
   await renderApp('/sync');
   act(() => setActiveCall({ id: randomUUID(), kind, peerName: 'Sam', isOutgoing: true }));
+  await flushUpdates();
 }
 
 test('a video call starts on the speaker', async () => {
@@ -27,6 +28,8 @@ test('a voice call can switch to the speaker', async () => {
 });
 
 test('ringing stops after the timeout without an event from the server', async () => {
+  // `renderApp` resets the fake clock, which earlier tests have advanced, to the real time.
+  jest.setSystemTime(jest.getRealSystemTime());
   const call = {
     id: randomUUID(),
     kind: 'voice',

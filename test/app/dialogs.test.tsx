@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform, Text } from 'react-native';
+import { Modal, Platform, Text, View } from 'react-native';
 import { ModalLayer, ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { askToDiscard } from '@/lib/stores/questionStore';
 import { renderApp } from '../support/app/renderApp';
@@ -8,13 +8,15 @@ const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 
 function Layers({ labels }) {
   return (
-    <ModalLayerProvider>
-      {labels.map((label) => (
-        <ModalLayer key={label} label={label}>
-          <Text>{label}</Text>
-        </ModalLayer>
-      ))}
-    </ModalLayerProvider>
+    <View>
+      <ModalLayerProvider>
+        {labels.map((label) => (
+          <ModalLayer key={label} label={label}>
+            <Text>{label}</Text>
+          </ModalLayer>
+        ))}
+      </ModalLayerProvider>
+    </View>
   );
 }
 
