@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getMonth } from '@watchround/core/rules/evaluation';
+import { getMonth } from '@watchround/core/calendar';
 import { DAY, dayOf, plus } from '@watchround/core/time';
 import { getScore } from '../../dev/actions/credit';
 import { test } from '../support/browser/browserTest';

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { getMonth } from '../calendar';
 import { day, id, optionalText, pageOf, paging, period, reason, searching } from '../fields';
 import { historyEntry } from '../history';
 import { admins, overseers, roles } from '../roles';
 import { download, nothing, type RouteTable } from '../route';
-import { evaluationRates, getMonth, MAX_RATING } from '../rules/evaluation';
+import { evaluationRates, MAX_RATING } from '../rules/evaluation';
 import { evaluationWeights } from '../rules/scoring';
 
 const evaluation = z.object({

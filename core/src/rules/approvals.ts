@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { because, id, instant, period, text, type Period } from '../fields';
+import { because, id, instant, period, text } from '../fields';
 import { overseers } from '../roles';
 import { between, DAY } from '../time';
 import { currencyCode, decimalAmount } from './money';
@@ -106,5 +106,3 @@ export function selectSteps(
     ? [{ role: 'colleague', approverId: details.colleagueId }, ...steps]
     : steps;
 }
-
-export const countDays = ({ from, to }: Period): number => between(from, to) / DAY + 1;

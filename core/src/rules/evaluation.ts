@@ -1,6 +1,4 @@
 import { z } from 'zod';
-import { plusDays } from '../time';
-import type { Language } from '../translate';
 import { evaluationFactors, type EvaluationWeights } from './scoring';
 
 export const MAX_RATING = 5;
@@ -23,13 +21,3 @@ export function calculateTotal(rates: EvaluationRates, weights: EvaluationWeight
   const weightedSum = factors.reduce((sum, factor) => sum + weights[factor] * rates[factor]!, 0);
   return weightSum === 0 ? null : Math.round((1000 * weightedSum) / weightSum) / 10;
 }
-
-/** A month is identified by its first day. */
-export const getMonth = (day: string): string => `${day.slice(0, 7)}-01`;
-export const getNextMonth = (month: string): string => getMonth(plusDays(month, 31));
-export const getPreviousMonth = (month: string): string => getMonth(plusDays(month, -1));
-
-export const formatMonth = (month: string, language: Language): string =>
-  new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long', timeZone: 'UTC' }).format(
-    new Date(month),
-  );

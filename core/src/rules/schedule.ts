@@ -1,3 +1,4 @@
+import { getWeekday } from '../calendar';
 import type { Schedule } from '../routes/patrolRoutes';
 import { between, dayOf, HOUR, instantAt, MINUTE, plus, plusDays } from '../time';
 
@@ -15,7 +16,7 @@ export interface RoundTimes {
 export type RoundState = 'planned' | 'due' | 'late' | 'missed' | 'on_time' | 'started_late';
 
 function listDueTimes(schedule: Schedule, day: string, zone: string): string[] {
-  if (!schedule.weekdays.includes(new Date(day).getUTCDay())) return [];
+  if (!schedule.weekdays.includes(getWeekday(day))) return [];
   if (schedule.mode === 'times') return schedule.times.map((time) => instantAt(day, time, zone));
   const { startTime, endTime, intervalMinutes } = schedule;
   const windowEnd = instantAt(endTime > startTime ? day : plusDays(day, 1), endTime, zone);

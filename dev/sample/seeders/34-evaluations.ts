@@ -1,6 +1,6 @@
+import { getMonth } from '@watchround/core/calendar';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
 import { shiftRoutes } from '@watchround/core/routes/shifts';
-import { getMonth } from '@watchround/core/rules/evaluation';
 import { HOUR, MINUTE, plus, plusDays } from '@watchround/core/time';
 import { submitClocking } from '../../actions/duty';
 import type { SampleCompany } from '../company';

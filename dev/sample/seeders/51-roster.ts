@@ -1,5 +1,5 @@
+import { WEEK_LENGTH } from '@watchround/core/calendar';
 import { rosterRoutes } from '@watchround/core/routes/roster';
-import { WEEK_LENGTH } from '@watchround/core/rules/roster';
 import { plusDays } from '@watchround/core/time';
 import type { SampleCompany } from '../company';
 

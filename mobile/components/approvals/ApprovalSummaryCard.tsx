@@ -1,5 +1,5 @@
+import { countDays } from '@watchround/core/calendar';
 import type { Approval } from '@watchround/core/routes/approvals';
-import { countDays } from '@watchround/core/rules/approvals';
 import { formatMoney } from '@watchround/core/rules/money';
 import { between } from '@watchround/core/time';
 import { Column } from '@/components/ui/Layout';

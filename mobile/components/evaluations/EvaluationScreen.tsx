@@ -1,6 +1,7 @@
+import { formatMonth } from '@watchround/core/calendar';
 import { overseers } from '@watchround/core/roles';
 import { evaluationRoutes, type Evaluation } from '@watchround/core/routes/evaluations';
-import { formatMonth, MAX_RATING, type EvaluationRates } from '@watchround/core/rules/evaluation';
+import { MAX_RATING, type EvaluationRates } from '@watchround/core/rules/evaluation';
 import { evaluationFactors, type EvaluationWeights } from '@watchround/core/rules/scoring';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { FormDialog } from '@/components/forms/FormDialog';

@@ -1,5 +1,5 @@
+import { formatMonth } from '@watchround/core/calendar';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import { formatMonth } from '@watchround/core/rules/evaluation';
 import { plusDays } from '@watchround/core/time';
 import { useState } from 'react';
 import { PostFilter } from '@/components/posts/PostFilter';

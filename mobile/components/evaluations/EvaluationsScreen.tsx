@@ -1,12 +1,7 @@
+import { formatMonth, getMonth, getNextMonth, getPreviousMonth } from '@watchround/core/calendar';
 import { day } from '@watchround/core/fields';
 import { admins } from '@watchround/core/roles';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import {
-  formatMonth,
-  getMonth,
-  getNextMonth,
-  getPreviousMonth,
-} from '@watchround/core/rules/evaluation';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { PostFilter } from '@/components/posts/PostFilter';

@@ -1,5 +1,5 @@
+import { formatMonth } from '@watchround/core/calendar';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import { formatMonth } from '@watchround/core/rules/evaluation';
 import { router } from 'expo-router';
 import { List } from '@/components/ui/List';
 import { usePages } from '@/lib/hooks/useRead';

@@ -1,3 +1,4 @@
+import { getMonth } from '@watchround/core/calendar';
 import { rosterRoutes } from '@watchround/core/routes/roster';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormDialog } from '@/components/forms/FormDialog';
@@ -9,8 +10,7 @@ import { saveDownload } from '@/lib/services/downloads';
 export function HoursDialog({ onClose }: { onClose(): void }) {
   const t = useText();
   const today = useToday();
-  const firstOfMonth = today.replace(/\d\d$/, '01');
-  const form = useSchemaForm(rosterRoutes.exportHours.input, { from: firstOfMonth, to: today });
+  const form = useSchemaForm(rosterRoutes.exportHours.input, { from: getMonth(today), to: today });
   return (
     <FormDialog
       title={t('roster.hours')}

@@ -1,6 +1,6 @@
+import { getWeekday, getWeekStart, listDays, WEEK_LENGTH } from '@watchround/core/calendar';
 import type { Post } from '@watchround/core/routes/posts';
 import { rosterRoutes, type Roster } from '@watchround/core/routes/roster';
-import { getWeekday, getWeekStart, listDays, WEEK_LENGTH } from '@watchround/core/rules/roster';
 import { dayBounds, MINUTE, plusDays } from '@watchround/core/time';
 import { SectionTitle } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';

@@ -1,11 +1,12 @@
+import { countDays } from '@watchround/core/calendar';
 import {
-  countDays,
   selectSteps,
   type ApprovalDetails,
   type ApprovalKind,
 } from '@watchround/core/rules/approvals';
 import { getCurrencyDigits, toMajorUnits, toMinorUnits } from '@watchround/core/rules/money';
-import { between, dayBounds, HOUR, plus } from '@watchround/core/time';
+import { between, HOUR, plus } from '@watchround/core/time';
+import { getPeriodBounds } from '../../platform/companyTime';
 import type { MemberContext } from '../../platform/context';
 import { asJson, takeTurn } from '../../platform/database';
 import { invalid } from '../../platform/refusal';
@@ -58,8 +59,7 @@ async function assertNoOverlap(
 }
 
 async function validateLeave(ctx: MemberContext, leave: Details<'leave'>): Promise<DerivedValues> {
-  const startsAt = dayBounds(leave.from, ctx.company.timeZone).from;
-  const endsAt = dayBounds(leave.to, ctx.company.timeZone).to;
+  const { from: startsAt, to: endsAt } = getPeriodBounds(ctx, leave);
   await assertNoOverlap(ctx, 'leave', startsAt, endsAt);
   return { size: countDays(leave), startsAt, endsAt };
 }

@@ -1,13 +1,13 @@
 import type { ContractDraft } from '@watchround/core/routes/contracts';
 import { DEFAULT_DEADLINE_DAYS, MAX_SEPARATE_CONTRACTS } from '@watchround/core/rules/contract';
 import { plusDays } from '@watchround/core/time';
+import { getToday } from '../../platform/companyTime';
 import type { Context, MemberContext } from '../../platform/context';
 import { conflict, found, notFound } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { createDocument, deleteUnusedDocument, selectDocument } from './documents';
 import { listReadiness, listUncoveredGuardIds } from './queries';
 import {
-  getToday,
   listSigners,
   lockContract,
   lockContractInState,

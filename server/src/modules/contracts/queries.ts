@@ -4,12 +4,12 @@ import type { contractRoutes, ContractSummary } from '@watchround/core/routes/co
 import { ENDING_SOON_DAYS, MAX_SEPARATE_CONTRACTS } from '@watchround/core/rules/contract';
 import { plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context, MemberContext } from '../../platform/context';
 import { contains } from '../../platform/database';
 import { page } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 import { memberById } from '../members/directory';
-import { getToday } from './records';
 
 type Routes = typeof contractRoutes;
 

@@ -1,7 +1,7 @@
 import { isBlockingSigner, isPendingSigner } from '@watchround/core/rules/contract';
-import { dayOf } from '@watchround/core/time';
 import type { TextKey, TextParams } from '@watchround/core/translate';
 import type { Selectable, Updateable } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { conflict, found } from '../../platform/refusal';
 import type { Tables } from '../../platform/tables';
@@ -12,8 +12,6 @@ import { idsInRole } from '../members/directory';
 export type ContractRow = Selectable<Tables['contracts']>;
 export type SignerRow = Awaited<ReturnType<typeof listSigners>>[number];
 export type ContractInput = { contractId: string };
-
-export const getToday = ({ now, company }: Context): string => dayOf(now, company.timeZone);
 
 export const selectContract = ({ db }: Context, contractId: string) =>
   db.selectFrom('contracts').selectAll().where('id', '=', contractId);

@@ -1,11 +1,11 @@
 import { isBlockingSigner, isPendingSigner } from '@watchround/core/rules/contract';
 import { instantAt, plusDays } from '@watchround/core/time';
+import { getToday } from '../../platform/companyTime';
 import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { invalid } from '../../platform/refusal';
 import {
   assertOpenForSigning,
-  getToday,
   listSigners,
   listVoucherIds,
   lockContract,

@@ -1,8 +1,8 @@
 import { MAX_WAITING_PER_SOURCE, type WaitingItem } from '@watchround/core/routes/waiting';
 import { blockingSignerStates } from '@watchround/core/rules/contract';
-import { instantAt } from '@watchround/core/time';
+import { getDayDeadline, getToday } from '../../platform/companyTime';
 import { oversees, type MemberContext } from '../../platform/context';
-import { getToday, listVoucherIds } from './records';
+import { listVoucherIds } from './records';
 
 /** The signers of contracts that can still be completed. */
 const selectOpenSigners = ({ db }: MemberContext) =>
@@ -37,7 +37,7 @@ export async function listContractsToSign(ctx: MemberContext): Promise<WaitingIt
     text: 'contracts.notice.invited',
     params: { title },
     link: `/contracts/${contractId}`,
-    at: instantAt(deadlineOn, '23:59', ctx.company.timeZone),
+    at: getDayDeadline(ctx, deadlineOn),
     hasDeadline: true,
   }));
 }

@@ -17,6 +17,7 @@ import {
   listResponders,
   listSteps,
   selectEmergencies,
+  selectEmergencyIdsOfIncident,
 } from './queries';
 import { createAfterActionReport } from './report';
 import { listRollCall } from './rollCall';
@@ -57,12 +58,8 @@ export const emergencyHandlers: Handlers<typeof emergencyRoutes> = {
 
   async listOfIncident(ctx, { incidentId }) {
     await getIncident(ctx, incidentId);
-    const linkedIds = ctx.db
-      .selectFrom('emergencyIncidents')
-      .select('emergencyId')
-      .where('incidentId', '=', incidentId);
     return selectEmergencies(ctx)
-      .where('emergencies.id', 'in', linkedIds)
+      .where('emergencies.id', 'in', selectEmergencyIdsOfIncident(ctx, incidentId))
       .orderBy('startedAt', 'desc')
       .execute();
   },

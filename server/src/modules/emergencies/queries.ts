@@ -36,6 +36,9 @@ export const getEmergency = (ctx: Context, emergencyId: string) =>
 
 export type EmergencyRow = Awaited<ReturnType<typeof getEmergency>>;
 
+export const selectEmergencyIdsOfIncident = ({ db }: Context, incidentId: string) =>
+  db.selectFrom('emergencyIncidents').select('emergencyId').where('incidentId', '=', incidentId);
+
 export async function listResponders({ db }: Context, emergencyId: string) {
   const rows = await db
     .selectFrom('emergencyResponders as responder')

@@ -10,7 +10,7 @@ import { acknowledgeIncident } from '../incidents/handling';
 import { getIncident } from '../incidents/queries';
 import { supervisorIds } from '../members/directory';
 import { getPlan } from './plans';
-import { getEmergency, selectEmergencies } from './queries';
+import { getEmergency, selectEmergencies, selectEmergencyIdsOfIncident } from './queries';
 
 /** Copies the plan into the emergency. Its steps' time limits run from now. */
 export async function applyPlan(
@@ -88,10 +88,7 @@ export async function startEmergency(
 ): Promise<{ id: string }> {
   await takeTurn(ctx.db, `emergencies of ${ctx.company.id}`);
   const incident = await getIncident(ctx, input.incidentId);
-  const linkedIds = ctx.db
-    .selectFrom('emergencyIncidents')
-    .select('emergencyId')
-    .where('incidentId', '=', incident.id);
+  const linkedIds = selectEmergencyIdsOfIncident(ctx, incident.id);
   // A real event never joins a drill, nor a drill a real event.
   const active = await selectEmergencies(ctx)
     .where('resolvedAt', 'is', null)

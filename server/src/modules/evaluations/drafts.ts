@@ -1,13 +1,14 @@
+import { getNextMonth } from '@watchround/core/calendar';
 import type { Parsed } from '@watchround/core/route';
 import type { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import { calculateTotal, getNextMonth, MAX_RATING } from '@watchround/core/rules/evaluation';
+import { calculateTotal, MAX_RATING } from '@watchround/core/rules/evaluation';
 import { sql } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { conflict, forbidden } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
-import { getToday } from '../office/periodBounds';
 import { getScoringRules } from '../office/settings';
 import { getEvaluation, getEvaluationLink, getMonthStatus } from './queries';
 import { measureRates } from './rates';

@@ -1,5 +1,5 @@
+import { getMonth } from '@watchround/core/calendar';
 import type { EvaluationFilter } from '@watchround/core/routes/evaluations';
-import { getMonth } from '@watchround/core/rules/evaluation';
 import { sql } from 'kysely';
 import { oversees, type Context, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/refusal';

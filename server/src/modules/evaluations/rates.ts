@@ -1,10 +1,11 @@
+import { getNextMonth } from '@watchround/core/calendar';
 import { LATE_AFTER_MINUTES } from '@watchround/core/rules/attendance';
-import { getNextMonth, type EvaluationRates } from '@watchround/core/rules/evaluation';
+import { type EvaluationRates } from '@watchround/core/rules/evaluation';
 import { plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getPeriodBounds } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { selectApprovedCorrections } from '../approvals/periods';
-import { getPeriodBounds } from '../office/periodBounds';
 
 type MeasuredRates = Omit<EvaluationRates, 'rating'> & { memberId: string; postId: string | null };
 

@@ -1,6 +1,7 @@
 import type { visitorRoutes } from '@watchround/core/routes/visitors';
-import { dayBounds, dayOf } from '@watchround/core/time';
+import { dayBounds } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { enqueue, type Job } from '../../platform/jobs';
@@ -26,8 +27,7 @@ const visitorColumns = [
 const selectVisitors = ({ db }: Context, postId: string) =>
   db.selectFrom('visitors').select(visitorColumns).where('postId', '=', postId);
 
-const getTodayBounds = ({ now, company: { timeZone } }: Context) =>
-  dayBounds(dayOf(now, timeZone), timeZone);
+const getTodayBounds = (ctx: Context) => dayBounds(getToday(ctx), ctx.company.timeZone);
 
 export const listVisitorsInside = (ctx: Context, postId: string) =>
   selectVisitors(ctx, postId).where('outAt', 'is', null).orderBy('name').execute();

@@ -7,7 +7,7 @@ import { notify } from '../inbox';
 import { claimMedia } from '../media/attachments';
 import { supervisorIds } from '../members/directory';
 import { getCategoryByKey, getReportableCategory } from './categories';
-import { exportIncidentPdf, exportIncidentsCsv } from './exports';
+import { exportIncidentsCsv } from './csvExport';
 import {
   acknowledgeIncident,
   assignIncidentTask,
@@ -16,6 +16,7 @@ import {
   moveIncident,
 } from './handling';
 import { insertIncident, isIncidentStored } from './open';
+import { exportIncidentPdf } from './pdfExport';
 import {
   getIncidentRecord,
   getIncidentStatistics,

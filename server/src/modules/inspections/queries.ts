@@ -2,11 +2,11 @@ import type { Period } from '@watchround/core/fields';
 import { overseers } from '@watchround/core/roles';
 import type { FullInspection } from '@watchround/core/routes/inspections';
 import { sql } from 'kysely';
+import { getPeriodBounds } from '../../platform/companyTime';
 import { oversees, type Context, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { listHistory } from '../history';
 import { attachmentsOf } from '../media/attachments';
-import { getPeriodBounds } from '../office/periodBounds';
 import { postById } from '../posts';
 import { selectOwnPostShifts, type InspectionRow } from './planning';
 

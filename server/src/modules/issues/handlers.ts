@@ -1,12 +1,12 @@
 import type { issueRoutes } from '@watchround/core/routes/issues';
 import { sql } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import { oversees, type MemberContext } from '../../platform/context';
 import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, forbidden, found } from '../../platform/refusal';
 import { listHistory } from '../history';
-import { getToday } from '../office/periodBounds';
 import { canManageIssue, listGroup, selectVisibleIssues, type IssueRow } from './group';
 import { changeIssue, createIssue, editIssue, reopenIssue, resolveIssue } from './lifecycle';
 import { getIssueStatistics } from './statistics';

@@ -1,8 +1,8 @@
 import { instantAt, plusDays } from '@watchround/core/time';
+import { getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { notify } from '../inbox';
-import { getToday } from '../office/periodBounds';
 import { lockIssue } from './group';
 
 const REMINDER_TIME = '09:00';

@@ -1,10 +1,9 @@
+import { listDays } from '@watchround/core/calendar';
 import type { Period } from '@watchround/core/fields';
-import { countDays } from '@watchround/core/rules/approvals';
-import { plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getPeriodBounds, getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
-import { getPeriodBounds, getToday } from '../office/periodBounds';
 
 const MAX_GROUP_COUNT = 50;
 
@@ -71,12 +70,9 @@ export async function getIssueStatistics(ctx: Context, period: Period) {
   const bounds = getPeriodBounds(ctx, period);
   const openedByDay = await countByDay(ctx, bounds, 'createdAt');
   const resolvedByDay = await countByDay(ctx, bounds, 'resolvedAt');
-  const days = Array.from({ length: countDays(period) }, (_, index) =>
-    plusDays(period.from, index),
-  );
   return {
     ...(await found(selectCounts(ctx, bounds))),
-    days: days.map((day) => ({
+    days: listDays(period.from, period.to).map((day) => ({
       day,
       opened: openedByDay.get(day) ?? 0,
       resolved: resolvedByDay.get(day) ?? 0,

@@ -1,8 +1,9 @@
 import type { Page } from '@watchround/core/fields';
 import type { ServiceBand, StaffFilters, StaffRecord } from '@watchround/core/routes/members';
 import { EXPIRY_WARNING_DAYS, type LicenceStatus } from '@watchround/core/rules/licence';
-import { dayOf, plusDays } from '@watchround/core/time';
+import { plusDays } from '@watchround/core/time';
 import { sql, type RawBuilder } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { contains } from '../../platform/database';
 import { page } from '../../platform/paging';
@@ -32,16 +33,16 @@ export const getStaffRecord = (ctx: Context, memberId: string): Promise<StaffRec
   found(selectStaffRecords(ctx).where('members.id', '=', memberId));
 
 /** `getLicenceStatus` for today as SQL, for filtering and grouping. */
-export function buildLicenceStatusSql({ now, company }: Context): RawBuilder<LicenceStatus> {
-  const today = dayOf(now, company.timeZone);
+export function buildLicenceStatusSql(ctx: Context): RawBuilder<LicenceStatus> {
+  const today = getToday(ctx);
   return sql`case when licence_no is null then 'none'
     when licence_expires_on < ${today} then 'expired'
     when licence_expires_on <= ${plusDays(today, EXPIRY_WARNING_DAYS)} then 'expiring'
     else 'valid' end`;
 }
 
-export function buildServiceBandSql({ now, company }: Context): RawBuilder<ServiceBand> {
-  const today = dayOf(now, company.timeZone);
+export function buildServiceBandSql(ctx: Context): RawBuilder<ServiceBand> {
+  const today = getToday(ctx);
   return sql`case when hired_on > ${today}::date - interval '1 year' then 'under1'
     when hired_on > ${today}::date - interval '3 years' then 'from1'
     when hired_on > ${today}::date - interval '5 years' then 'from3'

@@ -4,7 +4,7 @@ import {
   type WaitingItem,
   type waitingRoutes,
 } from '@watchround/core/routes/waiting';
-import { instantAt } from '@watchround/core/time';
+import { getDayDeadline } from '../../platform/companyTime';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
@@ -12,8 +12,6 @@ import { listPendingInvitations } from '../meetings/queries';
 import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
-
-const END_OF_DAY = '23:59';
 
 const listWaitingApprovals: WaitingSource = async ({ db, me }) => {
   const rows = await db
@@ -119,12 +117,12 @@ const listWaitingRewards: WaitingSource = async ({ db, me }) => {
   }));
 };
 
-const listWaitingInspections: WaitingSource = async ({ db, me, company }) => {
-  const rows = await db
+const listWaitingInspections: WaitingSource = async (ctx) => {
+  const rows = await ctx.db
     .selectFrom('inspections')
     .innerJoin('posts', 'posts.id', 'postId')
     .select(['inspections.id', 'name', 'plannedOn'])
-    .where('inspectorId', '=', me.id)
+    .where('inspectorId', '=', ctx.me.id)
     .where('state', '=', 'planned')
     .orderBy('plannedOn')
     .limit(MAX_WAITING_PER_SOURCE)
@@ -134,16 +132,16 @@ const listWaitingInspections: WaitingSource = async ({ db, me, company }) => {
     text: 'waiting.inspection',
     params: { post: name },
     link: `/inspections/${id}`,
-    at: instantAt(plannedOn, END_OF_DAY, company.timeZone),
+    at: getDayDeadline(ctx, plannedOn),
     hasDeadline: true,
   }));
 };
 
-const listWaitingIssues: WaitingSource = async ({ db, me, company }) => {
-  const rows = await db
+const listWaitingIssues: WaitingSource = async (ctx) => {
+  const rows = await ctx.db
     .selectFrom('issues')
     .select(['id', 'title', 'dueOn'])
-    .where('ownerId', '=', me.id)
+    .where('ownerId', '=', ctx.me.id)
     .where('state', '!=', 'resolved')
     .orderBy('dueOn')
     .limit(MAX_WAITING_PER_SOURCE)
@@ -153,7 +151,7 @@ const listWaitingIssues: WaitingSource = async ({ db, me, company }) => {
     text: 'waiting.issue',
     params: { title },
     link: `/issues/${id}`,
-    at: instantAt(dueOn, END_OF_DAY, company.timeZone),
+    at: getDayDeadline(ctx, dueOn),
     hasDeadline: true,
   }));
 };

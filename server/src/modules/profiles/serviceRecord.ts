@@ -2,10 +2,10 @@ import type { ServiceRecord } from '@watchround/core/routes/profiles';
 import { alarmCategoryKeys } from '@watchround/core/rules/incident';
 import { getLicenceStatus, type LicenceStatus } from '@watchround/core/rules/licence';
 import { sql } from 'kysely';
+import { getToday } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { getCreditScore } from '../credit';
 import { attachmentOf } from '../media/attachments';
-import { getToday } from '../office/periodBounds';
 
 type Totals = Pick<
   ServiceRecord,

@@ -2,6 +2,7 @@ import type { Period } from '@watchround/core/fields';
 import type { Download } from '@watchround/core/route';
 import { between, DAY, HOUR } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getPeriodBounds } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import type { Call } from '../../platform/handlers';
 import { page } from '../../platform/paging';
@@ -11,7 +12,6 @@ import {
   selectApprovedCorrections,
 } from '../approvals/periods';
 import { csvExport } from '../csvExport';
-import { getPeriodBounds } from '../office/periodBounds';
 
 interface ClockedHours {
   memberId: string;

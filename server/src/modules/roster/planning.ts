@@ -1,7 +1,8 @@
+import { getWeekday, listDays, WEEK_LENGTH } from '@watchround/core/calendar';
 import type { Parsed } from '@watchround/core/route';
 import type { CopyResult, rosterRoutes } from '@watchround/core/routes/roster';
 import type { Shift } from '@watchround/core/routes/shifts';
-import { getShiftPeriod, getWeekday, listDays, WEEK_LENGTH } from '@watchround/core/rules/roster';
+import { getShiftPeriod } from '@watchround/core/rules/roster';
 import { dayOf, plusDays, timeFormats, timeOf } from '@watchround/core/time';
 import { translator } from '@watchround/core/translate';
 import type { Context, MemberContext } from '../../platform/context';

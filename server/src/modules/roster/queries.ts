@@ -1,13 +1,13 @@
+import { getWeekStart, WEEK_LENGTH } from '@watchround/core/calendar';
 import type { Roster, RosterShift } from '@watchround/core/routes/roster';
 import { LATE_AFTER_MINUTES } from '@watchround/core/rules/attendance';
 import { getLicenceStatus } from '@watchround/core/rules/licence';
-import { getWeekStart, WEEK_LENGTH } from '@watchround/core/rules/roster';
 import { dayOf, plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
+import { getPeriodBounds } from '../../platform/companyTime';
 import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { listApprovedLeave } from '../approvals/periods';
-import { getPeriodBounds } from '../office/periodBounds';
 import { selectShiftsWithVacated } from '../shifts';
 
 // An approved correction overrides the clock-in. The bounds on `at` let the index be used.

@@ -6,12 +6,12 @@ import {
   type ImportReport,
   type staffRoutes,
 } from '@watchround/core/routes/staff';
-import { dayOf } from '@watchround/core/time';
 import { translator, type Translate } from '@watchround/core/translate';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { iterateBatches, mapInBatches } from '../../../platform/batches';
+import { getToday } from '../../../platform/companyTime';
 import type { MemberContext } from '../../../platform/context';
 import type { Call } from '../../../platform/handlers';
 import { found, invalid, Refusal } from '../../../platform/refusal';
@@ -60,7 +60,7 @@ async function saveRows(ctx: MemberContext, rows: PlannedRow[]): Promise<void> {
   const defaults = {
     role: 'guard',
     status: 'active',
-    hiredOn: dayOf(ctx.now, ctx.company.timeZone),
+    hiredOn: getToday(ctx),
     phone: null,
     email: null,
   } as const;

@@ -1,62 +1,18 @@
 import { formats as createFormats, type Formats } from '@watchround/core/formats';
 import type { Download, Parsed } from '@watchround/core/route';
-import type {
-  IncidentFilter,
-  IncidentRecord,
-  incidentRoutes,
-} from '@watchround/core/routes/incidents';
+import type { IncidentRecord, incidentRoutes } from '@watchround/core/routes/incidents';
 import type { Attachment } from '@watchround/core/routes/media';
-import { getCategoryLabel, getIncidentTitle } from '@watchround/core/rules/incident';
-import { between, MINUTE, SECOND } from '@watchround/core/time';
+import { getIncidentTitle } from '@watchround/core/rules/incident';
+import { between, SECOND } from '@watchround/core/time';
 import { translator, type Translate } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
-import sharp from 'sharp';
 import type { Call } from '../../platform/handlers';
 import { renderPdfReport } from '../../platform/pdf';
 import { createPdfDetails, createPdfHeading, createPdfHistory } from '../../platform/pdfContent';
 import { audit } from '../audit';
-import { csvExport } from '../csvExport';
-import { bytesOf, storedFile } from '../media/attachments';
-import { getIncidentRecord, listIncidents } from './queries';
-
-const PHOTO_PIXELS = 900;
-
-const getElapsedMinutes = (from: string, to: string | null): number | null =>
-  to ? Number((between(from, to) / MINUTE).toFixed(1)) : null;
-
-export const exportIncidentsCsv = (call: Call, filter: IncidentFilter): Promise<Download> =>
-  csvExport(call, {
-    title: 'incidents.title',
-    read: (ctx, paging) => listIncidents(ctx, { ...filter, ...paging }),
-    columns: [
-      ['incidents.number', (row) => row.number],
-      ['incidents.category', (row, { t }) => getCategoryLabel(t, row.category)],
-      ['incidents.severity', (row, { t }) => t(`incidents.severity.${row.severity}`)],
-      ['common.state', (row, { t }) => t(`incidents.state.${row.state}`)],
-      ['posts.post', (row) => row.postName],
-      ['incidents.location', (row) => row.locationNote],
-      ['incidents.reporter', (row) => row.reporterName],
-      ['incidents.occurredAt', (row, { time }) => time(row.occurredAt)],
-      ['incidents.reportedAt', (row, { time }) => time(row.reportedAt)],
-      [
-        'incidents.minutesToAcknowledge',
-        (row) => getElapsedMinutes(row.receivedAt, row.acknowledgedAt),
-      ],
-      ['incidents.minutesToClose', (row) => getElapsedMinutes(row.receivedAt, row.closedAt)],
-      ['incidents.description', (row) => row.note],
-      ['incidents.outcome', (row) => row.outcome],
-    ],
-  });
-
-async function renderPhoto(call: Call, photoId: string): Promise<Content> {
-  const file = await call.transact((ctx) => storedFile(ctx, photoId));
-  const jpeg = await sharp(await bytesOf(file), { failOn: 'none' })
-    .rotate()
-    .resize(PHOTO_PIXELS, PHOTO_PIXELS, { fit: 'inside' })
-    .jpeg()
-    .toBuffer();
-  return { image: `data:image/jpeg;base64,${jpeg.toString('base64')}`, fit: [250, 200] };
-}
+import { storedFile } from '../media/attachments';
+import { createPdfPhoto } from '../media/pdfPhoto';
+import { getIncidentRecord } from './queries';
 
 /** Photos two to a row, then a line for each voice clip and each file that has not arrived. */
 async function renderMedia(
@@ -68,7 +24,8 @@ async function renderMedia(
   const photos: Content[] = [];
   const lines: Content[] = [];
   for (const { id, kind, url, seconds } of media) {
-    if (kind === 'photo' && url) photos.push(await renderPhoto(call, id));
+    if (kind === 'photo' && url)
+      photos.push(await createPdfPhoto(await call.transact((ctx) => storedFile(ctx, id))));
     else
       lines.push(
         `${t(`media.kind.${kind}`)} · ${url ? formats.duration((seconds ?? 0) * SECOND) : t('media.onItsWay')}`,

@@ -1,6 +1,6 @@
 import type { Period } from '@watchround/core/fields';
-import { dayBounds, dayOf } from '@watchround/core/time';
-import type { Context } from '../../platform/context';
+import { dayBounds, dayOf, instantAt } from '@watchround/core/time';
+import type { Context } from './context';
 
 export const getToday = ({ now, company }: Context): string => dayOf(now, company.timeZone);
 
@@ -9,3 +9,7 @@ export const getPeriodBounds = ({ company }: Context, { from, to }: Period): Per
   from: dayBounds(from, company.timeZone).from,
   to: dayBounds(to, company.timeZone).to,
 });
+
+/** The instant by which work that is due on `day` must be done. */
+export const getDayDeadline = ({ company }: Context, day: string): string =>
+  instantAt(day, '23:59', company.timeZone);
