@@ -64,7 +64,7 @@ export const attendanceRoutes = {
     output: pageOf(attendance),
     reads: ['attendance'],
   },
-  csv: {
+  exportCsv: {
     summary: "Export a day's attendance",
     method: 'GET',
     path: '/attendance.csv',

@@ -73,7 +73,6 @@ const responder = z.object({
   arrivedAt: z.string().nullable(),
   fix: trackPoint.nullable(),
 });
-export type Responder = z.infer<typeof responder>;
 
 const rollCallEntry = z.object({
   id,
@@ -164,7 +163,7 @@ export const emergencyRoutes = {
     }),
     reads: ['emergencies'],
   },
-  exportReport: {
+  exportPdf: {
     summary: 'Export the after-action report of a resolved emergency',
     method: 'GET',
     path: '/emergencies/:emergencyId/report.pdf',

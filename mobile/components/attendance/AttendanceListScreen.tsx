@@ -25,7 +25,11 @@ export function AttendanceListScreen(initialFilter: { day?: string; flagged?: st
           icon="download"
           label={t('common.exportCsv')}
           onPress={() =>
-            saveDownload(attendanceRoutes.csv, { day, flagged }, `${t('attendance.title')} ${day}`)
+            saveDownload(
+              attendanceRoutes.exportCsv,
+              { day, flagged },
+              `${t('attendance.title')} ${day}`,
+            )
           }
         />
       }

@@ -70,7 +70,7 @@ function CommandPanels({ emergency }: { emergency: Emergency }) {
             label={t('emergencies.report.title')}
             onPress={() =>
               saveDownload(
-                emergencyRoutes.exportReport,
+                emergencyRoutes.exportPdf,
                 { emergencyId: emergency.id },
                 t('emergencies.report.title'),
               )

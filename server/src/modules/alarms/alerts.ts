@@ -1,6 +1,7 @@
 import { plus, SECOND } from '@watchround/core/time';
 import { translator } from '@watchround/core/translate';
 import type { Selectable } from 'kysely';
+import { getAppUrl } from '../../platform/appUrl';
 import type { Context } from '../../platform/context';
 import { loggable } from '../../platform/errorReplies';
 import { enqueue, type Job } from '../../platform/jobs';
@@ -62,7 +63,7 @@ export async function enqueueAlerts(
   message: Message,
 ): Promise<void> {
   const subject = translator(member.language)(message.text, message.params);
-  const text = `${subject}\n${new URL(`/app${message.link}`, ctx.runtime.settings.PUBLIC_URL)}`;
+  const text = `${subject}\n${getAppUrl(ctx.runtime, message.link)}`;
   for (const to of reachableContacts(ctx.runtime, member)) {
     await enqueue(ctx, job, {
       recordId,

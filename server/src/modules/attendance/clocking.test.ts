@@ -156,7 +156,7 @@ test('the CSV export keeps a name that looks like a formula as text', async ({ c
   await company.guard.call(memberRoutes.updateMe, { name: '=1+1', language: 'en' });
   await clockIn(company);
   expect(
-    (await company.supervisor.send(attendanceRoutes.csv, { day: '2027-02-01' })).body,
+    (await company.supervisor.send(attendanceRoutes.exportCsv, { day: '2027-02-01' })).body,
   ).toContain("'=1+1,North Gate,Clock-in,2027-02-01 08:00");
 });
 

@@ -41,7 +41,7 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
     };
   },
 
-  csv: {
+  exportCsv: {
     detached: (call, filter) =>
       csvExport(call, {
         title: 'attendance.title',

@@ -251,7 +251,7 @@ test.skipIf(isProgramMissing('pdftotext'))(
       isAccounted: true,
     });
     await supervisor.call(commandRoutes.resolve, { emergencyId, summary: 'Over' });
-    const { rawPayload } = await supervisor.send(emergencyRoutes.exportReport, { emergencyId });
+    const { rawPayload } = await supervisor.send(emergencyRoutes.exportPdf, { emergencyId });
     expect(extractPdfText(rawPayload)).toMatch(
       /Start to first arrival.*4 min.*Gia Guard is on scene/s,
     );

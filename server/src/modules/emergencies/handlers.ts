@@ -80,7 +80,7 @@ export const emergencyHandlers: Handlers<typeof emergencyRoutes> = {
         .where('startedAt', '<', dayBounds(to, company.timeZone).to),
     ),
 
-  async exportReport(ctx, { emergencyId }) {
+  async exportPdf(ctx, { emergencyId }) {
     const emergency = await getCommandView(ctx, emergencyId);
     if (!emergency.resolvedAt) throw conflict('emergencies.stillActive');
     await audit(ctx, 'audit.exported', { what: 'emergencies.report.title' });

@@ -1,5 +1,6 @@
 import type { Download } from '@watchround/core/route';
 import ical, { ICalEventStatus } from 'ical-generator';
+import { getAppUrl } from '../../platform/appUrl';
 import type { MemberContext } from '../../platform/context';
 import { getEndTime } from './lifecycle';
 import { getOwnMeeting, selectMeetingsOfMember } from './queries';
@@ -22,7 +23,7 @@ export async function createCalendarFile(ctx: MemberContext, meetingId: string):
       end: getEndTime(meeting),
       summary: meeting.title,
       description: meeting.agenda || null,
-      url: new URL(`/app/meetings/${meeting.id}`, ctx.runtime.settings.PUBLIC_URL).href,
+      url: getAppUrl(ctx.runtime, `/meetings/${meeting.id}`),
       status: meeting.state === 'cancelled' ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
     })),
   });

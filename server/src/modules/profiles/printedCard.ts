@@ -3,6 +3,7 @@ import type { Download } from '@watchround/core/route';
 import { getProfileLink } from '@watchround/core/routes/profiles';
 import type { Translate } from '@watchround/core/translate';
 import type { Content } from 'pdfmake/interfaces';
+import { getAppUrl } from '../../platform/appUrl';
 import type { StoredFile } from '../../platform/files';
 import { renderPdfReport, type ReportContext } from '../../platform/pdf';
 import { createPdfPhoto } from '../media/pdfPhoto';
@@ -24,10 +25,7 @@ export async function renderPrintedCard(
   t: Translate,
   holder: CardHolder,
 ): Promise<Download> {
-  const url = new URL(
-    `/app${getProfileLink(holder.profileCodeId)}`,
-    ctx.runtime.settings.PUBLIC_URL,
-  ).href;
+  const url = getAppUrl(ctx.runtime, getProfileLink(holder.profileCodeId));
   const portrait = holder.portrait
     ? Object.assign(await createPdfPhoto(holder.portrait), { fit: [56, 56] })
     : '';
