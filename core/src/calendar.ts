@@ -30,3 +30,9 @@ export const formatMonth = (month: string, language: Language): string =>
   new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long', timeZone: 'UTC' }).format(
     new Date(month),
   );
+
+/** The `dayCount` days that end with `lastDay`. */
+export const getTrailingPeriod = (
+  lastDay: string,
+  dayCount: number,
+): { from: string; to: string } => ({ from: plusDays(lastDay, 1 - dayCount), to: lastDay });

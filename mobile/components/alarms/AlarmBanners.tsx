@@ -3,6 +3,7 @@ import { plus } from '@watchround/core/time';
 import { router, usePathname } from 'expo-router';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native';
+import { getEmergencyName } from '@/components/emergencies/EmergencyCard';
 import { Button } from '@/components/ui/Button';
 import { useAssignments } from '@/lib/hooks/useAssignments';
 import { useFormats } from '@/lib/hooks/useFormats';
@@ -74,13 +75,10 @@ function EmergencyCallBanner() {
   const pathname = usePathname();
   const assignment = useAssignments().data?.find(({ id }) => pathname !== `/emergencies/${id}`);
   if (!assignment) return null;
-  const title = t(assignment.isDrill ? 'emergencies.drillName' : 'emergencies.name', {
-    category: assignment.category,
-  });
   return (
     <AlertBar
       icon="emergency"
-      title={title}
+      title={getEmergencyName(t, assignment)}
       detail={t(
         assignment.state === 'called' ? 'emergencies.answerHint' : 'emergencies.respondingHint',
       )}

@@ -1,5 +1,6 @@
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Column } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
@@ -10,7 +11,6 @@ import { useText } from '@/lib/hooks/useText';
 import { useOutboxItems } from '@/lib/services/outbox/queue';
 import { confirmCheckCall, withdrawAlarm } from '@/lib/services/sos';
 import { hasVolumeKeys } from '@/lib/services/volumeKeys';
-import { ask } from '@/lib/stores/questionStore';
 import { PhoneButton } from './PhoneButton';
 import { SosButton } from './SosButton';
 
@@ -39,13 +39,6 @@ export function SosScreen() {
   const alarm = useOwnAlarm();
   const status = useAlarmStatus();
 
-  async function confirmWithdrawal(alarmId: string): Promise<void> {
-    if (
-      await ask({ title: t('sos.withdraw'), text: t('sos.withdrawText'), yes: t('sos.withdraw') })
-    )
-      await withdrawAlarm(alarmId);
-  }
-
   return (
     <Screen title={t('sos.title')}>
       <Column padded centered>
@@ -61,7 +54,12 @@ export function SosScreen() {
       </Column>
       {!alarm && <StatusRow icon="verified-user" text={t('sos.idle')} />}
       {alarm && !alarm.isWithdrawing && (
-        <Button icon="undo" label={t('sos.withdraw')} onPress={() => confirmWithdrawal(alarm.id)} />
+        <ConfirmButton
+          icon="undo"
+          label={t('sos.withdraw')}
+          question={{ text: t('sos.withdrawText') }}
+          onConfirm={() => withdrawAlarm(alarm.id)}
+        />
       )}
       <Column>
         {status?.contacts.map((contact) => (

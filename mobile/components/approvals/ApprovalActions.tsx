@@ -2,11 +2,11 @@ import { approvalRoutes, type FullApproval } from '@watchround/core/routes/appro
 import { router } from 'expo-router';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 
 export function DecisionButtons({ approval }: { approval: FullApproval }) {
   const t = useText();
@@ -51,16 +51,16 @@ export function RequesterButtons({
   const withdrawApproval = useWrite(approvalRoutes.withdraw);
   const remindApprover = useWrite(approvalRoutes.remind, 'approvals.reminded');
 
-  async function confirmWithdrawal(): Promise<void> {
-    const label = t('approvals.withdraw');
-    if (await ask({ title: label, text: t('approvals.withdrawText'), yes: label }))
-      await withdrawApproval({ approvalId });
-  }
-
   return (
     <>
       <Row>
-        <Button grow icon="block" label={t('approvals.withdraw')} onPress={confirmWithdrawal} />
+        <ConfirmButton
+          grow
+          icon="block"
+          label={t('approvals.withdraw')}
+          question={{ text: t('approvals.withdrawText') }}
+          onConfirm={() => withdrawApproval({ approvalId })}
+        />
         {state === 'pending' && (
           <Button
             grow

@@ -7,14 +7,14 @@ import {
 import { approvalKinds, approvalStates } from '@watchround/core/rules/approvals';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { FilterBar } from '@/components/office/FilterBar';
 import { Button } from '@/components/ui/Button';
-import { DateTimeInput } from '@/components/ui/DateTimeInput';
+import { DayRangeInput } from '@/components/ui/DayRangeInput';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { Select } from '@/components/ui/Select';
-import { Caption } from '@/components/ui/Text';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { usePages } from '@/lib/hooks/useRead';
@@ -52,19 +52,11 @@ function FilterFields({ filter, onChange }: { filter: Filter; onChange(filter: F
           />
         </Column>
       </Row>
-      <Row>
-        {(['from', 'to'] as const).map((bound) => (
-          <Column key={bound} gap="tight" grow>
-            <Caption>{t(`approvals.submitted.${bound}`)}</Caption>
-            <DateTimeInput
-              mode="date"
-              label={t(`approvals.submitted.${bound}`)}
-              value={filter[bound]}
-              onChange={(day) => onChange({ ...filter, [bound]: day })}
-            />
-          </Column>
-        ))}
-      </Row>
+      <DayRangeInput
+        range={filter}
+        labels={{ from: t('approvals.submitted.from'), to: t('approvals.submitted.to') }}
+        onChange={(bound, day) => onChange({ ...filter, [bound]: day })}
+      />
     </>
   );
 }
@@ -83,9 +75,7 @@ export function ApprovalListScreen() {
       basePath="/requests"
       actions={
         <>
-          <HeaderButton
-            icon="download"
-            label={t('common.exportCsv')}
+          <ExportCsvButton
             onPress={() => saveDownload(approvalRoutes.exportCsv, input, t('approvals.title'))}
           />
           {useHasRole(admins) && (

@@ -1,11 +1,8 @@
-import { router } from 'expo-router';
-import { useContext } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
-import { DetailPaneContext } from '@/components/ui/Screen';
+import { useCloseDetail } from '@/components/ui/useCloseDetail';
 import { useText } from '@/lib/hooks/useText';
-import { ask } from '@/lib/stores/questionStore';
-import { goBack } from '@/lib/utils/navigation';
 
 interface Props {
   name: string;
@@ -15,23 +12,20 @@ interface Props {
 
 export function EntryActions({ name, onEdit, onRemove }: Props) {
   const t = useText();
-  const isPane = useContext(DetailPaneContext);
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await ask({
-      title: t('common.removeNamed', { name }),
-      text: t('archive.deleteText', { name }),
-      yes: t('common.remove'),
-    });
-    if (!isConfirmed) return;
-    await onRemove();
-    if (isPane) router.setParams({ selected: undefined });
-    else goBack();
-  }
+  const closeDetail = useCloseDetail();
 
   return (
     <Row wrap>
-      <Button grow icon="delete" label={t('common.remove')} onPress={confirmRemoval} />
+      <ConfirmButton
+        grow
+        icon="delete"
+        label={t('common.remove')}
+        question={{
+          title: t('common.removeNamed', { name }),
+          text: t('archive.deleteText', { name }),
+        }}
+        onConfirm={() => onRemove().then(closeDetail)}
+      />
       <Button grow kind="filled" icon="edit" label={t('common.edit')} onPress={onEdit} />
     </Row>
   );

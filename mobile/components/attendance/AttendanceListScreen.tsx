@@ -1,7 +1,7 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { useState } from 'react';
 import { DayStepper } from '@/components/ui/DayStepper';
-import { HeaderButton } from '@/components/ui/IconButton';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useToday } from '@/lib/hooks/useNow';
@@ -21,9 +21,7 @@ export function AttendanceListScreen(initialFilter: { day?: string; flagged?: st
       title={t('attendance.title')}
       basePath="/attendance"
       actions={
-        <HeaderButton
-          icon="download"
-          label={t('common.exportCsv')}
+        <ExportCsvButton
           onPress={() =>
             saveDownload(
               attendanceRoutes.exportCsv,

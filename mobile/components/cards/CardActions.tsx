@@ -1,12 +1,12 @@
 import { cardRoutes, type WorkCardDetails } from '@watchround/core/routes/cards';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 import { BindCardDialog } from './BindCardDialog';
 
 export function CardCallButtons({ cardId, onRequested }: { cardId: string; onRequested(): void }) {
@@ -41,15 +41,6 @@ export function CardBindingButtons({ card }: { card: WorkCardDetails }) {
   const unbindCard = useWrite(cardRoutes.unbind, 'common.saved');
   const { memberName } = card;
 
-  async function confirmUnbinding(name: string): Promise<void> {
-    const question = {
-      title: card.deviceId,
-      text: t('cards.unbindWarning', { name }),
-      yes: t('cards.unbind'),
-    };
-    if (await ask(question)) await unbindCard({ cardId: card.id });
-  }
-
   return (
     <Row wrap>
       <Button
@@ -58,7 +49,12 @@ export function CardBindingButtons({ card }: { card: WorkCardDetails }) {
         onPress={dialog.open}
       />
       {!!memberName && (
-        <Button grow label={t('cards.unbind')} onPress={() => confirmUnbinding(memberName)} />
+        <ConfirmButton
+          grow
+          label={t('cards.unbind')}
+          question={{ title: card.deviceId, text: t('cards.unbindWarning', { name: memberName }) }}
+          onConfirm={() => unbindCard({ cardId: card.id })}
+        />
       )}
       {dialog.isOpen && <BindCardDialog card={card} onClose={dialog.close} />}
     </Row>

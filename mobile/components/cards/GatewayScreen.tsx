@@ -1,8 +1,8 @@
 import { cardRoutes } from '@watchround/core/routes/cards';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { CopyButton } from '@/components/ui/CopyButton';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -11,17 +11,15 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { announceSuccess } from '@/lib/services/outcome';
 import { ask } from '@/lib/stores/questionStore';
 
 function NewKeyCard({ gatewayKey }: { gatewayKey: string }) {
   const t = useText();
-  const copyKey = () => setStringAsync(gatewayKey).then(() => announceSuccess(t('common.copied')));
   return (
     <Card title={t('cards.key')}>
       <Text selectable>{gatewayKey}</Text>
       <Caption>{t('cards.keyHint')}</Caption>
-      <Button icon="content-copy" label={t('common.copy')} onPress={copyKey} />
+      <CopyButton text={gatewayKey} />
     </Card>
   );
 }

@@ -1,58 +1,32 @@
 import { contractRoutes, type Contract } from '@watchround/core/routes/contracts';
 import { router } from 'expo-router';
-import { useContext } from 'react';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Grid } from '@/components/ui/Layout';
-import { DetailPaneContext } from '@/components/ui/Screen';
+import { useCloseDetail } from '@/components/ui/useCloseDetail';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
-import { goBack } from '@/lib/utils/navigation';
 
 export function SendContractButton({ contract }: { contract: Contract }) {
   const t = useText();
   const sendContract = useWrite(contractRoutes.send, 'contracts.step.sent');
 
-  async function confirmSending(): Promise<void> {
-    if (
-      await ask({
-        title: t('contracts.send'),
-        text: t('contracts.sendText'),
-        yes: t('contracts.sendConfirm'),
-      })
-    )
-      await sendContract({ contractId: contract.id });
-  }
-
   return (
-    <Button
+    <ConfirmButton
       kind="main"
       icon="send"
       label={t('contracts.send')}
       disabled={contract.document.state !== 'ready'}
-      onPress={confirmSending}
+      question={{ text: t('contracts.sendText'), yes: t('contracts.sendConfirm') }}
+      onConfirm={() => sendContract({ contractId: contract.id })}
     />
   );
 }
 
 export function DraftActions({ contractId }: { contractId: string }) {
   const t = useText();
-  const isDetailPane = useContext(DetailPaneContext);
+  const closeDetail = useCloseDetail();
   const removeDraft = useWrite(contractRoutes.remove);
-
-  async function confirmDeletion(): Promise<void> {
-    if (
-      !(await ask({
-        title: t('contracts.delete'),
-        text: t('contracts.deleteText'),
-        yes: t('contracts.delete'),
-      }))
-    )
-      return;
-    await removeDraft({ contractId });
-    if (isDetailPane) router.setParams({ selected: undefined });
-    else goBack();
-  }
 
   return (
     <Grid minColumnWidth={260}>
@@ -61,7 +35,13 @@ export function DraftActions({ contractId }: { contractId: string }) {
         label={t('contracts.edit')}
         onPress={() => router.push(`/contracts/${contractId}/edit`)}
       />
-      <Button kind="danger" icon="delete" label={t('contracts.delete')} onPress={confirmDeletion} />
+      <ConfirmButton
+        kind="danger"
+        icon="delete"
+        label={t('contracts.delete')}
+        question={{ text: t('contracts.deleteText') }}
+        onConfirm={() => removeDraft({ contractId }).then(closeDetail)}
+      />
     </Grid>
   );
 }

@@ -2,7 +2,7 @@ import { creditKinds, creditRoutes, type CreditFilter } from '@watchround/core/r
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { HeaderButton } from '@/components/ui/IconButton';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { SearchInput } from '@/components/ui/SearchInput';
@@ -27,9 +27,7 @@ export function RewardsScreen() {
       basePath="/rewards"
       actions={
         <>
-          <HeaderButton
-            icon="download"
-            label={t('common.exportCsv')}
+          <ExportCsvButton
             onPress={() => saveDownload(creditRoutes.exportCsv, filter, t('credit.title'))}
           />
           <ScoringRulesButton />

@@ -3,6 +3,7 @@ import { distanceM, isInsideFence } from '@watchround/core/rules/geo';
 import { between } from '@watchround/core/time';
 import { StatusRow } from '@/components/ui/StatusRow';
 import type { Fix } from '@/lib/appServices';
+import { useFix } from '@/lib/hooks/useFix';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
@@ -25,4 +26,9 @@ export function PositionRow({ fix, post }: { fix: Fix | null; post?: Post }) {
   return (
     <StatusRow icon={isInside ? 'my-location' : 'wrong-location'} text={text} detail={detail} />
   );
+}
+
+/** Watches the position while a form is filled in, so that a fix is ready at submit. */
+export function LivePositionRow() {
+  return <PositionRow fix={useFix()} />;
 }

@@ -1,6 +1,6 @@
+import { getTrailingPeriod } from '@watchround/core/calendar';
 import { overseers } from '@watchround/core/roles';
 import { emergencyRoutes, type EmergencySummary } from '@watchround/core/routes/emergencies';
-import { plusDays } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
@@ -30,10 +30,7 @@ function StatisticsCard() {
   const t = useText();
   const formats = useFormats();
   const today = useToday();
-  const statistics = useRead(emergencyRoutes.getStatistics, {
-    from: plusDays(today, -364),
-    to: today,
-  }).data;
+  const statistics = useRead(emergencyRoutes.getStatistics, getTrailingPeriod(today, 365)).data;
   if (!statistics) return null;
   const formatDuration = (durationMs: number | null) =>
     durationMs === null ? null : formats.duration(durationMs);

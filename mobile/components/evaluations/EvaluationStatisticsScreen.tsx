@@ -1,12 +1,11 @@
-import { formatMonth } from '@watchround/core/calendar';
+import { formatMonth, getTrailingPeriod } from '@watchround/core/calendar';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import { plusDays } from '@watchround/core/time';
 import { useState } from 'react';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Card } from '@/components/ui/Card';
 import { BarChart } from '@/components/ui/Charts';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { HeaderButton } from '@/components/ui/IconButton';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { PeriodPicker } from '@/components/ui/PeriodPicker';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -15,7 +14,7 @@ import { useRead } from '@/lib/hooks/useRead';
 import { useLanguage, useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
 
-const DEFAULT_DAY_COUNT = 180;
+const DEFAULT_DAY_COUNT = 181;
 
 const toRankedBars = (ranking: { name: string; mean: number }[]) =>
   ranking.map(({ name, mean }) => ({
@@ -27,7 +26,7 @@ export function EvaluationStatisticsScreen() {
   const t = useText();
   const language = useLanguage();
   const today = useToday();
-  const [period, setPeriod] = useState({ from: plusDays(today, -DEFAULT_DAY_COUNT), to: today });
+  const [period, setPeriod] = useState(getTrailingPeriod(today, DEFAULT_DAY_COUNT));
   const [postId, setPostId] = useState<string>();
   const filter = { ...period, postId };
   return (
@@ -35,9 +34,7 @@ export function EvaluationStatisticsScreen() {
       title={t('common.statistics')}
       subtitle={t('evaluations.title')}
       actions={
-        <HeaderButton
-          icon="download"
-          label={t('common.exportCsv')}
+        <ExportCsvButton
           onPress={() => saveDownload(evaluationRoutes.exportCsv, filter, t('evaluations.title'))}
         />
       }

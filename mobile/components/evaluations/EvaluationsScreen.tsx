@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { HeaderButton, IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
@@ -17,7 +18,6 @@ import { useToday } from '@/lib/hooks/useNow';
 import { usePages, useRead } from '@/lib/hooks/useRead';
 import { useLanguage, useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 import { EvaluationCard } from './EvaluationCard';
 import { EvaluationScreen } from './EvaluationScreen';
 
@@ -55,25 +55,15 @@ function MonthActions({ month }: { month: string }) {
   const publishLabel = t('evaluations.publish');
   const grantLabel = t('evaluations.grantAll', { count: status.proposedCount });
 
-  async function confirmPublication(): Promise<void> {
-    if (await ask({ title: publishLabel, text: t('evaluations.publishText'), yes: publishLabel }))
-      await publishMonth({ month });
-  }
-
-  async function confirmRewards(): Promise<void> {
-    if (
-      await ask({
-        title: grantLabel,
-        text: t('evaluations.grantAllText'),
-        yes: t('common.continue'),
-      })
-    )
-      await grantRewards({ month });
-  }
-
   if (status.publishedAt)
     return isAdmin && status.proposedCount > 0 ? (
-      <Button kind="main" icon="military-tech" label={grantLabel} onPress={confirmRewards} />
+      <ConfirmButton
+        kind="main"
+        icon="military-tech"
+        label={grantLabel}
+        question={{ text: t('evaluations.grantAllText'), yes: t('common.continue') }}
+        onConfirm={() => grantRewards({ month })}
+      />
     ) : (
       <StatusRow icon="lock" text={t('evaluations.frozen')} />
     );
@@ -87,7 +77,13 @@ function MonthActions({ month }: { month: string }) {
         onPress={() => calculateMonth({ month })}
       />
       {canPublish && (
-        <Button kind="main" icon="publish" label={publishLabel} onPress={confirmPublication} />
+        <ConfirmButton
+          kind="main"
+          icon="publish"
+          label={publishLabel}
+          question={{ text: t('evaluations.publishText') }}
+          onConfirm={() => publishMonth({ month })}
+        />
       )}
     </>
   );

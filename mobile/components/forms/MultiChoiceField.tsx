@@ -2,9 +2,8 @@ import { memberRoutes } from '@watchround/core/routes/members';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Chip, type Option } from '@/components/ui/Chips';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { StatusRow } from '@/components/ui/StatusRow';
+import { RemovableRow } from '@/components/ui/RemovableRow';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
@@ -44,13 +43,8 @@ export function MultiChipsField<Values extends FieldValues, Parsed>({
 }
 
 function SelectedMemberRow({ memberId, onRemove }: { memberId: string; onRemove(): void }) {
-  const t = useText();
   const name = useRead(memberRoutes.colleague, { memberId }).data?.name ?? '…';
-  return (
-    <StatusRow icon="person" text={name}>
-      <IconButton icon="close" label={t('common.removeNamed', { name })} onPress={onRemove} />
-    </StatusRow>
-  );
+  return <RemovableRow icon="person" name={name} onRemove={onRemove} />;
 }
 
 /** Holds an array of member ids, in the order of selection. */

@@ -3,12 +3,9 @@ import type { IncidentFilter } from '@watchround/core/routes/incidents';
 import { getCategoryLabel, severities } from '@watchround/core/rules/incident';
 import { useState } from 'react';
 import { PostFilter } from '@/components/posts/PostFilter';
-import { DateTimeInput } from '@/components/ui/DateTimeInput';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
-import { SearchInput } from '@/components/ui/SearchInput';
+import { DayRangeInput } from '@/components/ui/DayRangeInput';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { Select } from '@/components/ui/Select';
-import { Caption } from '@/components/ui/Text';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 
@@ -48,19 +45,7 @@ function FilterFields({ filter, onChange }: Props) {
         onChange={(categoryId) => onChange({ categoryId })}
       />
       <PostFilter value={filter.postId} onChange={(postId) => onChange({ postId })} />
-      <Row>
-        {(['from', 'to'] as const).map((bound) => (
-          <Column key={bound} gap="tight" grow>
-            <Caption>{t(`common.${bound}`)}</Caption>
-            <DateTimeInput
-              mode="date"
-              label={t(`common.${bound}`)}
-              value={filter[bound]}
-              onChange={(day) => onChange({ [bound]: day })}
-            />
-          </Column>
-        ))}
-      </Row>
+      <DayRangeInput range={filter} onChange={(bound, day) => onChange({ [bound]: day })} />
     </>
   );
 }
@@ -77,16 +62,12 @@ export function IncidentFilters({ filter, onChange }: Props) {
 
   return (
     <>
-      <Row>
-        <Column grow>
-          <SearchInput label={t('incidents.search')} onSearch={(search) => onChange({ search })} />
-        </Column>
-        <IconButton
-          icon={isExpanded ? 'filter-list-off' : 'filter-list'}
-          label={t(isExpanded ? 'incidents.clearFilters' : 'common.filters')}
-          onPress={toggleFields}
-        />
-      </Row>
+      <FilterBar
+        searchLabel={t('incidents.search')}
+        isOpen={isExpanded}
+        onToggle={toggleFields}
+        onSearch={(search) => onChange({ search })}
+      />
       {isExpanded && <FilterFields filter={filter} onChange={onChange} />}
     </>
   );

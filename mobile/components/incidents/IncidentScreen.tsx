@@ -1,21 +1,19 @@
-import { hasRole, overseers } from '@watchround/core/roles';
+import { overseers } from '@watchround/core/roles';
 import { incidentRoutes, type IncidentRecord } from '@watchround/core/routes/incidents';
-import type { Task } from '@watchround/core/routes/tasks';
 import { between } from '@watchround/core/time';
-import { router } from 'expo-router';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
 import { PdfLanguageButtons } from '@/components/media/PdfLanguageButtons';
 import { PendingItems } from '@/components/sync/OutboxItemCard';
-import { TaskCard } from '@/components/tasks/TaskCard';
-import { Card, SectionTitle } from '@/components/ui/Card';
+import { TaskSection } from '@/components/tasks/TaskSection';
+import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
-import { useHasRole, useMe } from '@/lib/hooks/useMe';
+import { useHasRole } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
@@ -57,25 +55,6 @@ function IncidentFacts({ incident }: { incident: IncidentRecord }) {
   );
 }
 
-function IncidentTasks({ tasks }: { tasks: Task[] }) {
-  const t = useText();
-  const me = useMe();
-  if (tasks.length === 0) return null;
-  const canOpen = (task: Task) => task.assigneeId === me.id || hasRole(me, overseers);
-  return (
-    <>
-      <SectionTitle title={t('tasks.title')} />
-      {tasks.map((task) => (
-        <TaskCard
-          key={task.id}
-          task={task}
-          onPress={canOpen(task) ? () => router.push(`/tasks/${task.id}`) : undefined}
-        />
-      ))}
-    </>
-  );
-}
-
 export function IncidentScreen({ incidentId }: { incidentId: string }) {
   const t = useText();
   const canHandle = useHasRole(overseers);
@@ -101,7 +80,7 @@ export function IncidentScreen({ incidentId }: { incidentId: string }) {
               </Card>
             )}
             <IncidentFacts incident={incident} />
-            <IncidentTasks tasks={incident.tasks} />
+            <TaskSection title={t('tasks.title')} tasks={incident.tasks} />
             {canHandle && <HandlingButtons incident={incident} />}
             <HistoryCard entries={incident.history}>
               <FollowUpButton incident={incident} />

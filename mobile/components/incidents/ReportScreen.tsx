@@ -4,7 +4,7 @@ import { incidentDetails, MAX_CLIPS, MAX_PHOTOS } from '@watchround/core/routes/
 import { getCategoryLabel, isSystemCategory, severities } from '@watchround/core/rules/incident';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { PositionRow } from '@/components/device/PositionRow';
+import { LivePositionRow } from '@/components/device/PositionRow';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { ClipsField } from '@/components/forms/ClipsField';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -15,7 +15,6 @@ import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { services } from '@/lib/appServices';
-import { useFix } from '@/lib/hooks/useFix';
 import { usePermission } from '@/lib/hooks/usePermission';
 import { useRead } from '@/lib/hooks/useRead';
 import { useDraftForm } from '@/lib/hooks/useSchemaForm';
@@ -35,11 +34,6 @@ const categorizedReportForm = reportForm.refine(
 );
 
 type ReportValues = z.output<typeof reportForm>;
-
-/** Watches the position while the form is filled in, so that a fix is ready at submit. */
-function LivePositionRow() {
-  return <PositionRow fix={useFix()} />;
-}
 
 function OccurredAtField({
   control,

@@ -9,7 +9,7 @@ import { plusDays } from '@watchround/core/time';
 import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { PositionRow } from '@/components/device/PositionRow';
+import { LivePositionRow } from '@/components/device/PositionRow';
 import { ChipsField, SelectField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormScreen } from '@/components/forms/FormScreen';
@@ -23,7 +23,6 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { services } from '@/lib/appServices';
-import { useFix } from '@/lib/hooks/useFix';
 import { useToday } from '@/lib/hooks/useNow';
 import { usePermission } from '@/lib/hooks/usePermission';
 import { useRead } from '@/lib/hooks/useRead';
@@ -88,10 +87,6 @@ function AnswerCard({ control, item, index }: AnswerProps) {
   );
 }
 
-function InspectorPositionRow() {
-  return <PositionRow fix={useFix()} />;
-}
-
 function ResultForm({ assignment }: { assignment: Assignment }) {
   const t = useText();
   const { state, requestPermission } = usePermission(services.position.permission);
@@ -124,7 +119,7 @@ function ResultForm({ assignment }: { assignment: Assignment }) {
       onSubmit={submitResult}
     >
       {state === 'granted' ? (
-        <InspectorPositionRow />
+        <LivePositionRow />
       ) : (
         <StatusRow icon="location-off" text={t('inspections.noPosition')}>
           <IconButton

@@ -1,6 +1,6 @@
+import { getTrailingPeriod } from '@watchround/core/calendar';
 import type { Output } from '@watchround/core/route';
 import { inspectionRoutes } from '@watchround/core/routes/inspections';
-import { plusDays } from '@watchround/core/time';
 import { useState } from 'react';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { BarChart } from '@/components/ui/Charts';
@@ -57,7 +57,7 @@ export function InspectionStatisticsScreen() {
   const t = useText();
   const formats = useFormats();
   const today = useToday();
-  const [period, setPeriod] = useState({ from: plusDays(today, -89), to: today });
+  const [period, setPeriod] = useState(getTrailingPeriod(today, 90));
   const { data, error, refetch } = useRead(inspectionRoutes.getStatistics, period);
   return (
     <Screen title={t('common.statistics')} subtitle={t('inspections.title')} layout="fill">

@@ -9,11 +9,11 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { FilterBar } from '@/components/office/FilterBar';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chips';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';

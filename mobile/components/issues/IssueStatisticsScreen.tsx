@@ -1,6 +1,6 @@
+import { getTrailingPeriod } from '@watchround/core/calendar';
 import type { Output } from '@watchround/core/route';
 import { issueRoutes } from '@watchround/core/routes/issues';
-import { plusDays } from '@watchround/core/time';
 import { useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { LineChart } from '@/components/ui/Charts';
@@ -47,7 +47,7 @@ export function IssueStatisticsScreen() {
   const t = useText();
   const formats = useFormats();
   const today = useToday();
-  const [period, setPeriod] = useState({ from: plusDays(today, -29), to: today });
+  const [period, setPeriod] = useState(getTrailingPeriod(today, 30));
   return (
     <Screen title={t('common.statistics')} subtitle={t('issues.title')}>
       <PeriodPicker period={period} onChange={setPeriod} />

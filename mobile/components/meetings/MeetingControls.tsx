@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { usePeers } from '@/components/rooms/ParticipantTiles';
 import { RoomControl, RoomControls } from '@/components/rooms/RoomControls';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { FullScreenDialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Layout';
 import { CountBadge } from '@/components/ui/Pill';
@@ -16,7 +17,6 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { RoomClient } from '@/lib/services/rooms/roomClient';
 import { canShareScreen } from '@/lib/services/rooms/webrtc';
-import { ask } from '@/lib/stores/questionStore';
 import { goBack } from '@/lib/utils/navigation';
 import { ChatPanel } from './MeetingChat';
 import { HostControlsDialog, SiteCameraDialog } from './RoomDialogs';
@@ -67,12 +67,14 @@ function EndMeetingButton({ meetingId }: { meetingId: string }) {
   const endMeeting = useWrite(meetingRoomRoutes.end);
   const label = t('meetings.end');
 
-  async function confirmEnd(): Promise<void> {
-    if (await ask({ title: label, text: t('meetings.endWarning'), yes: label }))
-      await endMeeting({ meetingId });
-  }
-
-  return <Button grow label={label} onPress={confirmEnd} />;
+  return (
+    <ConfirmButton
+      grow
+      label={label}
+      question={{ text: t('meetings.endWarning') }}
+      onConfirm={() => endMeeting({ meetingId })}
+    />
+  );
 }
 
 interface Props {

@@ -10,36 +10,17 @@ import { FormDialog } from '@/components/forms/FormDialog';
 import { InstantField } from '@/components/forms/InstantField';
 import { MembersField, MultiChipsField } from '@/components/forms/MultiChoiceField';
 import { NumberField, TextField } from '@/components/forms/TextField';
+import { useRoleOptions } from '@/components/people/useRoleOptions';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
+import { RemovableRow } from '@/components/ui/RemovableRow';
 import { Select } from '@/components/ui/Select';
-import { StatusRow } from '@/components/ui/StatusRow';
-import type { IconName } from '@/constants/states';
 import { useDialog } from '@/lib/hooks/useDialog';
-import { useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import type { MeetingForm } from '@/lib/schemas/meetingForm';
 
 type ControlProps = Pick<MeetingForm, 'control'>;
-
-function RemovableRow({
-  icon,
-  name,
-  onRemove,
-}: {
-  icon: IconName;
-  name: string;
-  onRemove(): void;
-}) {
-  const t = useText();
-  return (
-    <StatusRow icon={icon} text={name}>
-      <IconButton icon="close" label={t('common.removeNamed', { name })} onPress={onRemove} />
-    </StatusRow>
-  );
-}
 
 function AddFileDialog({ onAdd, onClose }: { onAdd(file: MeetingFile): void; onClose(): void }) {
   const t = useText();
@@ -127,10 +108,7 @@ function InvitedPostsField({ control }: ControlProps) {
 /** `children` are the repeat fields, which differ between scheduling and editing. */
 export function MeetingFields({ control, children }: ControlProps & { children: ReactNode }) {
   const t = useText();
-  const { isAssociation } = useMe().company;
-  const roleOptions = roles
-    .filter((role) => role !== 'editor' || isAssociation)
-    .map((role) => ({ value: role, label: t(`people.role.${role}`) }));
+  const roleOptions = useRoleOptions();
   return (
     <>
       <TextField control={control} name="title" label={t('meetings.titleQuestion')} />

@@ -1,6 +1,7 @@
 import { ROOM_CAPACITY } from '@watchround/core/rooms';
 import { meetingRoutes, type Meeting } from '@watchround/core/routes/meetings';
 import { router } from 'expo-router';
+import { TaskSection } from '@/components/tasks/TaskSection';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -17,7 +18,7 @@ import { saveAttachment, saveDownload } from '@/lib/services/downloads';
 import { HostActions, ResponseButtons } from './MeetingActions';
 import { MeetingCard, responseStyles } from './MeetingCard';
 import { ChatTranscript } from './MeetingChat';
-import { ActionItemList, MinutesCard } from './MinutesCard';
+import { MinutesCard } from './MinutesCard';
 
 function InviteesCard({ meeting: { invitees, hostId, state } }: { meeting: Meeting }) {
   const t = useText();
@@ -65,7 +66,7 @@ function MeetingRecord({ meeting }: { meeting: Meeting }) {
   return (
     <>
       <MinutesCard meeting={meeting} />
-      <ActionItemList title={t('meetings.actionItems')} tasks={meeting.actionItems} />
+      <TaskSection title={t('meetings.actionItems')} tasks={meeting.actionItems} />
       {meeting.attendance.length > 0 && (
         <Card title={t('meetings.attendance')}>
           {meeting.attendance.map(({ id, name, durationMs }) => (
@@ -119,7 +120,7 @@ export function MeetingScreen({ meetingId }: { meetingId: string }) {
               />
             )}
             <AgendaCard meeting={meeting} />
-            <ActionItemList
+            <TaskSection
               title={t('meetings.carriedActionItems')}
               tasks={meeting.carriedActionItems}
             />

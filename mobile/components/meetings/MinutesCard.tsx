@@ -1,14 +1,10 @@
-import { hasRole, overseers } from '@watchround/core/roles';
 import { meetingRoutes, minutesDetails, type Meeting } from '@watchround/core/routes/meetings';
-import type { Task } from '@watchround/core/routes/tasks';
 import { DAY, plus } from '@watchround/core/time';
-import { router } from 'expo-router';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { TextField } from '@/components/forms/TextField';
-import { TaskCard } from '@/components/tasks/TaskCard';
 import { TaskDialog } from '@/components/tasks/TaskDialog';
 import { Button } from '@/components/ui/Button';
-import { Card, SectionTitle } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useDialog } from '@/lib/hooks/useDialog';
@@ -76,23 +72,5 @@ export function MinutesCard({ meeting }: { meeting: Meeting }) {
         />
       )}
     </Card>
-  );
-}
-
-export function ActionItemList({ title, tasks }: { title: string; tasks: Task[] }) {
-  const me = useMe();
-  if (tasks.length === 0) return null;
-  const canOpenTask = (task: Task) => task.assigneeId === me.id || hasRole(me, overseers);
-  return (
-    <>
-      <SectionTitle title={title} />
-      {tasks.map((task) => (
-        <TaskCard
-          key={task.id}
-          task={task}
-          onPress={canOpenTask(task) ? () => router.push(`/tasks/${task.id}`) : undefined}
-        />
-      ))}
-    </>
   );
 }

@@ -6,10 +6,10 @@ import { z } from 'zod';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { PhotosField } from '@/components/forms/PhotosField';
 import { TextField } from '@/components/forms/TextField';
+import { YesNoField } from '@/components/forms/YesNoField';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
-import { YesNoField } from './YesNoField';
 
 export interface CheckpointAnswers {
   answers: boolean[];

@@ -1,3 +1,4 @@
+import { getTrailingPeriod } from '@watchround/core/calendar';
 import type { Period } from '@watchround/core/fields';
 import {
   patrolDimensions,
@@ -7,14 +8,13 @@ import {
   type PatrolGroup,
 } from '@watchround/core/routes/patrolReports';
 import { runRoutes } from '@watchround/core/routes/runs';
-import { plusDays } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { BarChart, type Bar } from '@/components/ui/Charts';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { HeaderButton } from '@/components/ui/IconButton';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { Grid } from '@/components/ui/Layout';
 import { PeriodPicker } from '@/components/ui/PeriodPicker';
 import { QueryView } from '@/components/ui/QueryView';
@@ -148,10 +148,7 @@ function MostMissedCard({ period }: { period: Period }) {
 export function PatrolAnalysisScreen() {
   const t = useText();
   const today = useToday();
-  const [period, setPeriod] = useState({
-    from: plusDays(today, 1 - DEFAULT_PERIOD_DAYS),
-    to: today,
-  });
+  const [period, setPeriod] = useState(getTrailingPeriod(today, DEFAULT_PERIOD_DAYS));
   const [groupBy, setGroupBy] = useState<PatrolDimension>('post');
   const input = { ...period, groupBy };
   return (
@@ -169,9 +166,7 @@ export function PatrolAnalysisScreen() {
         />
       }
       actions={
-        <HeaderButton
-          icon="download"
-          label={t('common.exportCsv')}
+        <ExportCsvButton
           onPress={() =>
             saveDownload(patrolReportRoutes.exportCsv, input, t('patrolReports.title'))
           }

@@ -3,13 +3,15 @@ import { memberRoutes, type StaffRecord } from '@watchround/core/routes/members'
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chips } from '@/components/ui/Chips';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { useAction } from '@/lib/hooks/useAction';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { ask } from '@/lib/stores/questionStore';
-import { InviteDialog, useRoleOptions } from './InviteDialog';
+import { InviteDialog } from './InviteDialog';
+import { useRoleOptions } from './useRoleOptions';
 
 export function AccessCard({ member }: { member: StaffRecord }) {
   const t = useText();
@@ -30,17 +32,6 @@ export function AccessCard({ member }: { member: StaffRecord }) {
       await setRole({ memberId, role });
   }).runAction;
 
-  async function confirmRemoval(): Promise<void> {
-    if (
-      await ask({
-        title: t('people.markLeft'),
-        text: t('people.markLeftText', { name }),
-        yes: t('people.markLeft'),
-      })
-    )
-      await removeMember({ memberId });
-  }
-
   return (
     <Card title={t('people.access')}>
       {isActive && (
@@ -59,7 +50,13 @@ export function AccessCard({ member }: { member: StaffRecord }) {
           onPress={inviteDialog.open}
         />
         {isActive && (
-          <Button grow icon="person-remove" label={t('people.markLeft')} onPress={confirmRemoval} />
+          <ConfirmButton
+            grow
+            icon="person-remove"
+            label={t('people.markLeft')}
+            question={{ text: t('people.markLeftText', { name }) }}
+            onConfirm={() => removeMember({ memberId })}
+          />
         )}
       </Row>
       {inviteDialog.isOpen && <InviteDialog member={member} onClose={inviteDialog.close} />}

@@ -1,14 +1,12 @@
 import type { StaffRecord } from '@watchround/core/routes/members';
 import type { StaffSubmission } from '@watchround/core/routes/staff';
 import { getLicenceStatus, type LicenceStatus } from '@watchround/core/rules/licence';
-import { dayOf, HOUR } from '@watchround/core/time';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { StatePill } from '@/components/ui/Pill';
 import type { StateLook } from '@/constants/states';
 import { useFormats } from '@/lib/hooks/useFormats';
-import { useMe } from '@/lib/hooks/useMe';
-import { useNow } from '@/lib/hooks/useNow';
+import { useToday } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
 
 const licenceStyles: Record<LicenceStatus, StateLook> = {
@@ -21,7 +19,7 @@ const licenceStyles: Record<LicenceStatus, StateLook> = {
 export function useLicenceStatus(
   record: Pick<StaffRecord, 'licenceNo' | 'licenceExpiresOn'>,
 ): LicenceStatus {
-  return getLicenceStatus(record, dayOf(useNow(HOUR), useMe().company.timeZone));
+  return getLicenceStatus(record, useToday());
 }
 
 export function LicencePill({ status }: { status: LicenceStatus }) {

@@ -1,33 +1,22 @@
-import { roles, type Role } from '@watchround/core/roles';
 import type { Output } from '@watchround/core/route';
 import { inviteRoutes } from '@watchround/core/routes/invites';
 import type { StaffRecord } from '@watchround/core/routes/members';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
-import type { Option } from '@/components/ui/Chips';
+import { CopyButton } from '@/components/ui/CopyButton';
 import { Dialog } from '@/components/ui/Dialog';
 import { HeroCard } from '@/components/ui/HeroCard';
 import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
-import { useMe } from '@/lib/hooks/useMe';
 import { submitForm, useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { announceSuccess } from '@/lib/services/outcome';
+import { useRoleOptions } from './useRoleOptions';
 
 type Invite = Output<typeof inviteRoutes.create>;
-
-export function useRoleOptions(): Option<Role>[] {
-  const t = useText();
-  const { isAssociation } = useMe().company;
-  return roles
-    .filter((role) => role !== 'editor' || isAssociation)
-    .map((value) => ({ value, label: t(`people.role.${value}`) }));
-}
 
 function InviteCodeCard({ invite }: { invite: Invite }) {
   const t = useText();
@@ -60,13 +49,7 @@ export function InviteDialog({ member, onClose }: { member?: StaffRecord; onClos
   const [invite, setInvite] = useState<Invite>();
 
   const mainButton = invite ? (
-    <Button
-      grow
-      kind="filled"
-      icon="content-copy"
-      label={t('common.copy')}
-      onPress={() => setStringAsync(invite.code).then(() => announceSuccess(t('common.copied')))}
-    />
+    <CopyButton grow kind="filled" text={invite.code} />
   ) : (
     <Button
       grow

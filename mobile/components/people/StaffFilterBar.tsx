@@ -3,10 +3,10 @@ import { licenceStatuses } from '@watchround/core/rules/licence';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { FilterBar } from '@/components/office/FilterBar';
+import { FilterBar } from '@/components/ui/FilterBar';
 import { Select } from '@/components/ui/Select';
 import { useText } from '@/lib/hooks/useText';
-import { useRoleOptions } from './InviteDialog';
+import { useRoleOptions } from './useRoleOptions';
 
 const filterParams = staffFilters.pick({ role: true, licence: true, service: true });
 

@@ -2,7 +2,6 @@ import { admins } from '@watchround/core/roles';
 import type { Parsed } from '@watchround/core/route';
 import { memberRoutes, type StaffRecord } from '@watchround/core/routes/members';
 import { staffRoutes } from '@watchround/core/routes/staff';
-import { dayOf } from '@watchround/core/time';
 import { router } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 import { ChipsField } from '@/components/forms/ChoiceField';
@@ -11,19 +10,18 @@ import { FormScreen } from '@/components/forms/FormScreen';
 import { TextField } from '@/components/forms/TextField';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { QueryScreen } from '@/components/ui/QueryScreen';
-import { useMe } from '@/lib/hooks/useMe';
+import { useToday } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { serverTime } from '@/lib/utils/clock';
 import { goBack } from '@/lib/utils/navigation';
-import { useRoleOptions } from './InviteDialog';
 import { PersonalFields, toPersonalValues } from './PersonalFields';
+import { useRoleOptions } from './useRoleOptions';
 
 function StaffForm({ record }: { record?: StaffRecord }) {
   const t = useText();
-  const { timeZone } = useMe().company;
+  const today = useToday();
   const roleOptions = useRoleOptions();
   const createRecord = useWrite(staffRoutes.create, 'common.saved');
   const updateRecord = useWrite(staffRoutes.update, 'common.saved');
@@ -34,7 +32,7 @@ function StaffForm({ record }: { record?: StaffRecord }) {
     email: record?.email ?? '',
     employeeNo: record?.employeeNo ?? '',
     jobTitle: record?.jobTitle ?? '',
-    hiredOn: record?.hiredOn ?? dayOf(serverTime(), timeZone),
+    hiredOn: record?.hiredOn ?? today,
     ...toPersonalValues(record),
   });
   const { control } = form;

@@ -3,6 +3,7 @@ import { planRoutes, type Plan } from '@watchround/core/routes/plans';
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
@@ -14,24 +15,12 @@ import { useHasRole } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 import { PlanResources } from './PlanResources';
 
 function PlanDetails({ plan }: { plan: Plan }) {
   const t = useText();
   const canEdit = useHasRole(overseers);
   const removePlan = useWrite(planRoutes.remove, 'plans.removed');
-
-  async function confirmRemoval(): Promise<void> {
-    if (
-      await ask({
-        title: t('common.removeNamed', { name: plan.title }),
-        text: t('plans.removeText'),
-        yes: t('common.remove'),
-      })
-    )
-      await removePlan({ planId: plan.id });
-  }
 
   return (
     <>
@@ -48,7 +37,16 @@ function PlanDetails({ plan }: { plan: Plan }) {
       </Card>
       {canEdit && (
         <Row>
-          <Button grow icon="delete" label={t('common.remove')} onPress={confirmRemoval} />
+          <ConfirmButton
+            grow
+            icon="delete"
+            label={t('common.remove')}
+            question={{
+              title: t('common.removeNamed', { name: plan.title }),
+              text: t('plans.removeText'),
+            }}
+            onConfirm={() => removePlan({ planId: plan.id })}
+          />
           <Button
             grow
             icon="edit"

@@ -2,25 +2,19 @@ import { getProfileLink, profileRoutes } from '@watchround/core/routes/profiles'
 import { router } from 'expo-router';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { saveDownload } from '@/lib/services/downloads';
-import { ask } from '@/lib/stores/questionStore';
 
 /** An admin's controls for an active member's QR code. */
 export function ProfileCodeCard({ memberId }: { memberId: string }) {
   const t = useText();
   const code = useRead(profileRoutes.getCode, { memberId }).data;
   const replaceCode = useWrite(profileRoutes.replaceCode, 'profiles.replaced');
-
-  async function confirmReplacement(): Promise<void> {
-    const label = t('profiles.replace');
-    if (await ask({ title: label, text: t('profiles.replaceWarning'), yes: label }))
-      await replaceCode({ memberId });
-  }
 
   return (
     <Card
@@ -41,7 +35,12 @@ export function ProfileCodeCard({ memberId }: { memberId: string }) {
           label={t('profiles.print')}
           onPress={() => saveDownload(profileRoutes.printCard, { memberId }, t('cards.single'))}
         />
-        <Button grow label={t('profiles.replace')} onPress={confirmReplacement} />
+        <ConfirmButton
+          grow
+          label={t('profiles.replace')}
+          question={{ text: t('profiles.replaceWarning') }}
+          onConfirm={() => replaceCode({ memberId })}
+        />
       </Row>
     </Card>
   );

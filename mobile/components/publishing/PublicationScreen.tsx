@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { Markdown } from '@/components/ui/Markdown';
@@ -13,7 +14,6 @@ import { Text } from '@/components/ui/Text';
 import { RequestFailure } from '@/lib/api/failure';
 import type { ReadResult } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { ask } from '@/lib/stores/questionStore';
 import { Byline, PublicationStatePill } from './PublicationCard';
 
 interface EditorActionsProps {
@@ -30,22 +30,16 @@ function EditorActions({
   const targetState = isPublished ? 'withdrawn' : 'published';
   const label = t(`publications.setState.${targetState}`);
 
-  async function confirmState(): Promise<void> {
-    if (
-      await ask({ title: label, text: t(`publications.setStateText.${targetState}`), yes: label })
-    )
-      await onSetState(targetState);
-  }
-
   return (
     <Row>
       <Button grow icon="edit" label={t('common.edit')} onPress={() => router.push(editPath)} />
-      <Button
+      <ConfirmButton
         grow
         kind="filled"
         icon={isPublished ? 'unpublished' : 'publish'}
         label={label}
-        onPress={confirmState}
+        question={{ text: t(`publications.setStateText.${targetState}`) }}
+        onConfirm={() => onSetState(targetState)}
       />
     </Row>
   );

@@ -10,7 +10,7 @@ import { CheckboxField, ChipsField } from '@/components/forms/ChoiceField';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { LocationField } from '@/components/forms/LocationField';
 import { TextField } from '@/components/forms/TextField';
-import { YesNoField } from '@/components/patrol/YesNoField';
+import { YesNoField } from '@/components/forms/YesNoField';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';

@@ -2,13 +2,13 @@ import { rosterRoutes, type CopyResult } from '@watchround/core/routes/roster';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Dialog } from '@/components/ui/Dialog';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 
 export function CopyLastWeekButton({ postId, day }: { postId: string; day: string }) {
   const t = useText();
@@ -17,18 +17,14 @@ export function CopyLastWeekButton({ postId, day }: { postId: string; day: strin
   const [result, setResult] = useState<CopyResult>();
   const clearResult = () => setResult(undefined);
 
-  async function confirmCopy(): Promise<void> {
-    const question = {
-      title: t('roster.copyLastWeek'),
-      text: t('roster.copyQuestion'),
-      yes: t('common.copy'),
-    };
-    if (await ask(question)) setResult(await copyLastWeek({ postId, day }));
-  }
-
   return (
     <>
-      <Button icon="content-copy" label={t('roster.copyLastWeek')} onPress={confirmCopy} />
+      <ConfirmButton
+        icon="content-copy"
+        label={t('roster.copyLastWeek')}
+        question={{ text: t('roster.copyQuestion'), yes: t('common.copy') }}
+        onConfirm={async () => setResult(await copyLastWeek({ postId, day }))}
+      />
       {result && (
         <Dialog
           title={t('roster.copied', { count: result.shiftCount })}

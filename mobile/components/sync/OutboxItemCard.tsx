@@ -1,5 +1,6 @@
 import type { TextKey } from '@watchround/core/translate';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { Pill } from '@/components/ui/Pill';
@@ -9,24 +10,12 @@ import { useText } from '@/lib/hooks/useText';
 import type { OutboxItem } from '@/lib/services/outbox/item';
 import { outbox, useOutboxItems } from '@/lib/services/outbox/queue';
 import { useUploadProgress } from '@/lib/services/uploads';
-import { ask } from '@/lib/stores/questionStore';
 
 export function OutboxItemCard({ item }: { item: OutboxItem }) {
   const t = useText();
   const formats = useFormats();
   const progress = useUploadProgress((progressById) => progressById[item.id]);
   const summary = { title: t(item.label), details: [item.detail, formats.dateTime(item.queuedAt)] };
-
-  async function confirmDiscard(): Promise<void> {
-    if (
-      await ask({
-        title: t('sync.discardTitle'),
-        text: t('sync.discardText'),
-        yes: t('common.discard'),
-      })
-    )
-      await outbox().discard(item.id);
-  }
 
   if (!item.refusal)
     return (
@@ -47,7 +36,12 @@ export function OutboxItemCard({ item }: { item: OutboxItem }) {
     >
       <Text colour="danger">{item.refusal}</Text>
       <Row>
-        <Button grow label={t('common.discard')} onPress={confirmDiscard} />
+        <ConfirmButton
+          grow
+          label={t('common.discard')}
+          question={{ title: t('sync.discardTitle'), text: t('sync.discardText') }}
+          onConfirm={() => outbox().discard(item.id)}
+        />
         <Button
           grow
           kind="filled"

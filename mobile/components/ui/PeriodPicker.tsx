@@ -1,38 +1,19 @@
 import type { Period } from '@watchround/core/fields';
-import { useText } from '@/lib/hooks/useText';
-import { DateTimeInput } from './DateTimeInput';
-import { Column, Row } from './Layout';
-import { Caption } from './Text';
+import { DayRangeInput } from './DayRangeInput';
 
 /** Moving one end past the other moves both. */
 export function PeriodPicker({
-  period: { from, to },
+  period,
   onChange,
 }: {
   period: Period;
   onChange(period: Period): void;
 }) {
-  const t = useText();
-  return (
-    <Row>
-      <Column gap="tight" grow>
-        <Caption>{t('common.from')}</Caption>
-        <DateTimeInput
-          mode="date"
-          label={t('common.from')}
-          value={from}
-          onChange={(day) => day && onChange({ from: day, to: day > to ? day : to })}
-        />
-      </Column>
-      <Column gap="tight" grow>
-        <Caption>{t('common.to')}</Caption>
-        <DateTimeInput
-          mode="date"
-          label={t('common.to')}
-          value={to}
-          onChange={(day) => day && onChange({ from: day < from ? day : from, to: day })}
-        />
-      </Column>
-    </Row>
-  );
+  function setBound(bound: keyof Period, day: string | undefined): void {
+    if (!day) return;
+    const changed = { ...period, [bound]: day };
+    onChange(changed.from <= changed.to ? changed : { from: day, to: day });
+  }
+
+  return <DayRangeInput range={period} onChange={setBound} />;
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { translate } from '@/lib/utils/text';
 
-interface Question {
+export interface Question {
   title: string;
   text: string;
   /** The label of the button that agrees. */

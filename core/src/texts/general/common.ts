@@ -7,6 +7,7 @@ export const common = {
   back: ['Back', '返回'],
   cancel: ['Cancel', '取消'],
   choose: ['Choose…', '请选择'],
+  clearFilters: ['Clear filters', '清除筛选'],
   close: ['Close', '关闭'],
   continue: ['Continue', '继续'],
   copied: ['Copied', '已复制'],
@@ -46,6 +47,7 @@ export const common = {
   retry: ['Try again', '重试'],
   save: ['Save', '保存'],
   saved: ['Saved', '已保存'],
+  search: ['Search', '搜索'],
   seconds: ['{{seconds}} s', '{{seconds}}秒'],
   selectHint: ['Choose an entry from the list to see it here.', '在列表中选择一项即可在此查看。'],
   showingSaved: [

@@ -2,9 +2,7 @@ import type { TextTable } from '../textTable';
 
 export const office = {
   byPost: ['By post', '按岗点'],
-  clearFilters: ['Clear filters', '清除筛选'],
   noData: ['No data', '暂无数据'],
-  search: ['Search', '搜索'],
   settingsChanged: ['Changed the settings: {{what, text}}', '修改了设置：{{what, text}}'],
   stateChanged: [
     'This has changed meanwhile. It is now: {{state, text}}',

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
-import { ChipsField } from '@/components/forms/ChoiceField';
-import type { FieldProps } from '@/components/forms/Field';
 import { useText } from '@/lib/hooks/useText';
+import { ChipsField } from './ChoiceField';
+import type { FieldProps } from './Field';
 
 export function YesNoField<Values extends FieldValues, ParsedValues>(
   props: FieldProps<Values, ParsedValues>,
