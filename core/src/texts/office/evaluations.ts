@@ -10,8 +10,8 @@ export const evaluations = {
   draft: ['Draft', '草稿'],
   empty: ['No evaluations', '暂无考核'],
   emptyHint: [
-    "Calculate them from the month's shifts, patrols and inspections.",
-    '可根据当月的班次、巡逻和检查记录计算。',
+    "Calculate them from the month's finished shifts, patrols and inspections. A month without any stays empty.",
+    '可根据当月已结束的班次、巡逻和检查记录计算。没有记录的月份不会生成考核。',
   ],
   evaluation: ['Monthly evaluation', '月度考核'],
   'factor.attendance': ['Attendance', '出勤率'],
