@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { issueRoutes } from '@watchround/core/routes/issues';
+import { waitingRoutes } from '@watchround/core/routes/waiting';
 import { createExampleOutput } from '../support/app/memoryServer';
 import { flushUpdates, renderApp } from '../support/app/renderApp';
 
@@ -54,4 +55,10 @@ test('an empty filter result does not claim that there are no incidents', async 
   await renderApp('/incidents', { outputs: [[incidentRoutes.list, { items: [], next: null }]] });
   await pressControl('tab', 'Closed');
   expect(screen.getByText('No incidents match')).toBeOnTheScreen();
+});
+
+test("the tile of the waiting list counts the member's open items", async () => {
+  const [item] = createExampleOutput(waitingRoutes.list);
+  await renderApp('/', { outputs: [[waitingRoutes.list, [item, item]]] });
+  expect(screen.getByRole('button', { name: /^Waiting for me, 2/ })).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { inboxRoutes } from '@watchround/core/routes/inbox';
+import { waitingRoutes } from '@watchround/core/routes/waiting';
 import { router, useGlobalSearchParams, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { request } from '@/lib/api/client';
@@ -8,10 +9,15 @@ import { getSectionName } from '@/lib/utils/navigation';
 import { translate } from '@/lib/utils/text';
 import { useRead } from './useRead';
 
-/** Unread notification counts by section name. `inbox` holds the total. */
+/** Unread notification counts by section name. `inbox` holds the total, `waiting` its item count. */
 export function useUnreadCounts(): Record<string, number> {
   const counts = useRead(inboxRoutes.unread, {}).data ?? {};
-  return { ...counts, inbox: Object.values(counts).reduce((sum, count) => sum + count, 0) };
+  const waiting = useRead(waitingRoutes.list, {}).data?.length ?? 0;
+  return {
+    ...counts,
+    waiting,
+    inbox: Object.values(counts).reduce((sum, count) => sum + count, 0),
+  };
 }
 
 /** Shows each arriving notification, and marks those that link to the open screen as read. */
