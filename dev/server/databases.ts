@@ -36,7 +36,8 @@ export async function ensureDatabase(name: string): Promise<string> {
 
 /** Creates a uniquely named database: empty, or a copy of the one at `templateUrl`. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
-  const name = `watchround_tmp_${randomUUID().replaceAll('-', '')}`;
+  const prefix = templateUrl ? getDatabaseName(templateUrl) : 'watchround_tmp';
+  const name = `${prefix}_${randomUUID().slice(-12)}`;
   await queryCluster(
     `create database ${name} template ${templateUrl ? getDatabaseName(templateUrl) : 'default'}`,
   );

@@ -10,21 +10,21 @@ import {
   type ControlledServer,
   type ControlledServerOptions,
 } from '../../dev/server/controlledServer';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases';
+import { dropDatabase } from '../../dev/server/databases';
+import { acquireDatabase, releaseDatabase } from './databasePool';
 
-/** A server on its own database and media directory, both of which `stop` deletes. */
+/** A server on its own database and media directory, both of which `stop` empties. */
 export async function createTestServer(
   options: Partial<ControlledServerOptions> = {},
 ): Promise<ControlledServer> {
-  const databaseUrl =
-    options.databaseUrl ?? (await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL));
+  const databaseUrl = options.databaseUrl ?? (await acquireDatabase());
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'watchround-test-'));
   const server = await createControlledServer({ databaseUrl, mediaDirectory, ...options });
   return {
     ...server,
     async stop() {
       await server.stop();
-      await dropDatabase(databaseUrl);
+      await (options.databaseUrl ? dropDatabase : releaseDatabase)(databaseUrl);
       await rm(mediaDirectory, { recursive: true });
     },
   };

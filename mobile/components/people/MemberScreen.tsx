@@ -2,6 +2,7 @@ import { admins } from '@watchround/core/roles';
 import { creditRoutes } from '@watchround/core/routes/credit';
 import { memberRoutes, type StaffRecord } from '@watchround/core/routes/members';
 import { router } from 'expo-router';
+import { ProfileCodeCard } from '@/components/profiles/ProfileCodeCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
@@ -62,6 +63,7 @@ export function MemberScreen({ memberId }: { memberId: string }) {
             <MemberCard member={member} />
             <EmploymentCard record={member} />
             {isAdmin && <FacePhotosCard member={member} />}
+            {isAdmin && member.status === 'active' && <ProfileCodeCard memberId={memberId} />}
             {isAdmin && <AccessCard member={member} />}
           </>
         )}
