@@ -44,6 +44,8 @@ const groups: Group[] = [
   {
     title: 'home.group.mine',
     sections: [
+      { name: 'tenders', title: 'tenders.title', icon: 'gavel', roles: ['editor'] },
+      { name: 'culture', title: 'culture.title', icon: 'auto-stories', roles: ['editor'] },
       { name: 'duty', title: 'attendance.onDuty', icon: 'schedule', roles: fieldStaff },
       { name: 'patrol', title: 'patrol.title', icon: 'directions-walk', roles: patrollers },
       { name: 'gate', title: 'gate.title', icon: 'sensor-door', roles: ['gate'] },
@@ -98,8 +100,8 @@ const groups: Group[] = [
       { name: 'plans', title: 'plans.title', icon: 'menu-book', roles: fieldStaff },
       { name: 'sos', title: 'sos.title', icon: 'sos', roles: fieldStaff },
       { name: 'scan', title: 'profiles.title', icon: 'qr-code-scanner', roles },
-      { name: 'tenders', title: 'tenders.title', icon: 'gavel', roles },
-      { name: 'culture', title: 'culture.title', icon: 'auto-stories', roles },
+      { name: 'tenders', title: 'tenders.title', icon: 'gavel', roles: fieldStaff },
+      { name: 'culture', title: 'culture.title', icon: 'auto-stories', roles: fieldStaff },
       { name: 'my-details', title: 'archive.myDetails', icon: 'contact-page', roles },
       { name: 'inbox', title: 'inbox.title', icon: 'notifications', roles },
       { name: 'settings', title: 'settings.title', icon: 'settings', roles },

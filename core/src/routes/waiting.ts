@@ -33,6 +33,7 @@ export const waitingRoutes = {
       'inspections',
       'issues',
       'meetings',
+      'members',
       'tasks',
     ],
   },

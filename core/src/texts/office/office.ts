@@ -26,6 +26,7 @@ export const waiting = {
   returnedApproval: ['Change your request: {{kind, text}}', '修改您的申请：{{kind, text}}'],
   rewards: ['Decide proposed rewards: {{count}}', '待决定的考核奖励：{{count}} 项'],
   since: ['Since {{time}}', '自 {{time}} 起'],
+  submission: ['Review the details of {{name}}', '审核{{name}}提交的资料'],
   task: ['Task: {{title}}', '任务：{{title}}'],
   title: ['Waiting for me', '我的待办'],
 } satisfies TextTable;

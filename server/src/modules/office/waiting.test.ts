@@ -1,3 +1,4 @@
+import { staffSubmissionRoutes } from '@watchround/core/routes/staff';
 import { waitingRoutes } from '@watchround/core/routes/waiting';
 import { expect } from 'vitest';
 import { scheduleMeeting } from '../../../../dev/actions/meetings';
@@ -10,4 +11,9 @@ test('an unanswered meeting invitation waits for its invitee', async ({
   expect(await guard.call(waitingRoutes.list, {})).toMatchObject([
     { link: `/meetings/${meetingId}` },
   ]);
+});
+
+test("a member's submitted details wait for an admin", async ({ company: { admin, guard } }) => {
+  await guard.call(staffSubmissionRoutes.submit, { licenceNo: 'VK-1' });
+  expect(await admin.call(waitingRoutes.list, {})).toMatchObject([{ link: `/people/${guard.id}` }]);
 });

@@ -7,6 +7,7 @@ import {
 import { getDayDeadline } from '../../platform/companyTime';
 import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
+import { listSubmissionsToReview } from '../archive/waiting';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
 import { listPendingInvitations } from '../meetings/queries';
 import { selectCreditEvents } from '../scoring/queries';
@@ -196,6 +197,7 @@ const sources: WaitingSource[] = [
   listWaitingIssues,
   listWaitingTasks,
   listWaitingInvitations,
+  listSubmissionsToReview,
   listContractsToSign,
   listFaceChecksToVouchFor,
 ];
