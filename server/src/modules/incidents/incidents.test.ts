@@ -195,6 +195,21 @@ test('a duplicate is closed and listed on its original', async ({
   ]);
 });
 
+test("a guard's incident does not describe a colleague's linked report", async ({
+  company: { guard, secondGuard, supervisor },
+  incidentId,
+}) => {
+  const duplicateId = await reportIncident(secondGuard);
+  await supervisor.call(incidentRoutes.linkDuplicate, {
+    incidentId: duplicateId,
+    originalId: incidentId,
+  });
+  expect((await guard.call(incidentRoutes.get, { incidentId })).duplicates).toEqual([]);
+  expect(
+    (await secondGuard.call(incidentRoutes.get, { incidentId: duplicateId })).original,
+  ).toBeNull();
+});
+
 test("two incidents cannot be each other's duplicate", async ({
   company: { guard, supervisor },
   incidentId,

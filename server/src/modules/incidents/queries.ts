@@ -43,10 +43,14 @@ export async function getVisibleIncident(ctx: MemberContext, id: string) {
 
 export async function getIncidentRecord(ctx: MemberContext, id: string): Promise<IncidentRecord> {
   const incident = await getVisibleIncident(ctx, id);
+  const canSeeLinked = oversees(ctx);
   return {
     ...incident,
-    original: incident.originalId ? await getIncident(ctx, incident.originalId) : null,
-    duplicates: await selectIncidents(ctx).where('originalId', '=', id).orderBy('number').execute(),
+    original:
+      canSeeLinked && incident.originalId ? await getIncident(ctx, incident.originalId) : null,
+    duplicates: canSeeLinked
+      ? await selectIncidents(ctx).where('originalId', '=', id).orderBy('number').execute()
+      : [],
     media: await attachmentsOf(ctx, incident.mediaIds),
     history: await listHistory(ctx, id),
   };
