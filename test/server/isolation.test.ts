@@ -5,6 +5,7 @@ import pg from 'pg';
 import { expect, vi } from 'vitest';
 import { raiseSos } from '../../dev/actions/emergency';
 import { openFeed } from '../support/feedClient';
+import { countBlockedQueries } from '../support/races';
 import { test } from '../support/serverTest';
 import { createTestCompany } from '../support/testServer';
 
@@ -19,13 +20,7 @@ test("one company's blocked requests do not delay another company's alarm", asyn
   const burst = Array.from({ length: 100 }, () =>
     company.guard.call(memberRoutes.updateMe, { name: 'Gia Guard', language: 'en' }),
   );
-  const countBlocked = async () =>
-    (
-      await server.querySql(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      )
-    ).length;
-  await vi.waitUntil(async () => (await countBlocked()) >= 6, 10_000);
+  await vi.waitUntil(async () => (await countBlockedQueries(server)) >= 6, 10_000);
 
   await raiseSos(otherCompany.guard);
   expect(await otherCompany.supervisor.call(alarmRoutes.listRinging, {})).toHaveLength(1);

@@ -10,7 +10,9 @@ import {
   test,
   verifySigner,
 } from '../../../../test/support/contractFixtures';
+import { interleaveTransactions } from '../../../../test/support/races';
 import { inCompany } from '../../platform/context';
+import { lockContract, updateSigner } from './records';
 import { withdrawLeaverFromContracts } from './workflow';
 
 const listTitles = async (member, filter) =>
@@ -107,6 +109,31 @@ test("a leaver's unsigned contract is stopped, and the admin is told", async ({
   );
   expect(await listSignerStates(admin, contractId)).toEqual(['left', 'invited']);
   expect(await countNotices(admin, 'left')).toBe(1);
+});
+
+test('a member who signs while being removed does not make the removal fail', async ({
+  company: { admin, guard },
+  contractId,
+}) => {
+  await interleaveTransactions(
+    admin,
+    async (ctx) => {
+      await lockContract(ctx, contractId);
+      await updateSigner(
+        ctx,
+        { contractId, memberId: guard.id },
+        {
+          state: 'signed',
+          agreedAt: ctx.now,
+          verifiedAt: ctx.now,
+          signedAt: ctx.now,
+          evidence: {},
+        },
+      );
+    },
+    (ctx) => withdrawLeaverFromContracts(ctx, guard.id),
+  );
+  expect(await listSignerStates(admin, contractId)).toEqual(['signed', 'invited']);
 });
 
 test('a leaver is removed from drafts', async ({ server, company: { admin, guard } }) => {

@@ -45,16 +45,17 @@ export async function voidContract(
 
 /** Removes a leaver from drafts, and tells the admins of each sent contract that the leaver has not signed. */
 export async function withdrawLeaverFromContracts(ctx: Context, leaverId: string): Promise<void> {
-  const unsignedRows = await ctx.db
+  const unsigned = ctx.db
     .selectFrom('contractSigners')
     .select('contractId')
     .where('memberId', '=', leaverId)
     .where('state', 'in', ['queued', ...pendingSignerStates])
-    .orderBy('contractId')
-    .execute();
+    .orderBy('contractId');
   const params = { name: (await memberById(ctx, leaverId)).name };
-  for (const { contractId } of unsignedRows) {
+  for (const { contractId } of await unsigned.execute()) {
     const contract = await lockContract(ctx, contractId);
+    // Read again, since the leaver may have signed before the lock was granted.
+    if (!(await unsigned.where('contractId', '=', contractId).executeTakeFirst())) continue;
     if (contract.state === 'draft')
       await ctx.db
         .deleteFrom('contractSigners')

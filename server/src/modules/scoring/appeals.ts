@@ -2,7 +2,7 @@ import type { Parsed } from '@watchround/core/route';
 import { getCreditEventLink, type creditRoutes } from '@watchround/core/routes/credit';
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
-import { conflict, forbidden } from '../../platform/refusal';
+import { conflict, forbidden, found } from '../../platform/refusal';
 import { reverseCredit } from '../credit';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
@@ -103,9 +103,15 @@ export async function decideAppeal(
 }
 
 export async function reassignAppeals(ctx: Context, reviewerId: string): Promise<void> {
-  const events = await selectCreditEvents(ctx)
+  const appeals = await ctx.db
+    .selectFrom('creditResponses')
+    .select('creditEventId')
     .where('state', '=', 'appealed')
     .where('reviewerId', '=', reviewerId)
+    .forUpdate()
     .execute();
-  for (const event of events) await assignAppeal(ctx, event);
+  for (const { creditEventId } of appeals) {
+    const event = await found(selectCreditEvents(ctx).where('creditEvents.id', '=', creditEventId));
+    await assignAppeal(ctx, event);
+  }
 }

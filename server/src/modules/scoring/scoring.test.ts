@@ -11,7 +11,9 @@ import { createCompany, inviteMember } from '../../../../dev/actions/accounts';
 import { getScore, givePoints, listLedger } from '../../../../dev/actions/credit';
 import { scanCheckpoint } from '../../../../dev/actions/patrol';
 import { startPatrol } from '../../../../test/support/patrolFixtures';
+import { interleaveTransactions } from '../../../../test/support/races';
 import { test } from '../../../../test/support/serverTest';
+import { reassignAppeals } from './appeals';
 
 async function setCatalogue(admin, deltas) {
   const catalogue = deltas.map((delta) => ({ id: randomUUID(), title: `Worth ${delta}`, delta }));
@@ -179,6 +181,18 @@ test("a leaver's appeals pass to another reviewer", async ({
   const successor = await inviteMember(admin, 'supervisor', 'New Supervisor');
   await admin.call(memberRoutes.remove, { memberId: supervisor.id });
   expect(await successor.call(waitingRoutes.list, {})).toMatchObject([{ id: creditEventId }]);
+});
+
+test('an appeal that is decided while its reviewer is being removed stays decided', async ({
+  company: { admin, supervisor, guard },
+}) => {
+  const creditEventId = await appealPenalty(admin, guard);
+  await interleaveTransactions(
+    admin,
+    ({ db }) => db.updateTable('creditResponses').set({ state: 'dismissed' }).execute(),
+    (ctx) => reassignAppeals(ctx, supervisor.id),
+  );
+  expect((await guard.call(creditRoutes.get, { creditEventId })).response).toBe('dismissed');
 });
 
 test('a commendation links each responder to its source', async ({ company }) => {
