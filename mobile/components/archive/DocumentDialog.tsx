@@ -26,9 +26,7 @@ export function DocumentDialog({
   );
   const { control } = form;
 
-  function replaceFile(fileName: string): void {
-    // Cleared, so that a failed upload cannot save the previous file under the new name.
-    form.setValue('fileId', '');
+  function setFileName(fileName: string): void {
     form.setValue('fileName', fileName);
     if (!form.getValues('title')) form.setValue('title', fileName.replace(/\.\w+$/, ''));
   }
@@ -47,7 +45,7 @@ export function DocumentDialog({
         name="fileId"
         kind="document"
         label={t('companyDocuments.fileQuestion')}
-        onPick={replaceFile}
+        onPick={setFileName}
       />
       <TextField control={control} name="title" label={t('companyDocuments.titleQuestion')} />
       <TextField control={control} name="notes" label={t('companyDocuments.notes')} multiline />

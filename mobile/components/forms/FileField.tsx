@@ -38,6 +38,8 @@ export function FileField<Values extends FieldValues, Parsed>({
     if (!document) return;
     if (file) await discardFile(file.id);
     setFile(document);
+    // Invalid until the upload succeeds, so that the form cannot save the previous file instead.
+    field.onChange('');
     onPick?.(document.name);
     await uploadDocument(document);
   }

@@ -32,12 +32,6 @@ function ArticleForm({ article }: { article?: Article }) {
   const { control } = form;
   const [section, fileId] = useWatch({ control, name: ['section', 'fileId'] });
 
-  function replaceFile(fileName: string): void {
-    // Cleared, so that a failed upload cannot save the previous file under the new name.
-    form.setValue('fileId', null);
-    form.setValue('fileName', fileName);
-  }
-
   async function saveArticle(values: Parsed<typeof articleRoutes.create>): Promise<void> {
     if (article) return updateArticle({ ...values, articleId: article.id }).then(goBack);
     const { id } = await createArticle(values);
@@ -58,13 +52,13 @@ function ArticleForm({ article }: { article?: Article }) {
         options={articleSections.map((value) => ({ value, label: t(`culture.section.${value}`) }))}
       />
       <TextField control={control} name="title" label={t('publications.titleQuestion')} />
-      {(section === 'library' || !!fileId) && (
+      {(section === 'library' || fileId !== null) && (
         <FileField
           control={control}
           name="fileId"
           kind="document"
           label={t('companyDocuments.fileQuestion')}
-          onPick={replaceFile}
+          onPick={(fileName) => form.setValue('fileName', fileName)}
         />
       )}
       <MarkdownField control={control} name="body" label={t('publications.bodyQuestion')} />
