@@ -1,4 +1,3 @@
-import { roles } from '@watchround/core/roles';
 import { ROOM_CAPACITY } from '@watchround/core/rooms';
 import { MAX_MEETING_FILES, meetingFile, type MeetingFile } from '@watchround/core/routes/meetings';
 import { postRoutes } from '@watchround/core/routes/posts';

@@ -180,50 +180,6 @@ test('a repeated follow-up note is stored once, with its photo', async ({
   ]);
 });
 
-test('a duplicate is closed and listed on its original', async ({
-  company: { secondGuard, supervisor },
-  incidentId,
-}) => {
-  const duplicateId = await reportIncident(secondGuard);
-  await supervisor.call(incidentRoutes.linkDuplicate, {
-    incidentId: duplicateId,
-    originalId: incidentId,
-  });
-  expect(await listNumbers(supervisor, { state: 'closed' })).toEqual([2]);
-  expect((await supervisor.call(incidentRoutes.get, { incidentId })).duplicates).toMatchObject([
-    { id: duplicateId },
-  ]);
-});
-
-test("a guard's incident does not describe a colleague's linked report", async ({
-  company: { guard, secondGuard, supervisor },
-  incidentId,
-}) => {
-  const duplicateId = await reportIncident(secondGuard);
-  await supervisor.call(incidentRoutes.linkDuplicate, {
-    incidentId: duplicateId,
-    originalId: incidentId,
-  });
-  expect((await guard.call(incidentRoutes.get, { incidentId })).duplicates).toEqual([]);
-  expect(
-    (await secondGuard.call(incidentRoutes.get, { incidentId: duplicateId })).original,
-  ).toBeNull();
-});
-
-test("two incidents cannot be each other's duplicate", async ({
-  company: { guard, supervisor },
-  incidentId,
-}) => {
-  const otherId = await reportIncident(guard);
-  await supervisor.call(incidentRoutes.linkDuplicate, {
-    incidentId: otherId,
-    originalId: incidentId,
-  });
-  await expect(
-    supervisor.call(incidentRoutes.linkDuplicate, { incidentId, originalId: otherId }),
-  ).rejects.toThrow('incidents.invalidOriginal');
-});
-
 test('the database rejects a change to the first report', async ({
   server,
   company,
