@@ -1,11 +1,12 @@
 import { admins } from '@watchround/core/roles';
 import { cameraDetails, cameraRoutes, type Camera } from '@watchround/core/routes/cameras';
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { PostField } from '@/components/forms/PostField';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { CopyButton } from '@/components/ui/CopyButton';
 import { Dialog } from '@/components/ui/Dialog';
 import { Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
@@ -19,8 +20,6 @@ import { usePages } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { announceSuccess } from '@/lib/services/outcome';
-import { ask } from '@/lib/stores/questionStore';
 import { CAMERA_POLL_MS, CameraTile } from './CameraTile';
 
 interface PublishAddress {
@@ -35,16 +34,7 @@ function PublishAddressDialog({ publishUrl, onClose }: PublishAddress & { onClos
       onClose={onClose}
       buttons={
         <>
-          {publishUrl !== null && (
-            <Button
-              grow
-              icon="content-copy"
-              label={t('common.copy')}
-              onPress={() =>
-                setStringAsync(publishUrl).then(() => announceSuccess(t('common.copied')))
-              }
-            />
-          )}
+          {publishUrl !== null && <CopyButton grow text={publishUrl} />}
           <Button grow kind="filled" label={t('common.done')} onPress={onClose} />
         </>
       }
@@ -94,26 +84,20 @@ function CameraActions({
   const rotateSecret = useWrite(cameraRoutes.rotateSecret);
   const removeCamera = useWrite(cameraRoutes.remove);
 
-  async function confirmRotation(): Promise<void> {
-    if (await ask({ title: name, text: t('cameras.rotateWarning'), yes: t('cameras.rotate') }))
-      onAddress(await rotateSecret({ cameraId }));
-  }
-
-  async function confirmRemoval(): Promise<void> {
-    if (
-      await ask({
-        title: t('common.removeNamed', { name }),
-        text: t('cameras.removeWarning'),
-        yes: t('common.remove'),
-      })
-    )
-      await removeCamera({ cameraId });
-  }
-
   return (
     <Row wrap>
-      <Button grow label={t('cameras.rotate')} onPress={confirmRotation} />
-      <Button grow label={t('common.remove')} onPress={confirmRemoval} />
+      <ConfirmButton
+        grow
+        label={t('cameras.rotate')}
+        question={{ title: name, text: t('cameras.rotateWarning') }}
+        onConfirm={async () => onAddress(await rotateSecret({ cameraId }))}
+      />
+      <ConfirmButton
+        grow
+        label={t('common.remove')}
+        question={{ title: t('common.removeNamed', { name }), text: t('cameras.removeWarning') }}
+        onConfirm={() => removeCamera({ cameraId })}
+      />
     </Row>
   );
 }

@@ -8,6 +8,7 @@ import { FormDialog } from '@/components/forms/FormDialog';
 import { PostField } from '@/components/forms/PostField';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Dialog } from '@/components/ui/Dialog';
 import { List } from '@/components/ui/List';
 import { ListCard } from '@/components/ui/ListCard';
@@ -20,22 +21,10 @@ import { usePages } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 
 function GateUnitCard({ unit }: { unit: GateUnit }) {
   const t = useText();
   const revokeUnit = useWrite(gateUnitRoutes.revoke);
-
-  async function confirmRevocation(): Promise<void> {
-    if (
-      await ask({
-        title: unit.name,
-        text: t('gateUnits.revokeWarning'),
-        yes: t('gateUnits.revoke'),
-      })
-    )
-      await revokeUnit({ gateUnitId: unit.id });
-  }
 
   return (
     <ListCard
@@ -50,7 +39,11 @@ function GateUnitCard({ unit }: { unit: GateUnit }) {
         )
       }
     >
-      <Button label={t('gateUnits.revoke')} onPress={confirmRevocation} />
+      <ConfirmButton
+        label={t('gateUnits.revoke')}
+        question={{ title: unit.name, text: t('gateUnits.revokeWarning') }}
+        onConfirm={() => revokeUnit({ gateUnitId: unit.id })}
+      />
     </ListCard>
   );
 }

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { PendingItems } from '@/components/sync/OutboxItemCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
@@ -78,9 +79,7 @@ export function IncidentsScreen() {
               label={t('incidents.categories')}
               onPress={() => router.push('/incidents/categories')}
             />
-            <HeaderButton
-              icon="download"
-              label={t('common.exportCsv')}
+            <ExportCsvButton
               onPress={() => saveDownload(incidentRoutes.exportCsv, filter, t('incidents.title'))}
             />
           </>

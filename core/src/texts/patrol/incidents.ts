@@ -32,7 +32,6 @@ export const incidents = {
   categoryExists: ['There is already a category with this name', '已有同名类别'],
   categoryNameQuestion: ['What is the category called?', '类别叫什么名字？'],
   categoryQuestion: ['What kind of incident is it?', '是哪类事件？'],
-  clearFilters: ['Clear filters', '清除筛选'],
   criticalHint: ['Critical sounds an alarm for supervisors.', '选择“紧急”会向主管发出警报。'],
   description: ['Description', '事件描述'],
   duplicate: ['Duplicate: {{title}}', '重复上报：{{title}}'],
