@@ -35,14 +35,19 @@ export async function startEmergency(
   ).id;
 }
 
-export const reportResponderState = (
+/** Answers the responder's current call to the emergency. */
+export async function reportResponderState(
   responder: ApiClient,
   emergencyId: string,
   state: Input<typeof emergencyResponseRoutes.setState>['state'],
-) =>
-  responder.call(emergencyResponseRoutes.setState, {
+): Promise<void> {
+  const assignments = await responder.call(emergencyResponseRoutes.listAssignments, {});
+  const { calledAt } = assignments.find(({ id }) => id === emergencyId)!;
+  await responder.call(emergencyResponseRoutes.setState, {
     id: randomUUID(),
     emergencyId,
+    calledAt,
     state,
     at: responder.server.getTime(),
   });
+}

@@ -13,6 +13,7 @@ import { MAX_CLIPS, MAX_PHOTOS } from './incidents';
 
 const assignment = emergencySummary.extend({
   state: responderState,
+  calledAt: z.string(),
   plan: chosenPlan.nullable(),
   steps: z.array(emergencyStep),
   latestOrder: emergencyOrder.extend({ isRead: z.boolean() }).nullable(),
@@ -46,6 +47,8 @@ export const emergencyResponseRoutes = {
     input: z.object({
       id,
       emergencyId: id,
+      /** Identifies the call that this answers, since a member can be called more than once. */
+      calledAt: instant,
       state: responderState.exclude(['called', 'released']),
       at: instant,
     }),

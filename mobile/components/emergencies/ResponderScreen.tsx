@@ -29,8 +29,9 @@ const nextStates: Partial<Record<Assignment['state'], ReportedState[]>> = {
   en_route: ['on_scene'],
 };
 
-export function ResponseButtons({ assignment: { id, state } }: { assignment: Assignment }) {
+export function ResponseButtons({ assignment }: { assignment: Assignment }) {
   const t = useText();
+  const { state } = assignment;
   const options = nextStates[state];
   if (!options)
     return (
@@ -45,7 +46,7 @@ export function ResponseButtons({ assignment: { id, state } }: { assignment: Ass
       kind={option === 'declined' ? 'outlined' : 'main'}
       icon={responderStateStyles[option].icon}
       label={t(`emergencies.action.${option}`)}
-      onPress={() => reportResponderState(id, option)}
+      onPress={() => reportResponderState(assignment, option)}
     />
   ));
 }

@@ -4,6 +4,7 @@ import {
   emergencyResponseRoutes,
   type Assignment,
 } from '@watchround/core/routes/emergencyResponse';
+import { getStateItemId } from '@/lib/services/emergencyResponse';
 import { useRecentItems } from '@/lib/services/outbox/queue';
 import { useHasRole } from './useMe';
 import { useRead, type ReadResult } from './useRead';
@@ -15,10 +16,11 @@ export function useAssignments(): ReadResult<Assignment[]> {
     useHasRole(fieldStaff) ? {} : null,
   );
   const recentIds = useRecentItems().map(({ id }) => id);
-  const getState = ({ id, state }: Assignment) =>
+  const getState = (assignment: Assignment) =>
     responderState.options.findLast(
-      (option) => option === state || recentIds.includes(`${id}-${option}`),
-    ) ?? state;
+      (option) =>
+        option === assignment.state || recentIds.includes(getStateItemId(assignment, option)),
+    ) ?? assignment.state;
   return {
     data: data
       ?.map((assignment) => ({ ...assignment, state: getState(assignment) }))

@@ -1,6 +1,7 @@
 import type { Input } from '@watchround/core/route';
 import {
   emergencyResponseRoutes,
+  type Assignment,
   type timelineNote,
 } from '@watchround/core/routes/emergencyResponse';
 import type { z } from 'zod';
@@ -11,11 +12,20 @@ import { enqueueWrite } from './outbox/queue';
 
 export type ReportedState = Input<typeof emergencyResponseRoutes.setState>['state'];
 
-export const reportResponderState = (emergencyId: string, state: ReportedState): Promise<void> =>
+export const getStateItemId = ({ id, calledAt }: Assignment, state: Assignment['state']): string =>
+  `${id}-${calledAt}-${state}`;
+
+export const reportResponderState = (assignment: Assignment, state: ReportedState): Promise<void> =>
   enqueueWrite(
     emergencyResponseRoutes.setState,
-    { id: newId(), emergencyId, state, at: deviceNow() },
-    { id: `${emergencyId}-${state}`, label: `emergencies.state.${state}` },
+    {
+      id: newId(),
+      emergencyId: assignment.id,
+      calledAt: assignment.calledAt,
+      state,
+      at: deviceNow(),
+    },
+    { id: getStateItemId(assignment, state), label: `emergencies.state.${state}` },
   );
 
 export const completeStep = ({ id, text }: { id: string; text: string }): Promise<void> =>

@@ -169,6 +169,21 @@ test('an update that arrives out of order does not move a responder back', async
   expect((await getView()).responders).toMatchObject([{ state: 'on_scene' }]);
 });
 
+test('a late answer to an earlier call does not answer a new call', async ({
+  server,
+  company: { supervisor, guard },
+  emergencyId,
+}) => {
+  const key = { emergencyId, memberId: guard.id };
+  await supervisor.call(commandRoutes.callResponder, key);
+  await supervisor.call(commandRoutes.releaseResponder, key);
+  await server.advanceTime(MINUTE);
+  await supervisor.call(commandRoutes.callResponder, key);
+  const answer = { id: randomUUID(), emergencyId, calledAt: START_TIME, at: START_TIME };
+  await guard.call(responseRoutes.setState, { ...answer, state: 'accepted' });
+  expect(await takeRecipients(server, MINUTE)).toEqual(['mail Gia Guard']);
+});
+
 test('a responder sees only their own steps', async ({
   company: { supervisor, guard },
   emergencyId,

@@ -30,12 +30,12 @@ function getNextState(current: ResponderState, reported: ResponderState): Respon
 async function buildAssignment(
   ctx: MemberContext,
   emergency: EmergencyRow,
-  state: ResponderState,
+  call: Pick<Assignment, 'state' | 'calledAt'>,
 ): Promise<Assignment> {
   const [order] = await listOrders(ctx, emergency.id);
   return {
     ...emergency,
-    state,
+    ...call,
     plan: await getChosenPlan(ctx, emergency),
     steps: (await listSteps(ctx, emergency.id)).filter((step) => step.assigneeId === ctx.me.id),
     latestOrder: order ? { ...order, isRead: order.readerIds.includes(ctx.me.id) } : null,
@@ -46,14 +46,14 @@ export const emergencyResponseHandlers: Handlers<typeof emergencyResponseRoutes>
   async listAssignments(ctx) {
     const calls = await ctx.db
       .selectFrom('emergencyResponders')
-      .select(['emergencyId', 'state'])
+      .select(['emergencyId', 'state', 'calledAt'])
       .where('memberId', '=', ctx.me.id)
       .where('state', 'in', activeResponderStates)
       .orderBy('calledAt', 'desc')
       .execute();
     const assignments: Assignment[] = [];
-    for (const { emergencyId, state } of calls)
-      assignments.push(await buildAssignment(ctx, await getEmergency(ctx, emergencyId), state));
+    for (const { emergencyId, ...call } of calls)
+      assignments.push(await buildAssignment(ctx, await getEmergency(ctx, emergencyId), call));
     return assignments;
   },
 
@@ -63,6 +63,7 @@ export const emergencyResponseHandlers: Handlers<typeof emergencyResponseRoutes>
     const at = correctedTime(ctx, input.at);
     const message = { text: `emergencies.log.${state}`, params: { name: ctx.me.name } } as const;
     if (!(await addHistoryEntry(ctx, emergencyId, { id, at, ...message }))) return;
+    if (input.calledAt !== responder.calledAt) return;
     await updateResponder(ctx, key)
       .set({
         state: getNextState(responder.state, state),
