@@ -26,7 +26,7 @@ export async function startProductionServer(
     MAIL_FROM: 'watchround@example.test',
     MEDIA_DIR: mediaDirectory,
   };
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(process.execPath, ['--max-semi-space-size=64', 'server/dist/main.js'], {
     env: { PATH: process.env.PATH, ...defaults, ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,4 +1,3 @@
-import { alarmRoutes } from '@watchround/core/routes/alarms';
 import { emergencyRoutes } from '@watchround/core/routes/emergencies';
 import { emergencyCommandRoutes as commandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { emergencyResponseRoutes } from '@watchround/core/routes/emergencyResponse';

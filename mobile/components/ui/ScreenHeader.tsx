@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { useNavigation } from 'expo-router';
 import { View } from 'react-native';
@@ -36,6 +37,8 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
   const styles = useStyles();
   const shell = useContext(ShellContext);
   const hasBackButton = useHasBackButton();
+  // Banners on covered screens would render again at every change of the outbox.
+  const isFocused = useIsFocused();
   return (
     <>
       <View style={[styles.band, { paddingTop: useSafeAreaInsets().top }]}>
@@ -59,7 +62,7 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
         </Row>
         {tabs && <View>{tabs}</View>}
       </View>
-      {shell.banners}
+      {isFocused && shell.banners}
     </>
   );
 }
