@@ -53,13 +53,13 @@ const groups: Group[] = [
       { name: 'issues', title: 'issues.title', icon: 'forum', roles: frontLineStaff },
       { name: 'contracts', title: 'contracts.title', icon: 'draw', roles: frontLineStaff },
       { name: 'record', title: 'credit.myRecord', icon: 'workspace-premium', roles },
-      { name: 'tasks', title: 'tasks.title', icon: 'task-alt', roles },
     ],
   },
   {
     title: 'home.group.office',
     sections: [
       { name: 'waiting', title: 'waiting.title', icon: 'pending-actions', roles },
+      { name: 'tasks', title: 'tasks.title', icon: 'task-alt', roles },
       { name: 'requests', title: 'approvals.title', icon: 'approval', roles },
       { name: 'issues', title: 'issues.title', icon: 'forum', roles: officeStaff },
       { name: 'contracts', title: 'contracts.title', icon: 'draw', roles: officeStaff },

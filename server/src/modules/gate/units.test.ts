@@ -5,7 +5,8 @@ import { MINUTE } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { inviteMember } from '../../../../dev/actions/accounts';
 import { ApiClient } from '../../../../dev/server/apiClient';
-import { test as serverTest } from '../../../../test/support/serverTest';
+import { createExample } from '../../../../dev/server/examples';
+import { START_TIME, test as serverTest } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
 
 const test = serverTest.extend({
@@ -49,8 +50,14 @@ test("the credential opens no route but the intercom's", async ({ unit }) => {
   const otherRoutes = allRoutes.filter(
     ({ audience, path }) => audience !== 'public' && !path.startsWith('/gate-unit/'),
   );
-  for (const route of otherRoutes)
-    expect((await unit.sendRequest(route)).statusCode, route.path).toBe(401);
+  for (const route of otherRoutes) {
+    const input = createExample(route.input, {
+      io: 'input',
+      now: START_TIME,
+      getId: () => unit.id,
+    });
+    expect((await unit.sendRequest(route, input)).statusCode, route.path).toBe(401);
+  }
 });
 
 test("a member's token is no device credential", async ({ company: { admin } }) => {
