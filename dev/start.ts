@@ -9,7 +9,7 @@ import { toSampleEmail } from './sample/staff';
 import { createControlledServer, type ControlledServer } from './server/controlledServer';
 import { ensureDatabase } from './server/databases';
 import { createDevServices } from './server/services';
-import { startCardSimulator } from './simulators/cards';
+import { mountCardEventRoute, startCardSimulator } from './simulators/cards';
 import { startGuardSimulator } from './simulators/guards';
 
 const { PORT = '3000', APP_PORT = '8081' } = process.env;
@@ -41,6 +41,7 @@ await server.app.register(cors, {
   exposedHeaders: SERVER_TIME_HEADER,
 });
 server.app.get('/dev/codes', () => listPrintedCodes(server));
+mountCardEventRoute(server);
 
 if ((await server.querySql('select from companies')).length === 0) {
   console.log('Loading the sample company…');

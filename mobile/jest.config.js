@@ -21,4 +21,8 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 180_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  maxWorkers: 2,
+  testTimeout: 180_000,
+};

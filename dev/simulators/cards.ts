@@ -58,7 +58,10 @@ export function startCardSimulator(server: ControlledServer): void {
   }
   scheduleStep(reportPositions, TRACK_INTERVAL_MS);
   scheduleStep(confirmCommands, COMMAND_POLL_INTERVAL_MS);
+}
 
+/** Lets a developer send any card event. Call it before the server's first request. */
+export function mountCardEventRoute(server: ControlledServer): void {
   server.app.post('/dev/cards/:deviceId/:type', async ({ params, body }) => {
     const event = gatewayEvent
       .partial({ id: true, at: true })
