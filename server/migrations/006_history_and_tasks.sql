@@ -39,6 +39,7 @@ create table tasks (
   foreign key (company_id, creator_id) references members
 );
 create index on tasks (company_id, state, due_at, id);
+create index on tasks (company_id, due_at, id) where state in ('todo', 'doing');
 create index on tasks (company_id, assignee_id, due_at, id);
 create index on tasks (company_id, source_id);
 call company_table('tasks', 'select, insert, update');

@@ -7,7 +7,8 @@ import type { MemberContext } from '../platform/context';
 import type { Call } from '../platform/handlers';
 import { audit } from './audit';
 
-const ROWS_PER_READ = 1000;
+// Formatting a page blocks the event loop, and each query of an alarm can wait behind one.
+const ROWS_PER_READ = 200;
 
 interface CellTools {
   t: Translate;

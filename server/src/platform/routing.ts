@@ -3,6 +3,7 @@ import { DEVICE_TIME_HEADER, download, nothing, type Route } from '@watchround/c
 import { issueWording } from '@watchround/core/errors';
 import { languageOf, translator } from '@watchround/core/translate';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { asMember, type Caller } from './context';
 import { verifyDeviceCredential } from './devices';
 import { BadInput } from './errorReplies';
@@ -47,13 +48,21 @@ function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
   return { runtime, caller, device, request, transact };
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** Compiles `schema` on first use, so that unused routes cost nothing at start. */
+function getCompiledSchema(schema: z.ZodType): z.ZodType {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema)!;
+}
+
 function parseInput(route: Route, { request, caller }: Call): unknown {
   const { query, body, params } = request as Record<'query' | 'body' | 'params', object>;
   const given = { ...query, ...(typeof body === 'object' && body), ...params };
   const describeIssue = issueWording(translator(caller.language));
   let issueCount = 0;
   // Translating every issue of a huge invalid array would block the event loop for seconds.
-  const result = route.input.safeParse(given, {
+  const result = getCompiledSchema(route.input).safeParse(given, {
     error: (issue) =>
       issueCount++ < MAX_TRANSLATED_ISSUES ? describeIssue(issue) : 'field.invalid',
   });
@@ -81,7 +90,7 @@ export function mountRoute(
       reply.header('cache-control', 'no-store');
       if (route.output === download) return sendFile(request, reply, result as StoredFile);
       // Parsing drops every field that the route does not promise.
-      return route.output === nothing ? {} : route.output.parse(result);
+      return route.output === nothing ? {} : getCompiledSchema(route.output).parse(result);
     },
   });
 }
