@@ -201,7 +201,7 @@ test('a commendation links each responder to its source', async ({ company }) =>
   await commendGuards(company, { sourceId, sourceLink });
   for (const guard of [company.guard, company.secondGuard]) {
     const [{ id }] = await listLedger(guard);
-    expect(await guard.call(creditRoutes.get, { creditEventId: id })).toMatchObject({
+    expect(await company.supervisor.call(creditRoutes.get, { creditEventId: id })).toMatchObject({
       delta: 10,
       history: [{ link: sourceLink }],
     });
