@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { diskMediaStore } from '../../server/src/adapters/diskMediaStore';
+import { createDiskMediaStore } from '../../server/src/adapters/diskMediaStore';
 import * as documentEngine from '../../server/src/adapters/documents/worker';
 import { threadedFaceEngine } from '../../server/src/adapters/faces/threadedFaceEngine';
 import { createLibreOfficeConverter } from '../../server/src/adapters/libreOfficeConverter';
@@ -43,7 +43,7 @@ export function createDevServices(
     mailer: { send: async (mail) => onMessage({ channel: 'mail', ...mail }) },
     sms: { send: async (sms) => onMessage({ channel: 'sms', ...sms }) },
     pushSender: null,
-    mediaStore: diskMediaStore(mediaDirectory),
+    mediaStore: createDiskMediaStore(mediaDirectory),
     faceEngine: realFaceEngine,
     documentEngine,
     wordConverter: createLibreOfficeConverter(),

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { pino } from 'pino';
 import { z } from 'zod';
-import { diskMediaStore } from './adapters/diskMediaStore';
+import { createDiskMediaStore } from './adapters/diskMediaStore';
 import { createThreadedDocumentEngine } from './adapters/documents/threadedDocumentEngine';
 import { threadedFaceEngine } from './adapters/faces/threadedFaceEngine';
 import { createLibreOfficeConverter } from './adapters/libreOfficeConverter';
@@ -49,7 +49,7 @@ function createServices(settings: z.output<typeof schema>): Services {
       : null,
     mediaStore: settings.S3_URL
       ? createS3MediaStore(settings.S3_URL)
-      : diskMediaStore(settings.MEDIA_DIR),
+      : createDiskMediaStore(settings.MEDIA_DIR),
     faceEngine: threadedFaceEngine(new URL('facesWorker.js', import.meta.url), settings.FACE_MODEL),
     wordConverter: createLibreOfficeConverter(),
     documentEngine: createThreadedDocumentEngine(new URL('documentsWorker.js', import.meta.url)),

@@ -1,7 +1,6 @@
 import { MAX_MEGABYTES, type MediaKind } from '@watchround/core/routes/media';
 import type { FastifyRequest } from 'fastify';
 import { createHash } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,6 +9,7 @@ import type { MemberContext } from '../../platform/context';
 import type { Call } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
 import { invalid, notFound, Refusal } from '../../platform/refusal';
+import { createSyncedWriteStream } from '../../platform/syncedWrites';
 import { storeKey } from './attachments';
 import { inspect } from './inspect';
 
@@ -29,7 +29,7 @@ async function spool(request: FastifyRequest, kind: MediaKind, target: string) {
   if (!part) throw invalid('file', 'field.required');
 
   const hash = createHash('sha256');
-  const output = createWriteStream(target);
+  const output = createSyncedWriteStream(target);
   await pipeline(
     part.file.on('data', (chunk: Buffer) => hash.update(chunk)),
     output,
