@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { zhCN } from 'date-fns/locale/zh-CN';
@@ -14,10 +14,16 @@ export const plus = (instant: string, ms: number): string => toInstant(Date.pars
 export const between = (from: string, to: string): number => Date.parse(to) - Date.parse(from);
 export const plusDays = (day: string, days: number): string => plus(day, days * DAY).slice(0, 10);
 
+/** Returns `yyyy-MM-dd HH:mm` in `zone`. Exports call it per cell, where `format` is too slow. */
+export function toLocalDateTime(instant: string, zone: string): string {
+  const offsetMs = tzOffset(zone, new Date(instant)) * MINUTE;
+  return plus(instant, offsetMs).slice(0, 16).replace('T', ' ');
+}
+
 export const dayOf = (instant: string, zone: string): string =>
-  format(new TZDate(instant, zone), 'yyyy-MM-dd');
+  toLocalDateTime(instant, zone).slice(0, 10);
 export const timeOf = (instant: string, zone: string): string =>
-  format(new TZDate(instant, zone), 'HH:mm');
+  toLocalDateTime(instant, zone).slice(11);
 
 /** The moment at which clocks in `zone` show `time` (HH:mm) on `day`. */
 export function instantAt(day: string, time: string, zone: string): string {

@@ -1,6 +1,5 @@
 -- A shift that was cancelled because its member left, and still needs cover.
 alter table shifts add is_vacated boolean not null default false;
-create index on shifts (company_id, post_id, starts_at);
 create index on shifts (company_id, ends_at) where leave_id is not null or is_vacated;
 
 alter table attendance

@@ -1,6 +1,6 @@
 import type { Page } from '@watchround/core/fields';
 import type { Download } from '@watchround/core/route';
-import { dayOf, timeOf } from '@watchround/core/time';
+import { toLocalDateTime } from '@watchround/core/time';
 import { translator, type TextKey, type Translate } from '@watchround/core/translate';
 import { stringify } from 'csv-stringify/sync';
 import type { MemberContext } from '../platform/context';
@@ -43,7 +43,7 @@ export async function csvExport<Row>(call: Call, table: CsvTable<Row>): Promise<
     await audit(ctx, 'audit.exported', { what: table.title });
     return ctx.company.timeZone;
   });
-  const time = (at: string | null) => (at ? `${dayOf(at, zone)} ${timeOf(at, zone)}` : '');
+  const time = (at: string | null) => (at ? toLocalDateTime(at, zone) : '');
 
   async function* body() {
     yield toCsv([table.columns.map(([heading]) => t(heading))], true);
