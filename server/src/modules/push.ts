@@ -10,7 +10,7 @@ import { sql } from 'kysely';
 import { crc32 } from 'node:zlib';
 import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
-import { enqueue, type Job } from '../platform/jobs';
+import { enqueueAll, type Job } from '../platform/jobs';
 import { invalid, unauthorised } from '../platform/refusal';
 
 // A Web Push message holds 4 kB.
@@ -60,17 +60,19 @@ export async function enqueuePush(
     .select(['sessionId', 'platform', 'language', 'mutedKinds'])
     .where('members.id', 'in', memberIds)
     .execute();
-  for (const { sessionId, platform, language, mutedKinds } of devices) {
-    if (kind !== 'alarm' && mutedKinds?.includes(kind)) continue;
-    const url = platform === 'android' ? `watchround://${link}` : `/app${link}`;
-    const body = createBody(translator(language))
-      .slice(0, MAX_BODY_LENGTH)
-      .replace(/[\ud800-\udbff]$/, '');
-    await enqueue(ctx, pushJob, {
-      sessionId,
-      payload: { id: crc32(kind + link), title: ctx.company.name, body, url, type: kind },
+  const pushes = devices
+    .filter(({ mutedKinds }) => kind === 'alarm' || !mutedKinds?.includes(kind))
+    .map(({ sessionId, platform, language }) => {
+      const url = platform === 'android' ? `watchround://${link}` : `/app${link}`;
+      const body = createBody(translator(language))
+        .slice(0, MAX_BODY_LENGTH)
+        .replace(/[\ud800-\udbff]$/, '');
+      return {
+        sessionId,
+        payload: { id: crc32(kind + link), title: ctx.company.name, body, url, type: kind },
+      };
     });
-  }
+  await enqueueAll(ctx, pushJob, pushes);
 }
 
 export const pushHandlers: Handlers<typeof pushRoutes> = {

@@ -33,15 +33,29 @@ interface Timing {
   key?: string;
 }
 
-/** The job commits or rolls back with the transaction. */
-export async function enqueue<Payload extends object>(
+type JobName<Payload extends object> = Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>;
+
+/** Adds one job per payload in a single query. They commit or roll back with the transaction. */
+export async function enqueueAll<Payload extends object>(
   ctx: Context,
-  job: Pick<Job<Payload>, 'name'> & Partial<Job<Payload>>,
-  payload: Payload,
+  job: JobName<Payload>,
+  payloads: Payload[],
   { at = ctx.now, key }: Timing = {},
 ): Promise<void> {
-  const queued: QueuedJob = { companyId: ctx.company.id, dueAt: at, payload };
+  if (payloads.length === 0) return;
+  const queuedJobs = payloads.map((payload): QueuedJob => ({
+    companyId: ctx.company.id,
+    dueAt: at,
+    payload,
+  }));
   const jobKey = key === undefined ? null : `${ctx.company.id}:${job.name}:${key}`;
-  await sql`select enqueue_job(${job.name}, ${JSON.stringify(queued)},
-    ${between(ctx.now, at)}, ${jobKey})`.execute(ctx.db);
+  await sql`select enqueue_job(${job.name}, queued_job, ${between(ctx.now, at)}, ${jobKey})
+    from json_array_elements(${JSON.stringify(queuedJobs)}) queued_job`.execute(ctx.db);
 }
+
+export const enqueue = <Payload extends object>(
+  ctx: Context,
+  job: JobName<Payload>,
+  payload: Payload,
+  timing?: Timing,
+): Promise<void> => enqueueAll(ctx, job, [payload], timing);
