@@ -115,7 +115,11 @@ export async function findScheduleConflict(
   const member = await activeMember(ctx, memberId);
   const params = { name: member.name };
   if (!hasRole(member, fieldStaff)) return { text: 'shifts.notFieldStaff', params };
-  const leave = await listApprovedLeave(ctx, { memberId, from: startsAt, to: plus(startsAt, 1) });
+  const leave = await listApprovedLeave(ctx, {
+    memberIds: [memberId],
+    from: startsAt,
+    to: plus(startsAt, 1),
+  });
   if (leave.length > 0) return { text: 'shifts.onLeave', params };
   const overlap = (await shiftsOf(ctx, memberId, startsAt, endsAt)).find(
     ({ id }) => id !== releasedShiftId,
@@ -129,12 +133,29 @@ async function assertAvailable(ctx: Context, memberId: string, period: ShiftPeri
   if (scheduleConflict) throw invalid('memberId', scheduleConflict.text, scheduleConflict.params);
 }
 
+/** Stores the first clock-in on its shift, so that finding a day's late guards reads no attendance. */
+export async function refreshShiftClockIn({ db }: Context, shiftId: string): Promise<void> {
+  // Locking first gives the update a snapshot that includes a concurrent clock-in or review.
+  await db.selectFrom('shifts').select('id').where('id', '=', shiftId).forNoKeyUpdate().execute();
+  await db
+    .updateTable('shifts')
+    .set({
+      // The lower bound on `at` lets the index be used.
+      clockedInAt: sql`(select min(at) from attendance
+        where member_id = shifts.member_id and at >= shifts.starts_at - interval '1 day'
+          and shift_id = shifts.id and type = 'in' and review is distinct from 'rejected')`,
+    })
+    .where('id', '=', shiftId)
+    .execute();
+}
+
 export async function setShiftMember(ctx: Context, shift: Shift, memberId: string): Promise<void> {
   await ctx.db
     .updateTable('shifts')
     .set({ memberId, leaveId: null, cancelledAt: null, isVacated: false })
     .where('id', '=', shift.id)
     .execute();
+  await refreshShiftClockIn(ctx, shift.id);
   await notifyOfShift(ctx, 'shifts.plannedNotice', { ...shift, memberId });
   ctx.live.changed('shifts');
 }

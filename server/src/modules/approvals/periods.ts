@@ -6,24 +6,26 @@ import type { Context } from '../../platform/context';
 interface PeriodFilter {
   from: string;
   to: string;
-  memberId?: string;
+  memberIds?: string[];
 }
 
 function selectApproved(
   { db }: Context,
   kind: 'leave' | 'overtime' | 'correction',
-  memberId: string | undefined,
+  memberIds: string[] | undefined,
 ) {
   return db
     .selectFrom('approvals')
     .select(['approvals.id', 'requesterId as memberId'])
     .where('state', '=', 'approved')
     .where('kind', '=', kind)
-    .$if(memberId !== undefined, (query) => query.where('requesterId', '=', memberId!));
+    .$if(memberIds !== undefined, (query) =>
+      query.where('requesterId', '=', sql<string>`any(${memberIds})`),
+    );
 }
 
 const selectOverlapping = (ctx: Context, kind: 'leave' | 'overtime', filter: PeriodFilter) =>
-  selectApproved(ctx, kind, filter.memberId)
+  selectApproved(ctx, kind, filter.memberIds)
     .select(['startsAt', 'endsAt'])
     .where('endsAt', '>', filter.from)
     .where('startsAt', '<', filter.to)
@@ -39,9 +41,9 @@ export const listApprovedOvertime = (ctx: Context, filter: PeriodFilter) =>
   selectOverlapping(ctx, 'overtime', filter).execute();
 
 /** The latest correction of each clock-in and clock-out, for the shifts that start in the period. */
-export function selectApprovedCorrections(ctx: Context, { from, to, memberId }: PeriodFilter) {
+export function selectApprovedCorrections(ctx: Context, { from, to, memberIds }: PeriodFilter) {
   const type = sql<'in' | 'out'>`details->>'type'`;
-  return selectApproved(ctx, 'correction', memberId)
+  return selectApproved(ctx, 'correction', memberIds)
     .innerJoin('shifts', 'shifts.id', 'shiftId')
     .distinctOn(['shifts.id', type])
     .select(['shifts.id as shiftId', 'approvals.startsAt as at', type.as('type')])

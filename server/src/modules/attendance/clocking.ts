@@ -21,7 +21,7 @@ import { checkFace } from '../faces';
 import { claimMedia, whenStored } from '../media/attachments';
 import { memberById } from '../members/directory';
 import { allPosts, postById } from '../posts';
-import { shiftsOf } from '../shifts';
+import { refreshShiftClockIn, shiftsOf } from '../shifts';
 import { endDuty } from '../tracks/duty';
 import { beginShiftDuty, isClockOutOverdue } from './dutyEnd';
 import { raiseFlags, setMissingClockOut } from './flags';
@@ -138,6 +138,7 @@ async function insertClocking(ctx: Context, clocking: Clocking, evidence: Eviden
     .execute();
 
   if (type === 'in') await beginShiftDuty(ctx, { id, memberId, at }, shiftId);
+  if (type === 'in' && shiftId) await refreshShiftClockIn(ctx, shiftId);
   if (open) {
     await endDuty(ctx, open.id, at);
     await setMissingClockOut(ctx, open, !isPaired);

@@ -6,6 +6,7 @@ import { conflict, forbidden, found, invalid } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { chooseReviewer } from '../office/reviewers';
+import { refreshShiftClockIn } from '../shifts';
 import { records } from './queries';
 
 /** Only an admin with no other supervisor or admin in the company may review their own record. */
@@ -30,11 +31,13 @@ export async function reviewAttendance(
   if (!reason && (decision === 'rejected' || isSelfReview))
     throw invalid('reason', 'field.required');
 
-  await ctx.db
+  const { shiftId } = await ctx.db
     .updateTable('attendance')
     .set({ review: decision, reviewedFlags: record.flags, valid: decision !== 'rejected' })
     .where('id', '=', attendanceId)
-    .execute();
+    .returning('shiftId')
+    .executeTakeFirstOrThrow();
+  if (shiftId) await refreshShiftClockIn(ctx, shiftId);
   await addHistoryEntry(ctx, attendanceId, { text: `attendance.review.${decision}`, note: reason });
   if (isSelfReview) await addHistoryEntry(ctx, attendanceId, { text: 'approvals.selfReviewed' });
   ctx.live.involve(record.memberId);

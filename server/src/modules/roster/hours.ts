@@ -40,8 +40,8 @@ function selectWorkPeriods(ctx: Context, period: Period, memberIds: string[]) {
       window shift_order as (partition by clock_in.shift_id, clock_in.member_id order by clock_in.at)
     ), corrected as (
       select member_id, shift_id, max(at) filter (where type = 'in') as in_at, max(at) filter (where type = 'out') as out_at
-      from ${selectApprovedCorrections(ctx, getPeriodBounds(ctx, period))} correction
-      where member_id = any(${memberIds}) group by member_id, shift_id
+      from ${selectApprovedCorrections(ctx, { ...getPeriodBounds(ctx, period), memberIds })} correction
+      group by member_id, shift_id
     )
     select member_id, coalesce(correction.in_at, clocked.in_at) as in_at,
       coalesce(correction.out_at, clocked.out_at) as out_at,
@@ -98,14 +98,12 @@ async function readHoursPage(
     ['members.name', 'asc'],
     paging,
   );
-  const clockedRows = await listClockedHours(
-    ctx,
-    period,
-    members.map(({ id }) => id),
-  );
+  const memberIds = members.map(({ id }) => id);
+  const filter = { ...bounds, memberIds };
+  const clockedRows = await listClockedHours(ctx, period, memberIds);
   const clocked = new Map(clockedRows.map((row) => [row.memberId, row]));
-  const overtimeMs = sumOverlapByMember(await listApprovedOvertime(ctx, bounds), bounds);
-  const leaveMs = sumOverlapByMember(await listApprovedLeave(ctx, bounds), bounds);
+  const overtimeMs = sumOverlapByMember(await listApprovedOvertime(ctx, filter), bounds);
+  const leaveMs = sumOverlapByMember(await listApprovedLeave(ctx, filter), bounds);
   const items = members
     .filter(({ id }) => clocked.has(id) || overtimeMs.has(id) || leaveMs.has(id))
     .map((member) => ({

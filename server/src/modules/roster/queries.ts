@@ -10,15 +10,13 @@ import { found } from '../../platform/refusal';
 import { listApprovedLeave } from '../approvals/periods';
 import { selectShiftsWithVacated } from '../shifts';
 
-// An approved correction overrides the clock-in. The bounds on `at` let the index be used.
+// An approved correction overrides the clock-in.
 const firstClockIn = sql<{ arrivedAt: string | null }>`(
   select coalesce(
     (select starts_at from approvals
       where shift_id = shifts.id and requester_id = shifts.member_id and state = 'approved'
         and details->>'type' = 'in' order by decided_at desc limit 1),
-    (select min(at) from attendance
-      where member_id = shifts.member_id and at between shifts.starts_at - interval '1 day' and shifts.ends_at
-        and shift_id = shifts.id and type = 'in' and review is distinct from 'rejected')
+    clocked_in_at
   ) as arrived_at offset 0)`;
 
 const lateAt = sql`shifts.starts_at + make_interval(mins => ${LATE_AFTER_MINUTES})`;

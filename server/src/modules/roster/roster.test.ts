@@ -124,6 +124,16 @@ test("a leaver's shift is uncovered until someone takes it", async ({ company })
   ]);
 });
 
+test('a replacement does not inherit the clock-in of the guard on leave', async ({ company }) => {
+  const { id: shiftId } = await createShift(company);
+  await submitClocking(company.guard, 'in', company.post);
+  await approveLeave(company, MONDAY);
+  await company.supervisor.call(shiftRoutes.cover, { shiftId, memberId: company.secondGuard.id });
+  expect((await getWeek(company)).shifts).toMatchObject([
+    { memberName: 'Otto Other', arrivedAt: null },
+  ]);
+});
+
 test("a leaver's shift can be removed from the roster", async ({ company }) => {
   const { id: shiftId } = await createShift(company, { startsAt: plus(START_TIME, DAY) });
   await removeGuard(company);
