@@ -62,7 +62,7 @@ export const alarmRoutes = {
       checkCallDueAt: z.string().nullable(),
       contacts: z.array(z.object({ name: z.string(), phone: z.string() })),
     }),
-    reads: ['alarms', 'checkCalls', 'attendance', 'incidents'],
+    reads: ['alarms', 'checkCalls', 'duty', 'incidents'],
   },
   confirmCheckCall: {
     summary: 'Confirm that I am safe, which restarts my check-call interval',

@@ -148,7 +148,7 @@ export const emergencyRoutes = {
     audience: overseers,
     input: z.object({ emergencyId: id }),
     output: emergency,
-    reads: ['emergencies', 'alerts', 'incidents', 'duty', 'media'],
+    reads: ['emergencies', 'alerts', 'incidents', 'duty', 'visitors', 'media'],
   },
   getStatistics: {
     summary: 'Count real emergencies and their median times. Drills are left out',

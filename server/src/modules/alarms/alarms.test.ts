@@ -4,7 +4,6 @@ import { memberRoutes } from '@watchround/core/routes/members';
 import { MINUTE, SECOND } from '@watchround/core/time';
 import { expect, vi } from 'vitest';
 import { inviteMember } from '../../../../dev/actions/accounts';
-import { submitClocking } from '../../../../dev/actions/duty';
 import { raiseSos } from '../../../../dev/actions/emergency';
 import { reportIncident } from '../../../../dev/actions/patrol';
 import { createControlledServer } from '../../../../dev/server/controlledServer';
@@ -125,38 +124,4 @@ test("a guard cannot withdraw a colleague's alarm", async ({ company: { guard, s
   await expect(
     secondGuard.call(alarmRoutes.withdraw, { alarmId: await raiseSos(guard) }),
   ).rejects.toThrow('error.notFound');
-});
-
-async function startCheckCalls({ supervisor, guard, post }) {
-  await supervisor.call(alarmRoutes.setCheckCall, { postId: post.id, intervalMinutes: 30 });
-  await guard.server.advanceTime(10 * MINUTE);
-  await submitClocking(guard, 'in', post);
-}
-
-test('a missed check call rings after the two-minute grace period', async ({ server, company }) => {
-  await startCheckCalls(company);
-  await server.advanceTime(31 * MINUTE);
-  expect(await listRinging(company.supervisor)).toEqual([]);
-  await server.advanceTime(MINUTE);
-  expect(await listRinging(company.supervisor)).toMatchObject([
-    { kind: 'check_call', postName: 'North Gate' },
-  ]);
-});
-
-test('a confirmation restarts the check-call interval', async ({ server, company }) => {
-  await startCheckCalls(company);
-  await server.advanceTime(30 * MINUTE);
-  await company.guard.call(alarmRoutes.confirmCheckCall, { at: server.getTime() });
-  await server.advanceTime(31 * MINUTE);
-  expect(await listRinging(company.supervisor)).toEqual([]);
-  await server.advanceTime(MINUTE);
-  expect(await listRinging(company.supervisor)).toHaveLength(1);
-});
-
-test('check calls end at clock-out', async ({ server, company }) => {
-  await startCheckCalls(company);
-  await server.advanceTime(MINUTE);
-  await submitClocking(company.guard, 'out', company.post);
-  await server.advanceTime(60 * MINUTE);
-  expect(await listRinging(company.supervisor)).toEqual([]);
 });

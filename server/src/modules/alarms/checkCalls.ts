@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
+import { selectPostDuties } from '../attendance/postDuties';
 import { audit } from '../audit';
 import { openIncident } from '../incidents/open';
 import { postById } from '../posts';
@@ -11,28 +12,26 @@ import { enqueuePush } from '../push';
 import { findRecentPosition } from './positions';
 import { raiseAlarm } from './ringing';
 
-/** Everyone clocked in at a post with check calls, and when their next confirmation is due. */
-const selectCheckCalls = ({ db, now }: Context) =>
-  db
-    .selectFrom('dutySpans')
-    .innerJoin('attendance', 'attendance.id', 'dutySpans.id')
-    .innerJoin('checkCallSchedules as schedule', 'schedule.postId', 'attendance.postId')
-    .leftJoin('checkCalls', 'checkCalls.memberId', 'dutySpans.memberId')
-    .select(['dutySpans.memberId', 'schedule.postId', 'remindedAt'])
-    // The interval starts when the clock-in arrived, so that a late sync raises no instant alarm.
+/** Everyone clocked in or on a run at a post with check calls, and when they must next confirm. */
+const selectCheckCalls = (ctx: Context) =>
+  selectPostDuties(ctx)
+    .innerJoin('checkCallSchedules as schedule', 'schedule.postId', 'duty.postId')
+    .leftJoin('checkCalls', 'checkCalls.memberId', 'duty.memberId')
+    .select(['duty.memberId', 'schedule.postId', 'remindedAt'])
+    // The interval starts when the record arrived, so that a late sync raises no instant alarm.
     .select(
-      sql<string>`greatest(attendance.received_at, changed_at, restarted_at) + interval_minutes * interval '1 min'`.as(
+      sql<string>`min(greatest(received_at, changed_at, restarted_at) + interval_minutes * interval '1 min')`.as(
         'dueAt',
       ),
     )
-    .where('dutySpans.startsAt', '<=', now)
-    .where('dutySpans.endsAt', '>', now);
+    .where('startsAt', '<=', ctx.now)
+    .where('endsAt', '>', ctx.now)
+    .groupBy(['duty.memberId', 'schedule.postId', 'remindedAt'])
+    .orderBy('dueAt');
 
 export async function getCheckCallDueAt(ctx: Context, memberId: string): Promise<string | null> {
-  return (
-    (await selectCheckCalls(ctx).where('dutySpans.memberId', '=', memberId).executeTakeFirst())
-      ?.dueAt ?? null
-  );
+  const call = await selectCheckCalls(ctx).where('duty.memberId', '=', memberId).executeTakeFirst();
+  return call?.dueAt ?? null;
 }
 
 async function saveCheckCallTime(

@@ -3,6 +3,7 @@ import { DAY, plus } from '@watchround/core/time';
 import type { Context, MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { conflict, found } from '../../platform/refusal';
+import { restartCheckCall } from '../alarms/checkCalls';
 import { getPostWithOrders, listStaffOnShift } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { openClockIn } from './clocking';
@@ -59,6 +60,12 @@ export const onPostHandlers: Handlers<typeof onPostRoutes> = {
     ctx.live.involve(...nextStaff.map((member) => member.id));
   },
 
-  confirmOvertime: async (ctx, { attendanceId, until }) =>
-    extendShiftDuty(ctx, await getOwnRecord(ctx, attendanceId, 'in'), until),
+  async confirmOvertime(ctx, { attendanceId, until }) {
+    const clockIn = await getOwnRecord(ctx, attendanceId, 'in');
+    const previousEnd = await getDutyEnd(ctx, clockIn);
+    await extendShiftDuty(ctx, clockIn, until);
+    const isResumed = previousEnd <= ctx.now && (await getDutyEnd(ctx, clockIn)) > ctx.now;
+    // Otherwise a call that fell due while the duty had lapsed would count as missed.
+    if (isResumed) await restartCheckCall(ctx, ctx.me.id, ctx.now);
+  },
 };

@@ -2,23 +2,18 @@ import type { RollCallEntry } from '@watchround/core/routes/emergencies';
 import { LONGEST_SHIFT_MS } from '@watchround/core/routes/shifts';
 import { plus } from '@watchround/core/time';
 import type { Context } from '../../platform/context';
+import { selectPostDuties } from '../attendance/postDuties';
 import { listVisitorsInside } from '../gate/visitors';
 import type { EmergencyRow } from './queries';
 
 /** Includes staff who only had a shift there, since their clock-in may still be queued offline. */
-function listStaffOnPost({ db, now }: Context, postId: string, startedAt: string) {
-  const spans = db
-    .selectFrom('dutySpans as span')
-    .select('span.memberId')
-    .where('span.endsAt', '>', startedAt)
-    .where('span.startsAt', '<=', now);
-  const clockedIn = spans
-    .innerJoin('attendance', 'attendance.id', 'span.id')
-    .where('attendance.postId', '=', postId);
-  const patrolling = spans
-    .innerJoin('runs', 'runs.id', 'span.id')
-    .innerJoin('routes', 'routes.id', 'runs.routeId')
-    .where('routes.postId', '=', postId);
+function listStaffOnPost(ctx: Context, postId: string, startedAt: string) {
+  const { db, now } = ctx;
+  const onDuty = selectPostDuties(ctx)
+    .select('memberId')
+    .where('postId', '=', postId)
+    .where('endsAt', '>', startedAt)
+    .where('startsAt', '<=', now);
   const scheduled = db
     .selectFrom('shifts')
     .select('memberId')
@@ -30,7 +25,7 @@ function listStaffOnPost({ db, now }: Context, postId: string, startedAt: string
   return db
     .selectFrom('members')
     .select(['id', 'name'])
-    .where('id', 'in', clockedIn.union(patrolling).union(scheduled))
+    .where('id', 'in', onDuty.union(scheduled))
     .orderBy('name')
     .execute();
 }
