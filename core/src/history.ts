@@ -8,7 +8,7 @@ export const historyEntry = z.object({
   actorName: z.string().nullable(),
   note: z.string(),
   media: z.array(attachment),
-  /** The screen of a related record. */
+  /** The screen of a related record, if the reader may open it. */
   link: z.string().nullable(),
   at: z.string(),
   receivedAt: z.string(),

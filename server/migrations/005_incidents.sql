@@ -2,15 +2,15 @@ create table incident_categories (
   company_id uuid not null references companies,
   id uuid not null default gen_random_uuid(),
   seq bigint generated always as identity,
-  -- A built-in category has a key, whose label is translated. A custom one has a name.
+  -- A built-in category has a key, whose label is translated. A custom or renamed one has a name.
   key text,
   name text,
   is_retired boolean not null default false,
   primary key (company_id, id),
   unique (company_id, key),
-  check (num_nonnulls(key, name) = 1)
+  check (num_nonnulls(key, name) > 0)
 );
-call company_table('incident_categories', 'select, insert, update (is_retired)');
+call company_table('incident_categories', 'select, insert, update (name, is_retired)');
 comment on column incident_categories.key is '@type rules/incident.CategoryKey';
 
 create function add_default_incident_categories(company uuid) returns void language sql
@@ -38,6 +38,8 @@ create table incidents (
   post_id uuid,
   run_id uuid,
   category_id uuid not null,
+  -- The category's name at the time of the report. Null for a built-in label.
+  category_name text,
   severity text not null check (severity in ('low', 'medium', 'high', 'critical')),
   note text not null default '',
   location_note text not null default '',

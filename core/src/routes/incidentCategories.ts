@@ -33,6 +33,15 @@ export const incidentCategoryRoutes = {
     output: created,
     changes: ['incidentCategories'],
   },
+  rename: {
+    summary: 'Rename a category. Its incidents keep the name that they were reported with',
+    method: 'PUT',
+    path: '/incident-categories/:incidentCategoryId/name',
+    audience: overseers,
+    input: categoryDetails.extend({ incidentCategoryId: id }),
+    output: nothing,
+    changes: ['incidentCategories'],
+  },
   setRetired: {
     summary: 'Retire or restore a category. Its incidents keep it',
     method: 'PUT',

@@ -2,6 +2,7 @@ import { overseers } from '@watchround/core/roles';
 import {
   categoryDetails,
   incidentCategoryRoutes,
+  type CategoryRecord,
 } from '@watchround/core/routes/incidentCategories';
 import { getCategoryLabel, isSystemCategory } from '@watchround/core/rules/incident';
 import { FormDialog } from '@/components/forms/FormDialog';
@@ -10,6 +11,8 @@ import { RoleGate } from '@/components/shell/RoleGate';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Caption } from '@/components/ui/Text';
@@ -19,15 +22,22 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 
-function CategoryDialog({ onClose }: { onClose(): void }) {
+/** Renames `category`, or adds a category if it is absent. */
+function CategoryDialog({ category, onClose }: { category?: CategoryRecord; onClose(): void }) {
   const t = useText();
-  const form = useSchemaForm(categoryDetails, { name: '' });
+  const name = category ? getCategoryLabel(t, category) : '';
+  const form = useSchemaForm(categoryDetails, { name });
   const createCategory = useWrite(incidentCategoryRoutes.create, 'common.saved');
+  const renameCategory = useWrite(incidentCategoryRoutes.rename, 'common.saved');
   return (
     <FormDialog
-      title={t('incidents.addCategory')}
+      title={category ? t('incidents.renameCategory', { name }) : t('incidents.addCategory')}
       form={form}
-      onSubmit={createCategory}
+      onSubmit={(values) =>
+        category
+          ? renameCategory({ ...values, incidentCategoryId: category.id })
+          : createCategory(values)
+      }
       onClose={onClose}
     >
       <TextField
@@ -40,10 +50,35 @@ function CategoryDialog({ onClose }: { onClose(): void }) {
   );
 }
 
-export function IncidentCategoriesScreen() {
+function CategoryRow({ category }: { category: CategoryRecord }) {
   const t = useText();
   const dialog = useDialog();
   const setRetired = useWrite(incidentCategoryRoutes.setRetired);
+  const name = getCategoryLabel(t, category);
+  return (
+    <Row>
+      <Column grow>
+        <CheckboxRow
+          label={name}
+          isChecked={!category.isRetired}
+          onChange={(isChecked) =>
+            setRetired({ incidentCategoryId: category.id, isRetired: !isChecked })
+          }
+        />
+      </Column>
+      <IconButton
+        icon="edit"
+        label={t('incidents.renameCategory', { name })}
+        onPress={dialog.open}
+      />
+      {dialog.isOpen && <CategoryDialog category={category} onClose={dialog.close} />}
+    </Row>
+  );
+}
+
+export function IncidentCategoriesScreen() {
+  const t = useText();
+  const dialog = useDialog();
   return (
     <RoleGate roles={overseers}>
       <Screen
@@ -59,14 +94,7 @@ export function IncidentCategoriesScreen() {
               {categories
                 .filter((category) => !isSystemCategory(category))
                 .map((category) => (
-                  <CheckboxRow
-                    key={category.id}
-                    label={getCategoryLabel(t, category)}
-                    isChecked={!category.isRetired}
-                    onChange={(isChecked) =>
-                      setRetired({ incidentCategoryId: category.id, isRetired: !isChecked })
-                    }
-                  />
+                  <CategoryRow key={category.id} category={category} />
                 ))}
             </Card>
           )}

@@ -1,8 +1,9 @@
 import type { HistoryEntry } from '@watchround/core/history';
 import type { Insertable } from 'kysely';
-import type { Context } from '../platform/context';
+import type { Context, MemberContext } from '../platform/context';
 import type { Tables } from '../platform/tables';
 import { attachmentsOf } from './media/attachments';
+import { canOpenLink } from './recordAccess';
 
 type EntryRow = Insertable<Tables['historyEntries']>;
 export type NewHistoryEntry = Pick<EntryRow, 'text'> &
@@ -26,9 +27,22 @@ export async function addHistoryEntry(
   return inserted !== undefined;
 }
 
+/** Removes the links that the reader may not open. An entry whose `params` describe such a record is omitted. */
+async function redactEntries<Entry extends Pick<HistoryEntry, 'link' | 'params'>>(
+  ctx: MemberContext,
+  entries: Entry[],
+): Promise<Entry[]> {
+  const visibleEntries: Entry[] = [];
+  for (const entry of entries) {
+    if (!entry.link || (await canOpenLink(ctx, entry.link))) visibleEntries.push(entry);
+    else if (Object.keys(entry.params).length === 0) visibleEntries.push({ ...entry, link: null });
+  }
+  return visibleEntries;
+}
+
 /** Oldest first. The caller must have checked that the reader may see the record. */
-export async function listHistory(ctx: Context, recordId: string): Promise<HistoryEntry[]> {
-  const entries = await ctx.db
+export async function listHistory(ctx: MemberContext, recordId: string): Promise<HistoryEntry[]> {
+  const rows = await ctx.db
     .selectFrom('historyEntries')
     .leftJoin('members', 'members.id', 'actorId')
     .selectAll('historyEntries')
@@ -37,6 +51,7 @@ export async function listHistory(ctx: Context, recordId: string): Promise<Histo
     .orderBy('historyEntries.at')
     .orderBy('seq')
     .execute();
+  const entries = await redactEntries(ctx, rows);
   const attachments = await attachmentsOf(
     ctx,
     entries.flatMap((entry) => entry.mediaIds),

@@ -12,8 +12,8 @@ export const incidents = {
   ],
   categories: ['Incident categories', '事件类别'],
   categoriesHint: [
-    'Guards choose from the ticked categories. Past incidents keep theirs.',
-    '保安员上报时可选择已勾选的类别，已有事件的类别保持不变。',
+    'Guards choose from the ticked categories. Past incidents keep the name they were reported with.',
+    '保安员上报时可选择已勾选的类别，已有事件保留上报时的类别名称。',
   ],
   category: ['Category', '类别'],
   'category.card_alarm': ['Card alarm', '工牌报警'],
@@ -85,6 +85,7 @@ export const incidents = {
     '您上报的事件 #{{number}}：{{step, text}}',
   ],
   queued: ['Incident report', '事件上报'],
+  renameCategory: ['Rename {{name}}', '重命名“{{name}}”'],
   report: ['Report', '上报'],
   reportedAt: ['Reported', '上报时间'],
   reportedNotice: [
@@ -110,6 +111,7 @@ export const incidents = {
   'step.closed': ['Closed', '已关闭'],
   'step.duplicateLinked': ['#{{number}} linked as a duplicate', '已关联重复事件 #{{number}}'],
   'step.handling': ['Handling started', '已开始处置'],
+  'step.markedDuplicate': ['Marked as a duplicate of another report', '已标记为与另一上报重复'],
   'step.note': ['Follow-up note', '跟进记录'],
   'step.open': ['Reopened', '已重新打开'],
   'step.reported': ['Reported', '已上报'],

@@ -1,7 +1,7 @@
 import type { Emergency, emergencyRoutes } from '@watchround/core/routes/emergencies';
 import { dayBounds } from '@watchround/core/time';
 import { sql, type RawBuilder } from 'kysely';
-import type { Context } from '../../platform/context';
+import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, found } from '../../platform/refusal';
@@ -23,7 +23,7 @@ import { createAfterActionReport } from './report';
 import { listRollCall } from './rollCall';
 import { startEmergency } from './start';
 
-async function getCommandView(ctx: Context, emergencyId: string): Promise<Emergency> {
+async function getCommandView(ctx: MemberContext, emergencyId: string): Promise<Emergency> {
   const emergency = await getEmergency(ctx, emergencyId);
   return {
     ...emergency,

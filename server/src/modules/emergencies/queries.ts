@@ -11,7 +11,7 @@ const RELATED_REPORT_WINDOW_MS = HOUR;
 
 // The `{{category, text}}` placeholder translates a text key and leaves a plain name unchanged.
 const categoryText =
-  sql<TextKey>`coalesce(category.name, 'incidents.category.' || category.key)`.as('category');
+  sql<TextKey>`coalesce(category_name, 'incidents.category.' || category.key)`.as('category');
 
 export const selectEmergencies = ({ db }: Context) =>
   db

@@ -50,7 +50,11 @@ export async function linkIncident(
     .onConflict((row) => row.doNothing())
     .returning('incidentId')
     .executeTakeFirst();
-  if (link) await addHistoryEntry(ctx, incidentId, { text: 'emergencies.log.partOfEmergency' });
+  if (link)
+    await addHistoryEntry(ctx, incidentId, {
+      text: 'emergencies.log.partOfEmergency',
+      link: `/emergencies/${emergencyId}`,
+    });
   ctx.live.changed('incidents');
   return link !== undefined;
 }

@@ -30,8 +30,13 @@ export async function getReportableCategory(ctx: Context, id: string): Promise<C
 }
 
 /** The label of `category` in each language, in lower case. */
-export const listSearchLabels = (category: CategoryRecord): string[] =>
+export const listCategoryLabels = (category: Pick<CategoryRecord, 'key' | 'name'>): string[] =>
   languages.map((language) => getCategoryLabel(translator(language), category).toLowerCase());
+
+function assertUniqueName(name: string, otherCategories: CategoryRecord[]): void {
+  if (otherCategories.flatMap(listCategoryLabels).includes(name.toLowerCase()))
+    throw invalid('name', 'incidents.categoryExists');
+}
 
 export const incidentCategoryHandlers: Handlers<typeof incidentCategoryRoutes> = {
   list: listCategories,
@@ -40,10 +45,17 @@ export const incidentCategoryHandlers: Handlers<typeof incidentCategoryRoutes> =
     const categories = await listCategories(ctx);
     if (categories.length >= MAX_CATEGORIES)
       throw conflict('field.tooMany', { limit: MAX_CATEGORIES });
-    if (categories.flatMap(listSearchLabels).includes(name.toLowerCase()))
-      throw invalid('name', 'incidents.categoryExists');
+    assertUniqueName(name, categories);
     ctx.live.involveEveryone();
     return found(ctx.db.insertInto('incidentCategories').values({ name }).returning('id'));
+  },
+
+  async rename(ctx, { incidentCategoryId, name }) {
+    const { id } = await getReportableCategory(ctx, incidentCategoryId);
+    const otherCategories = (await listCategories(ctx)).filter((category) => category.id !== id);
+    assertUniqueName(name, otherCategories);
+    await ctx.db.updateTable('incidentCategories').set({ name }).where('id', '=', id).execute();
+    ctx.live.involveEveryone();
   },
 
   async setRetired(ctx, { incidentCategoryId, isRetired }) {

@@ -129,12 +129,13 @@ export async function linkDuplicate(
   if (originalId === incidentId || original.originalId)
     throw invalid('originalId', 'incidents.invalidOriginal');
   await recordStep(ctx, duplicate, {
-    text: 'incidents.duplicateOf',
-    params: { number: original.number },
+    text: 'incidents.step.markedDuplicate',
+    link: `/incidents/${originalId}`,
   });
   await recordStep(ctx, original, {
     text: 'incidents.step.duplicateLinked',
     params: { number: duplicate.number },
+    link: `/incidents/${incidentId}`,
   });
   if (duplicate.state !== 'closed') await setState(ctx, duplicate, 'closed');
   await updateIncident(ctx, incidentId).set({ originalId }).execute();

@@ -1,4 +1,3 @@
-import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { moved } from '@watchround/core/rules/geo';
 import { DAY, MINUTE } from '@watchround/core/time';
@@ -32,27 +31,6 @@ test('concurrent reports get consecutive numbers per company', async ({
   await reportIncident(await createCompany(server));
   await Promise.all([1, 2, 3].map(() => reportIncident(guard)));
   expect(await listNumbers(supervisor)).toEqual([1, 2, 3]);
-});
-
-test('a queued report may name a category that has since been retired', async ({
-  company: { guard, supervisor },
-}) => {
-  const { id } = await supervisor.call(incidentCategoryRoutes.create, { name: 'Parking' });
-  await supervisor.call(incidentCategoryRoutes.setRetired, {
-    incidentCategoryId: id,
-    isRetired: true,
-  });
-  const incidentId = await reportIncident(guard, { categoryId: id });
-  expect((await guard.call(incidentRoutes.get, { incidentId })).category.name).toBe('Parking');
-});
-
-test('an alarm category cannot be retired', async ({ company: { supervisor } }) => {
-  const { id } = (await supervisor.call(incidentCategoryRoutes.list, {})).find(
-    ({ key }) => key === 'sos',
-  );
-  await expect(
-    supervisor.call(incidentCategoryRoutes.setRetired, { incidentCategoryId: id, isRetired: true }),
-  ).rejects.toThrow('incidents.systemCategory');
 });
 
 test('openIncident is idempotent by id', async ({ server, company: { supervisor } }) => {

@@ -50,7 +50,7 @@ async function announceIncident(
     params: {
       name: reporterId ? (await memberById(ctx, reporterId)).name : '',
       // Separate parameters, so that a custom name is never interpreted as a text key.
-      builtInCategory: category.key ? `incidents.category.${category.key}` : '',
+      builtInCategory: category.name ? '' : `incidents.category.${category.key}`,
       customCategory: category.name ?? '',
     },
     link: `/incidents/${id}`,
@@ -72,6 +72,7 @@ export async function insertIncident(ctx: Context, incident: IncidentInsert): Pr
       ...columns,
       number: sql`(select coalesce(max(number), 0) + 1 from incidents)`,
       categoryId: category.id,
+      categoryName: category.name,
       postId,
       place: location && { lat: location.lat, lng: location.lng },
       occurredAt: incident.occurredAt ?? at,

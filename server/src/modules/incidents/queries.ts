@@ -5,11 +5,12 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { oversees, type Context, type MemberContext } from '../../platform/context';
 import { contains } from '../../platform/database';
 import { page } from '../../platform/paging';
-import { found, notFound } from '../../platform/refusal';
+import { found } from '../../platform/refusal';
 import { listHistory } from '../history';
 import { attachmentsOf } from '../media/attachments';
+import { isIncidentVisible } from '../recordAccess';
 import { listTasksOfSources } from '../tasks';
-import { listCategories, listSearchLabels } from './categories';
+import { listCategories, listCategoryLabels } from './categories';
 
 const UNCLOSED_STATES = ['open', 'handling'] as const;
 const MAX_MAP_INCIDENTS = 500;
@@ -22,7 +23,7 @@ export const selectIncidents = ({ db }: Context) =>
       sql<string | null>`(select name from members where id = reporter_id)`.as('reporterName'),
       sql<string | null>`(select name from posts where id = post_id)`.as('postName'),
       sql<CategoryRecord>`(
-      select json_build_object('id', id, 'key', key, 'name', name, 'isRetired', is_retired)
+      select json_build_object('id', id, 'key', key, 'name', category_name, 'isRetired', is_retired)
       from incident_categories where id = category_id)`.as('category'),
     ]);
 
@@ -32,12 +33,13 @@ export const getIncident = (ctx: Context, id: string) =>
 
 /** Throws 404 unless the caller is a supervisor, the reporter or the assignee of a task. */
 export async function getVisibleIncident(ctx: MemberContext, id: string) {
-  const incident = await getIncident(ctx, id);
+  const incident = await found(
+    selectIncidents(ctx).where('id', '=', id).where(isIncidentVisible(ctx)),
+  );
   const tasks = await listTasksOfSources(ctx, [id]);
   const participantIds = [incident.reporterId, ...tasks.map((task) => task.assigneeId)].filter(
     (memberId) => memberId !== null,
   );
-  if (!oversees(ctx) && !participantIds.includes(ctx.me.id)) throw notFound();
   return { ...incident, tasks, participantIds };
 }
 
@@ -61,17 +63,21 @@ async function buildSearchCondition(ctx: Context, search: string): Promise<Expre
   const [, numberSign, digits] = /^(#?)(\d{1,9})$/.exec(search.normalize('NFKC')) ?? [];
   const matchesNumber = sql<boolean>`number = ${digits ?? null}`;
   if (numberSign) return matchesNumber;
-  const categoryIds = (await listCategories(ctx))
-    .filter((category) =>
-      listSearchLabels(category).some((label) => label.includes(search.toLowerCase())),
+  const builtInIds = (await listCategories(ctx))
+    .filter(
+      ({ key }) =>
+        key &&
+        listCategoryLabels({ key, name: null }).some((label) =>
+          label.includes(search.toLowerCase()),
+        ),
     )
     .map(({ id }) => id);
   const matchesName = contains(['name'], search);
   return sql`(${matchesNumber}
-    or category_id = any(${categoryIds})
+    or category_name is null and category_id = any(${builtInIds})
     or reporter_id in (select id from members where ${matchesName})
     or post_id in (select id from posts where ${matchesName})
-    or ${contains(['note', 'locationNote', 'outcome'], search)})`;
+    or ${contains(['categoryName', 'note', 'locationNote', 'outcome'], search)})`;
 }
 
 async function buildFilterCondition(
