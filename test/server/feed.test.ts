@@ -1,6 +1,7 @@
-import { CLOSE_UNAUTHORISED } from '@watchround/core/events';
+import { CLOSE_UNAUTHORISED, HEARTBEAT_MS } from '@watchround/core/events';
 import { memberRoutes } from '@watchround/core/routes/members';
-import { expect } from 'vitest';
+import { MINUTE } from '@watchround/core/time';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createCompany } from '../../dev/actions/accounts';
 import { sendPosition, submitClocking } from '../../dev/actions/duty';
 import { reportIncident } from '../../dev/actions/patrol';
@@ -38,6 +39,25 @@ test("a guard receives neither a colleague's position nor their incident", async
 
 test("a subscription to another company's channel is closed", async ({ server, company }) => {
   const feed = await openFeed(await createCompany(server), { companyId: company.admin.companyId });
+  expect(await feed.closeCode).toBe(CLOSE_UNAUTHORISED);
+});
+
+async function openFeedWithFakeHeartbeat(member) {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  return openFeed(member);
+}
+
+test('an idle socket receives a heartbeat', async ({ company }) => {
+  const feed = await openFeedWithFakeHeartbeat(company.guard);
+  vi.advanceTimersByTime(HEARTBEAT_MS);
+  expect(await feed.waitForEvent('heartbeat')).toEqual({ type: 'heartbeat' });
+});
+
+test('a socket is closed after its token expires', async ({ server, company }) => {
+  const feed = await openFeedWithFakeHeartbeat(company.guard);
+  await server.advanceTime(15 * MINUTE);
+  vi.advanceTimersByTime(HEARTBEAT_MS);
   expect(await feed.closeCode).toBe(CLOSE_UNAUTHORISED);
 });
 

@@ -63,11 +63,21 @@ function deliver(listeners: Iterable<Listener>, event: Envelope['event']): void 
 async function admit(runtime: Runtime, socket: WebSocket, message: string): Promise<Listener> {
   const { token, channel } = subscription.parse(JSON.parse(message));
   const claims = runtime.secrets.claimsOf(token);
-  const caller = { claims, language: 'en', address: '', clockOffsetMs: 0 } as const;
+  const caller = { claims, language: 'en', clockOffsetMs: 0 } as const;
   return asMember(runtime, caller, async ({ company, me }) => {
     if (channel !== companyChannel(company.id)) throw unauthorised();
     return { socket, companyId: company.id, me, expiresAt: claims.exp * 1000 };
   });
+}
+
+/** Each socket has its own timer: writing to all of them at once would block the event loop. */
+function startHeartbeat({ clock }: Runtime, listener: Listener): void {
+  const timer = setInterval(
+    () =>
+      deliver([listener], { type: listener.expiresAt > clock.now() ? 'heartbeat' : 'disconnect' }),
+    HEARTBEAT_MS,
+  );
+  listener.socket.once('close', () => clearInterval(timer));
 }
 
 function accept(runtime: Runtime, listeners: Listeners, socket: WebSocket): void {
@@ -80,6 +90,7 @@ function accept(runtime: Runtime, listeners: Listeners, socket: WebSocket): void
       const listener = await admit(runtime, socket, String(message));
       if (socket.readyState !== socket.OPEN) return;
       listeners.add(listener);
+      startHeartbeat(runtime, listener);
       deliver([listener], { type: 'ready' });
     } catch (error) {
       socket.close(error instanceof Refusal ? CLOSE_UNAUTHORISED : CLOSE_POLICY);
@@ -93,16 +104,6 @@ export async function mountFeed(app: FastifyInstance, runtime: Runtime): Promise
     deliver(listeners.addressedBy(envelope), envelope.event),
   );
   runtime.bus.on('gap', () => deliver(listeners.all, { type: 'ready' }));
-
-  const heartbeat = setInterval(() => {
-    const now = runtime.clock.now();
-    deliver(listeners.all, { type: 'heartbeat' });
-    deliver(
-      [...listeners.all].filter(({ expiresAt }) => expiresAt <= now),
-      { type: 'disconnect' },
-    );
-  }, HEARTBEAT_MS);
-  app.addHook('onClose', async () => clearInterval(heartbeat));
 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   app.get(FEED_PATH, { websocket: true }, (socket) => accept(runtime, listeners, socket));
