@@ -24,7 +24,6 @@ export interface Context extends Scope {
 export interface Caller {
   claims: Claims | null;
   language: Language;
-  address: string;
   /** What to add to the device's clock to get the server's. */
   clockOffsetMs: number;
 }

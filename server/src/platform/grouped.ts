@@ -1,5 +1,5 @@
 const MAX_GROUP = 100;
-const MAX_GROUPS_AT_ONCE = 2;
+const MAX_GROUPS_AT_ONCE = 3;
 
 interface Waiting<Item, Result> {
   item: Item;

@@ -22,21 +22,23 @@ const MAX_TRANSLATED_ISSUES = 100;
 const getBearerToken = ({ headers }: FastifyRequest): string =>
   headers.authorization?.slice('Bearer '.length) ?? '';
 
-function callerOf(runtime: Runtime, route: Route, request: FastifyRequest): Caller {
+function getClockOffsetMs({ clock }: Runtime, { headers }: FastifyRequest): number {
+  const deviceTime = headers[DEVICE_TIME_HEADER];
+  const offsetMs = deviceTime ? clock.now() - Date.parse(String(deviceTime)) : 0;
+  return Math.abs(offsetMs) > CLOCK_NOISE_MS ? offsetMs : 0;
+}
+
+function identifyCaller(runtime: Runtime, route: Route, request: FastifyRequest): Caller {
   const hasAccount = route.audience !== 'public' && route.audience !== 'device';
-  const offset = runtime.clock.now() - Date.parse(String(request.headers[DEVICE_TIME_HEADER]));
   return {
     claims: hasAccount ? runtime.secrets.claimsOf(getBearerToken(request)) : null,
     language: languageOf(request.headers['accept-language']),
-    get address() {
-      return request.ip;
-    },
-    clockOffsetMs: Math.abs(offset) > CLOCK_NOISE_MS ? offset : 0,
+    clockOffsetMs: getClockOffsetMs(runtime, request),
   };
 }
 
 function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
-  const caller = callerOf(runtime, route, request);
+  const caller = identifyCaller(runtime, route, request);
   const transact: Call['transact'] = (work) =>
     asMember(runtime, caller, (ctx) => {
       if (typeof route.audience !== 'string' && !hasRole(ctx.me, route.audience)) throw forbidden();

@@ -16,12 +16,12 @@ const CODES_PER_ADDRESS = 600;
 
 /** A code proves a contact for one purpose only. */
 export async function sendCode(
-  { runtime, caller }: Call,
+  { runtime, request }: Call,
   purpose: string,
   to: Contact,
   write: (code: string) => { subject: string; text: string },
 ): Promise<void> {
-  await throttle(runtime, `codes from ${caller.address}`, CODES_PER_ADDRESS, HOUR);
+  await throttle(runtime, `codes from ${request.ip}`, CODES_PER_ADDRESS, HOUR);
   await throttle(runtime, `codes to ${to.value} for ${purpose}`, CODES_PER_CONTACT, 30 * MINUTE);
   const code = randomCode(6, '0123456789');
   await outsideCompany(runtime, async ({ db, now }) => {
@@ -47,12 +47,12 @@ export async function sendCode(
 
 /** Commits by itself, so that a wrong try counts although the request is refused. */
 export async function spendCode(
-  { runtime, caller }: Call,
+  { runtime, request }: Call,
   purpose: string,
   from: Contact,
   code: string,
 ) {
-  await throttle(runtime, `tries from ${caller.address}`, 2 * CODES_PER_ADDRESS, HOUR);
+  await throttle(runtime, `tries from ${request.ip}`, 2 * CODES_PER_ADDRESS, HOUR);
   const isRight = sql<boolean>`code_hash = ${runtime.secrets.hash(from.value, code)}`;
   const tried = await outsideCompany(runtime, ({ db, now }) =>
     db

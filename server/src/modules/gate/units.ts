@@ -97,8 +97,8 @@ export const gateUnitHandlers: Handlers<typeof gateUnitRoutes> = {
     await audit(ctx, 'gateUnits.audit.revoked', { name });
   },
 
-  async pair({ runtime, caller }, { code }) {
-    await throttle(runtime, `pairing ${caller.address}`, MAX_PAIRING_ATTEMPTS_PER_HOUR, HOUR);
+  async pair({ runtime, request }, { code }) {
+    await throttle(runtime, `pairing ${request.ip}`, MAX_PAIRING_ATTEMPTS_PER_HOUR, HOUR);
     const codeHash = hashCode(runtime, code);
     const { companyId } = await outsideCompany(runtime, ({ db }) =>
       found(

@@ -31,6 +31,23 @@ test('stores a repeated point once', async ({ server, company: { guard, post } }
   expect(await listStoredTimes(server)).toEqual([START_TIME]);
 });
 
+test('drops a point from the future', async ({ server, company: { guard, post } }) => {
+  await submitClocking(guard, 'in', post);
+  await guard.call(trackRoutes.send, { points: createPoints(post, [0, 3]) });
+  expect(await listStoredTimes(server)).toEqual([START_TIME]);
+});
+
+test('requests in one commit each get their own status', async ({ company }) => {
+  const { admin, guard, secondGuard, post } = company;
+  await admin.call(memberRoutes.remove, { memberId: secondGuard.id });
+  const responses = await Promise.all(
+    [secondGuard, guard, secondGuard].map((member) =>
+      member.send(trackRoutes.send, { points: createPoints(post, [0]) }),
+    ),
+  );
+  expect(responses.map(({ statusCode }) => statusCode)).toEqual([401, 200, 401]);
+});
+
 test('stores no points without consent', async ({ server, company: { guard, post } }) => {
   await submitClocking(guard, 'in', post);
   await guard.call(memberRoutes.consent, { faceConsent: true, trackConsent: false });

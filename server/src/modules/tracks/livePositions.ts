@@ -20,8 +20,10 @@ function flushFixes(runtime: Runtime): void {
   fixesByCompany.clear();
 }
 
-export function publishFixes(runtime: Runtime, companyId: string, fixes: MemberFix[]): void {
+export function publishFix(runtime: Runtime, companyId: string, fix: MemberFix): void {
   const fixesByCompany = getPendingFixes(runtime);
   if (fixesByCompany.size === 0) setTimeout(flushFixes, PUBLISH_INTERVAL_MS, runtime);
-  fixesByCompany.set(companyId, (fixesByCompany.get(companyId) ?? []).concat(fixes));
+  const fixes = fixesByCompany.get(companyId) ?? [];
+  fixes.push(fix);
+  fixesByCompany.set(companyId, fixes);
 }
