@@ -6,6 +6,7 @@ import { createECDH, randomBytes } from 'node:crypto';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { expect, onTestFinished, vi } from 'vitest';
+import { createCompany, inviteMember } from '../../../dev/actions/accounts';
 import { raiseSos } from '../../../dev/actions/emergency';
 import { findFreePorts } from '../../../dev/server/freePorts';
 import { isProgramMissing } from '../../../test/support/programs';
@@ -112,4 +113,24 @@ test('signing out removes the subscription', async ({ server, company }) => {
   await createShift(company);
   await server.runDueJobs();
   expect(send).not.toHaveBeenCalled();
+});
+
+test('unresponsive push and mail servers do not delay escalation by SMS', async ({ server }) => {
+  const [phone, alarmCount] = ['+8613800138000', 12];
+  const admin = await createCompany(server, { contact: phone });
+  await inviteMember(admin, 'admin', 'Mia Mail');
+  const guard = await inviteMember(admin, 'guard', 'Gia Guard');
+  let unblockRequests;
+  const blockedRequest = new Promise((resolve) => (unblockRequests = resolve));
+  (await subscribeWithSpy(admin)).mockReturnValue(blockedRequest);
+  server.runtime.mailer = { send: () => blockedRequest };
+  await server.start();
+
+  for (let index = 0; index < alarmCount; index++) await raiseSos(guard);
+  await vi
+    .waitFor(
+      () => expect(server.messages.map(({ to }) => to)).toEqual(Array(alarmCount).fill(phone)),
+      20_000,
+    )
+    .finally(unblockRequests);
 });

@@ -26,6 +26,7 @@ interface PushMessage {
 
 export const pushJob: Job<{ sessionId: string; payload: PushPayload }> = {
   name: 'push.send',
+  lane: 'push',
   async run({ runtime, transact, attempt }, { sessionId, payload }) {
     const subscription = await transact(({ db }) =>
       db

@@ -6,14 +6,21 @@ import type pg from 'pg';
 import { inCompany } from './context';
 import { openPool } from './database';
 import { loggable } from './errorReplies';
-import type { Job, JobRun, QueuedJob } from './jobs';
+import type { Job, JobLane, JobRun, QueuedJob } from './jobs';
 import type { Runtime } from './runtime';
 
 const HEARTBEAT_INTERVAL_MS = 3 * SECOND;
 const RESTART_DELAY_MS = SECOND;
-// Most light jobs wait for a mail, SMS or push server.
-const LIGHT_CONCURRENCY = 10;
-const HEAVY_CONCURRENCY = 2;
+// Each lane holds one of these connections to listen for new jobs.
+const POOL_SIZE = 10;
+
+const concurrencyByLane: Record<JobLane, number> = {
+  default: 4,
+  heavy: 2,
+  push: 10,
+  email: 5,
+  phone: 5,
+};
 
 export function runJob(runtime: Runtime, job: Job, queued: QueuedJob, attempt: number) {
   const { companyId, dueAt, payload } = queued;
@@ -66,7 +73,7 @@ class RunnerSupervisor {
   private readonly timer = setInterval(() => this.reportRunners(), HEARTBEAT_INTERVAL_MS);
 
   constructor(private readonly runtime: Runtime) {
-    this.pool = openPool(runtime.settings.DATABASE_URL, 8, runtime.log);
+    this.pool = openPool(runtime.settings.DATABASE_URL, POOL_SIZE, runtime.log);
   }
 
   startRunner(jobs: Job[], concurrency: number): void {
@@ -136,13 +143,10 @@ class RunnerSupervisor {
 /** Runs queued jobs until the returned function is called. */
 export function startJobs(runtime: Runtime, jobs: Job[]): () => Promise<void> {
   const supervisor = new RunnerSupervisor(runtime);
-  supervisor.startRunner(
-    jobs.filter((job) => !job.heavy),
-    LIGHT_CONCURRENCY,
-  );
-  supervisor.startRunner(
-    jobs.filter((job) => job.heavy),
-    HEAVY_CONCURRENCY,
-  );
+  for (const [lane, concurrency] of Object.entries(concurrencyByLane))
+    supervisor.startRunner(
+      jobs.filter((job) => (job.heavy ? 'heavy' : (job.lane ?? 'default')) === lane),
+      concurrency,
+    );
   return () => supervisor.stop();
 }

@@ -12,12 +12,16 @@ export interface JobRun {
   transact<T>(work: (ctx: Context) => Promise<T>): Promise<T>;
 }
 
+/** Each lane has its own workers, so that slow work or an unresponsive service delays no other lane. */
+export type JobLane = 'default' | 'heavy' | 'push' | 'email' | 'phone';
+
 /** A job is retried when it throws and may run twice after a crash, so it first checks its record. */
 export interface Job<Payload extends object = never> {
   /** Stored with queued jobs, so a released name must keep working. */
   name: string;
   /** Slow work has its own workers, so that it never delays an alarm. */
   heavy?: boolean;
+  lane?: JobLane;
   run(job: JobRun, payload: Payload): Promise<unknown>;
 }
 

@@ -19,10 +19,10 @@ export const emergencyAreaHandlers = {
 };
 
 export const emergencyAreaJobs: Job[] = [
-  alarmAlertJob,
+  ...Object.values(alarmAlertJob),
   checkCallJob,
   escalationJob,
   pushJob,
   recallJob,
-  responderAlertJob,
+  ...Object.values(responderAlertJob),
 ];

@@ -20,13 +20,18 @@ interface Alert {
   retryCount: number;
 }
 
+type AlertPredicate = (ctx: Context, alert: Alert) => Promise<boolean>;
+type AlertJobs = Record<Contact['kind'], Job<Alert>>;
+
 /** A job that sends one SMS or mail while `isUnanswered`, records the result, and retries a failure. */
-export function createAlertJob(
+function createChannelJob(
   name: string,
-  isUnanswered: (ctx: Context, alert: Alert) => Promise<boolean>,
+  lane: Contact['kind'],
+  isUnanswered: AlertPredicate,
 ): Job<Alert> {
   return {
     name,
+    lane,
     async run({ runtime, transact }, alert) {
       if (!(await transact((ctx) => isUnanswered(ctx, alert)))) return;
       const { recordId, memberId, letter, retryCount } = alert;
@@ -54,10 +59,15 @@ export function createAlertJob(
   };
 }
 
+export const createAlertJob = (name: string, isUnanswered: AlertPredicate): AlertJobs => ({
+  email: createChannelJob(`${name}.email`, 'email', isUnanswered),
+  phone: createChannelJob(`${name}.phone`, 'phone', isUnanswered),
+});
+
 /** Queues `message` to each contact of `member` that this server can reach. */
 export async function enqueueAlerts(
   ctx: Context,
-  job: Job<Alert>,
+  jobs: AlertJobs,
   recordId: string,
   member: Selectable<Tables['members']>,
   message: Message,
@@ -65,7 +75,7 @@ export async function enqueueAlerts(
   const subject = translator(member.language)(message.text, message.params);
   const text = `${subject}\n${getAppUrl(ctx.runtime, message.link)}`;
   for (const to of reachableContacts(ctx.runtime, member)) {
-    await enqueue(ctx, job, {
+    await enqueue(ctx, jobs[to.kind], {
       recordId,
       memberId: member.id,
       letter: { to, subject, text },

@@ -58,5 +58,6 @@ export async function sendLetter({ mailer, sms }: Runtime, { to, subject, text }
 
 export const letterJob: Job<Letter> = {
   name: 'auth.letter',
+  lane: 'email',
   run: ({ runtime }, letter) => sendLetter(runtime, letter),
 };

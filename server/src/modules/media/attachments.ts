@@ -92,6 +92,7 @@ export const bytesOf = async (file: StoredFile): Promise<Buffer> => buffer(await
 
 export const eraseFileJob: Job<{ key: string }> = {
   name: 'media.erase',
+  lane: 'heavy',
   run: ({ runtime }, { key }) => runtime.mediaStore.remove(key),
 };
 
