@@ -4,7 +4,7 @@ import type { ComponentProps, ComponentType } from 'react';
 import { services, type AppServices } from './appServices';
 import { startCrashReports } from './services/crashReports';
 import { startLifecycle } from './services/lifecycle';
-import { recordFixes } from './services/tracking';
+import { recordBackgroundFixes } from './services/tracking';
 
 export function createApp(
   routes: ComponentProps<typeof ExpoRoot>['context'],
@@ -16,7 +16,9 @@ export function createApp(
   startCrashReports();
 
   const restored = startLifecycle();
-  services.position.background?.onFixes((fixes) => restored.then(() => recordFixes(fixes)));
+  services.position.background?.onFixes((fixes) =>
+    restored.then(() => recordBackgroundFixes(fixes)),
+  );
 
   return function App() {
     return <ExpoRoot context={routes} />;

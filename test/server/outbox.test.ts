@@ -22,12 +22,12 @@ function createStorage() {
 }
 
 /** `network` is `online`, `offline`, `lostReply` (the server commits, the reply is lost) or `serverError`. */
-function createDevice(network = 'offline') {
-  const storage = createStorage();
+function createDevice(network = 'offline', storage = createStorage()) {
   const device = {
     network,
     received: [],
     refusedIds: [],
+    unansweredIds: [],
     items: [],
     outbox: undefined,
     restartApp,
@@ -37,6 +37,7 @@ function createDevice(network = 'offline') {
     if (device.network === 'offline') throw new RequestFailure('offline');
     if (device.network === 'serverError') throw new RequestFailure('server error', 500);
     if (device.refusedIds.includes(item.id)) throw new RequestFailure('Not allowed', 422);
+    if (device.unansweredIds.includes(item.id)) throw new RequestFailure('timeout');
     device.received.push(item);
     if (device.network === 'lostReply') throw new RequestFailure('timeout');
   }
@@ -134,6 +135,38 @@ test('a retry sends a refused item', async () => {
   await device.outbox.retry('report');
   await flushPromises();
   expect(getReceivedIds(device)).toEqual(['report']);
+});
+
+test('a new track point retries the earlier ones without a timer', async () => {
+  const device = await createDevice();
+  await device.outbox.addTrackPoint({ at: toInstant(0) }, []);
+  await flushPromises();
+  device.network = 'online';
+  await device.outbox.addTrackPoint({ at: toInstant(30 * SECOND) }, []);
+  await flushPromises();
+  expect(device.received[0].request.body.points).toHaveLength(2);
+});
+
+test('an upload that never gets a response does not block other media or tracks', async () => {
+  const device = await createDevice('online');
+  device.unansweredIds = ['video'];
+  await device.outbox.add([
+    createItem('video', 'media'),
+    createItem('photo', 'media'),
+    createItem('track', 'track'),
+  ]);
+  await flushPromises();
+  expect(getReceivedIds(device)).toEqual(['photo', 'track']);
+});
+
+test('an upload that another browser tab has delivered is not shown as refused', async () => {
+  const storage = createStorage();
+  const firstTab = await createDevice('offline', storage);
+  await firstTab.outbox.add([createItem('photo', 'media')]);
+  await createDevice('online', storage);
+  firstTab.refusedIds = ['photo'];
+  await reconnectDevice(firstTab);
+  expect(firstTab.items).toEqual([]);
 });
 
 test('delivers every item after its dependency, under any sequence of faults and restarts', async () => {

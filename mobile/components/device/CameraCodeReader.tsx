@@ -1,11 +1,9 @@
-import { CameraView } from 'expo-camera';
 import { useEffect, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import type { CodeReaderProps } from '@/lib/appServices';
 import { useText } from '@/lib/hooks/useText';
 import { prepareQrDecoder } from '@/lib/services/qrDecoder';
+import { CameraPreview } from './CameraPreview';
 import { PermissionGate } from './PermissionGate';
-import { Viewfinder } from './Viewfinder';
 
 prepareQrDecoder();
 
@@ -18,15 +16,14 @@ export function CameraCodeReader({ onCode, isTorchOn }: CodeReaderProps) {
   });
   return (
     <PermissionGate kind="camera">
-      <Viewfinder shape="square" hint={t('device.scanHint')}>
-        <CameraView
-          style={StyleSheet.absoluteFill}
-          facing="back"
-          enableTorch={isTorchOn}
-          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
-          onBarcodeScanned={({ data }) => latestOnCode.current(data)}
-        />
-      </Viewfinder>
+      <CameraPreview
+        frameShape="square"
+        hint={t('device.scanHint')}
+        facing="back"
+        enableTorch={isTorchOn}
+        barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+        onBarcodeScanned={({ data }) => latestOnCode.current(data)}
+      />
     </PermissionGate>
   );
 }

@@ -1,13 +1,12 @@
-import { CameraView, type CameraType } from 'expo-camera';
+import type { CameraType, CameraView } from 'expo-camera';
 import { useRef, useState, type RefObject } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FullScreenDialog } from '@/components/ui/Dialog';
 import { ActionBar } from '@/components/ui/Screen';
 import { useText } from '@/lib/hooks/useText';
-import { keepPhoto } from '@/lib/services/photos';
+import { storePhoto } from '@/lib/services/photos';
+import { CameraPreview } from './CameraPreview';
 import { PermissionGate } from './PermissionGate';
-import { Viewfinder } from './Viewfinder';
 
 const SELFIE_PIXELS = 720;
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
@@ -43,21 +42,20 @@ export function SelfieDialog({ title, facing = 'front', onCapture, onClose }: Pr
   async function capturePhoto(): Promise<void> {
     const picture = await takePicture(camera);
     if (!picture) throw new Error(t('device.captureFailed'));
-    await onCapture(await keepPhoto(picture.uri, SELFIE_PIXELS));
+    await onCapture(await storePhoto(picture.uri, SELFIE_PIXELS));
     onClose();
   }
 
   return (
     <FullScreenDialog title={title} onClose={onClose}>
       <PermissionGate kind="camera">
-        <Viewfinder shape="oval" hint={t('device.selfieHint')}>
-          <CameraView
-            ref={camera}
-            style={StyleSheet.absoluteFill}
-            facing={facing}
-            onCameraReady={() => setIsReady(true)}
-          />
-        </Viewfinder>
+        <CameraPreview
+          ref={camera}
+          frameShape="oval"
+          hint={t('device.selfieHint')}
+          facing={facing}
+          onCameraReady={() => setIsReady(true)}
+        />
         <ActionBar>
           <Button
             kind="main"

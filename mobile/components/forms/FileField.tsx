@@ -1,66 +1,112 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { useText } from '@/lib/hooks/useText';
 import { pickDocument, type DocumentKind, type PickedDocument } from '@/lib/services/documents';
 import { discardFile } from '@/lib/services/files';
 import { uploadFile, useUploadProgress } from '@/lib/services/uploads';
-import { holdSubmit } from '@/lib/stores/unfinishedInput';
+import { delaySubmitUntil } from '@/lib/stores/unfinishedInput';
 import { Field, FieldError, type FieldProps } from './Field';
 
-/** Uploads the chosen file at once, and holds its media id. A failed upload offers a retry. */
+/** An upload that is running, or has failed with `errorMessage`. */
+interface PendingUpload {
+  document: PickedDocument;
+  /** The field's value before the file was chosen. */
+  previousValue: string | null;
+  errorMessage?: string;
+}
+
+/** Deletes the local copy of `document` when it unmounts. */
+function PendingFileRow({ document: { id, name } }: { document: PickedDocument }) {
+  const progress = useUploadProgress((progressById) => progressById[id]);
+  useEffect(() => () => void discardFile(id), [id]);
+  return (
+    <StatusRow
+      icon="cloud-upload"
+      text={name}
+      detail={progress === undefined ? undefined : `${Math.round(100 * progress)}%`}
+    />
+  );
+}
+
+interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
+  kind: DocumentKind;
+  /** Called once the chosen file has been uploaded. */
+  onPick?(fileName: string): void;
+}
+
+/** Uploads the chosen file at once, and holds its media id. A failed upload can be retried or undone. */
 export function FileField<Values extends FieldValues, Parsed>({
   kind,
   onPick,
   ...props
-}: FieldProps<Values, Parsed> & { kind: DocumentKind; onPick?(fileName: string): void }) {
+}: Props<Values, Parsed>) {
   const t = useText();
-  const { field } = useController(props);
-  const [file, setFile] = useState<PickedDocument>();
-  const [errorMessage, setErrorMessage] = useState<string>();
-  const progress = useUploadProgress((progressById) => file && progressById[file.id]);
+  const { value, onChange } = useController(props).field;
+  const [uploadedName, setUploadedName] = useState<string>();
+  const [pending, setPending] = useState<PendingUpload>();
 
-  async function uploadDocument(document: PickedDocument): Promise<void> {
-    setErrorMessage(undefined);
-    const upload = uploadFile(document).then(
-      () => {
-        field.onChange(document.id);
-        return discardFile(document.id);
-      },
-      (error: Error) => setErrorMessage(error.message),
-    );
-    await upload.finally(holdSubmit(() => upload));
+  async function uploadDocument({ document, previousValue }: PendingUpload): Promise<void> {
+    setPending({ document, previousValue });
+    try {
+      await uploadFile(document);
+    } catch (error) {
+      return setPending({ document, previousValue, errorMessage: (error as Error).message });
+    }
+    onChange(document.id);
+    onPick?.(document.name);
+    setUploadedName(document.name);
+    setPending(undefined);
   }
 
   async function chooseFile(): Promise<void> {
     const document = await pickDocument(kind);
     if (!document) return;
-    if (file) await discardFile(file.id);
-    setFile(document);
-    // Invalid until the upload succeeds, so that the form cannot save the previous file instead.
-    field.onChange('');
-    onPick?.(document.name);
-    await uploadDocument(document);
+    const previousValue = pending ? pending.previousValue : value;
+    // Invalid until the upload succeeds, so that the form cannot save the previous file unnoticed.
+    onChange('');
+    await delaySubmitUntil(uploadDocument({ document, previousValue }));
+  }
+
+  function restoreValue({ previousValue }: PendingUpload): void {
+    onChange(previousValue);
+    setPending(undefined);
   }
 
   return (
     <Field {...props}>
       {() => (
-        <>
-          {!!(file || field.value) && (
-            <StatusRow
-              icon="description"
-              text={file?.name ?? t(`media.kind.${kind}`)}
-              detail={progress === undefined ? undefined : `${Math.round(100 * progress)}%`}
-            />
+        <Column gap="small">
+          {pending && <PendingFileRow document={pending.document} />}
+          {!!value && (
+            <StatusRow icon="description" text={uploadedName ?? t(`media.kind.${kind}`)} />
           )}
-          <FieldError message={errorMessage} />
-          {file && !!errorMessage && (
-            <Button icon="refresh" label={t('common.retry')} onPress={() => uploadDocument(file)} />
+          <FieldError message={pending?.errorMessage} />
+          {!!pending?.errorMessage && (
+            <Row wrap>
+              <Button
+                grow
+                icon="refresh"
+                label={t('common.retry')}
+                onPress={() => delaySubmitUntil(uploadDocument(pending))}
+              />
+              <Button
+                grow
+                icon="undo"
+                label={t(pending.previousValue ? 'media.keepPreviousFile' : 'common.remove')}
+                onPress={() => restoreValue(pending)}
+              />
+            </Row>
           )}
-          <Button icon="upload-file" label={t('media.chooseFile')} onPress={chooseFile} />
-        </>
+          <Button
+            icon="upload-file"
+            label={t('media.chooseFile')}
+            disabled={pending && !pending.errorMessage}
+            onPress={chooseFile}
+          />
+        </Column>
       )}
     </Field>
   );

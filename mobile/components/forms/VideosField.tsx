@@ -1,38 +1,38 @@
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
-import { StatusRow } from '@/components/ui/StatusRow';
+import { RemovableRow } from '@/components/ui/RemovableRow';
 import { useText } from '@/lib/hooks/useText';
-import { discardFile } from '@/lib/services/files';
+import { storeFile } from '@/lib/services/files';
 import { chooseVideo, recordVideo } from '@/lib/services/videos';
-import { Field, type FieldProps } from './Field';
+import { delaySubmitUntil } from '@/lib/stores/unfinishedInput';
+import { Field } from './Field';
+import { useMediaIds, type MediaFieldProps } from './useMediaIds';
 
 /** Holds the media ids of videos stored on the device. */
-export function VideosField<Values extends FieldValues, Parsed>({
-  maxCount,
-  ...props
-}: FieldProps<Values, Parsed> & { maxCount: number }) {
+export function VideosField<Values extends FieldValues, Parsed>(
+  props: MediaFieldProps<Values, Parsed>,
+) {
   const t = useText();
-  const { value, onChange } = useController(props).field;
-  const mediaIds: string[] = value ?? [];
-  const addVideo = (mediaId: string | null) => mediaId && onChange([...mediaIds, mediaId]);
-  const removeVideo = (mediaId: string) =>
-    discardFile(mediaId).then(() => onChange(mediaIds.filter((id) => id !== mediaId)));
+  const { mediaIds, remainingCount, countedLabel, addMedia, removeMedia } = useMediaIds(props);
+
+  async function addVideo(uri: string | undefined): Promise<void> {
+    if (uri) await delaySubmitUntil(storeFile(uri).then((id) => addMedia([id])));
+  }
+
   return (
-    <Field {...props} label={`${props.label} (${mediaIds.length}/${maxCount})`}>
+    <Field {...props} label={countedLabel}>
       {() => (
         <Column gap="small">
-          {mediaIds.map((mediaId, index) => (
-            <StatusRow key={mediaId} icon="movie" text={`${t('media.kind.video')} ${index + 1}`}>
-              <IconButton
-                icon="close"
-                label={t('common.remove')}
-                onPress={() => removeVideo(mediaId)}
-              />
-            </StatusRow>
+          {mediaIds.map((id, index) => (
+            <RemovableRow
+              key={id}
+              icon="movie"
+              name={`${t('media.kind.video')} ${index + 1}`}
+              onRemove={() => removeMedia(id)}
+            />
           ))}
-          {mediaIds.length < maxCount && (
+          {remainingCount > 0 && (
             <Row wrap>
               <Button
                 grow

@@ -1,26 +1,28 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Caption } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, themed } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/useAction';
 import { useText } from '@/lib/hooks/useText';
-import { choosePhotos, keepPhoto, takePhoto } from '@/lib/services/photos';
-import { holdSubmit } from '@/lib/stores/unfinishedInput';
+import { announceFailure } from '@/lib/services/outcome';
+import { choosePhotos, recoverPhotos, storePhoto, takePhoto } from '@/lib/services/photos';
+import { delaySubmitUntil } from '@/lib/stores/unfinishedInput';
 import { PHOTO_TILE_SIZE } from './PhotoTile';
 
-const photoSources = [
-  { icon: 'add-a-photo', label: 'media.takePhoto', pickUris: takePhoto },
-  { icon: 'photo-library', label: 'media.choosePhotos', pickUris: choosePhotos },
-] as const;
-
 interface Props {
+  /** Tells this field from the screen's other photo fields. */
+  fieldName?: string;
   maxCount: number;
   onAdd(mediaIds: string[]): unknown;
 }
 
-export function AddPhotoButtons({ maxCount, onAdd }: Props) {
+export function AddPhotoButtons({ fieldName = '', maxCount, onAdd }: Props) {
   const t = useText();
   const styles = useStyles();
+  // In state, because the pathname changes when another screen covers this one.
+  const [fieldKey] = useState(`${usePathname()}#${fieldName}`);
 
   /** Adds the readable photos before it reports an unreadable or surplus one. */
   async function storePhotos(uris: string[]): Promise<void> {
@@ -28,7 +30,7 @@ export function AddPhotoButtons({ maxCount, onAdd }: Props) {
     let failure =
       uris.length > maxCount ? new Error(t('media.surplusPhotos', { count: maxCount })) : undefined;
     for (const uri of uris.slice(0, maxCount))
-      await keepPhoto(uri).then(
+      await storePhoto(uri).then(
         (id) => mediaIds.push(id),
         (error) => (failure = error),
       );
@@ -36,15 +38,23 @@ export function AddPhotoButtons({ maxCount, onAdd }: Props) {
     if (failure) throw failure;
   }
 
-  const { runAction, isPending } = useAction(
-    async (pickUris: (maxCount: number) => Promise<string[]>) => {
-      const storing = storePhotos(await pickUris(maxCount));
-      await storing.finally(holdSubmit(() => storing));
-    },
+  const { runAction, isPending } = useAction(async (pickUris: () => Promise<string[]>) =>
+    delaySubmitUntil(storePhotos(await pickUris())),
   );
 
+  const storeRecoveredPhotos = useEffectEvent(storePhotos);
+  useEffect(() => {
+    recoverPhotos(fieldKey)
+      .then((uris) => storeRecoveredPhotos(uris))
+      .catch(announceFailure);
+  }, [fieldKey]);
+
   if (maxCount <= 0) return null;
-  return photoSources.map(({ icon, label, pickUris }) => (
+  const sources = [
+    { icon: 'add-a-photo', label: 'media.takePhoto', pickUris: () => takePhoto(fieldKey) },
+    { icon: 'photo-library', label: 'media.choosePhotos', pickUris: () => choosePhotos(maxCount) },
+  ] as const;
+  return sources.map(({ icon, label, pickUris }) => (
     <Touchable
       key={icon}
       disabled={isPending}
@@ -59,11 +69,11 @@ export function AddPhotoButtons({ maxCount, onAdd }: Props) {
 
 const useStyles = themed((colours) => ({
   button: {
-    width: PHOTO_TILE_SIZE,
+    minWidth: PHOTO_TILE_SIZE,
     minHeight: PHOTO_TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: space.tight,
+    padding: space.small,
     borderRadius: radius.card,
     borderWidth: 1.5,
     borderStyle: 'dashed',

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Pdf from 'react-native-pdf';
+import { LoadingIndicator } from '@/components/ui/QueryView';
 
 export interface PdfViewProps {
   uri: string;
@@ -8,7 +9,15 @@ export interface PdfViewProps {
 
 /** Fills its parent. */
 export function PdfView({ uri, onError }: PdfViewProps) {
-  return <Pdf source={{ uri }} trustAllCerts={false} onError={onError} style={styles.fill} />;
+  return (
+    <Pdf
+      source={{ uri }}
+      trustAllCerts={false}
+      renderActivityIndicator={() => <LoadingIndicator />}
+      onError={onError}
+      style={styles.fill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -5,7 +5,7 @@ import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { services } from '@/lib/appServices';
-import { registerPush, usePushStatus } from '@/lib/hooks/usePush';
+import { enablePush, usePushStatus } from '@/lib/hooks/usePush';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
@@ -22,7 +22,7 @@ export function NotificationsCard() {
         text={t(`push.status.${status}`)}
       />
       {(status === 'off' || status === 'noDistributor') && (
-        <Button kind="filled" label={t('push.enable')} onPress={() => registerPush(true)} />
+        <Button kind="filled" label={t('push.enable')} onPress={enablePush} />
       )}
       {status === 'blocked' && (
         <Button label={t('device.openSettings')} onPress={openDeviceSettings} />

@@ -10,14 +10,15 @@ import { ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { OverlayContext } from '@/components/ui/OverlayHost';
 import { QueryView } from '@/components/ui/QueryView';
 import { ShellContext } from '@/components/ui/ScreenHeader';
-import { useDutyPrefetch } from '@/lib/hooks/useDutyPrefetch';
+import { useDutySync } from '@/lib/hooks/useDutySync';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { ProfileContext } from '@/lib/hooks/useMe';
 import { useNotices } from '@/lib/hooks/useNotices';
-import { useOfficePrefetch } from '@/lib/hooks/useOfficePrefetch';
+import { useOfflinePrefetch } from '@/lib/hooks/useOfflinePrefetch';
 import { useProfile } from '@/lib/hooks/useProfile';
 import { usePush } from '@/lib/hooks/usePush';
-import { usePlansPrefetch, useSiren } from '@/lib/hooks/useRingingAlarms';
+import { useSiren } from '@/lib/hooks/useRingingAlarms';
+import { useOfflineRoundReminder } from '@/lib/hooks/useRounds';
 import { SectionGate } from './RoleGate';
 import { Sidebar } from './Sidebar';
 
@@ -40,9 +41,9 @@ const dialogOverlay = (
 /** Hooks that run on every screen. A separate component, so that their updates render nothing else. */
 function BackgroundHooks() {
   useNotices();
-  useDutyPrefetch();
-  useOfficePrefetch();
-  usePlansPrefetch();
+  useDutySync();
+  useOfflinePrefetch();
+  useOfflineRoundReminder();
   usePush();
   useSiren();
   useVolumeKeySos();

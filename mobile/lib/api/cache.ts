@@ -4,6 +4,7 @@ import { QueryClient, type Query } from '@tanstack/react-query';
 import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
 import { DAY, SECOND } from '@watchround/core/time';
 import type { Topic } from '@watchround/core/topics';
+import { RequestFailure } from './failure';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -71,4 +72,11 @@ export async function refreshReads(topics?: readonly Topic[]): Promise<void> {
   // A read under way may have begun before the change. Cancelling it would starve a slow network.
   if (queryClient.isFetching({ predicate }) > 0) await refetch();
   await refetch();
+}
+
+/** Refetches the mounted reads that had a transient failure. */
+export function retryFailedReads(): Promise<void> {
+  const predicate = ({ state: { error } }: Query) =>
+    error instanceof RequestFailure && !error.isRefusal;
+  return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
 }

@@ -3,9 +3,9 @@ import { SECOND } from '@watchround/core/time';
 import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { setRecordingAllowed } from '@/lib/services/audioMode';
-import { keepFile } from '@/lib/services/files';
+import { storeFile } from '@/lib/services/files';
 import { announceFailure } from '@/lib/services/outcome';
-import { holdSubmit } from '@/lib/stores/unfinishedInput';
+import { delaySubmitUntil, registerUnfinishedInput } from '@/lib/stores/unfinishedInput';
 import { serverTime } from '@/lib/utils/clock';
 
 // The low-quality preset records AMR on Android, which browsers cannot play.
@@ -30,21 +30,26 @@ export function useClipRecorder(onClip: (mediaId: string) => void): ClipRecorder
     setStartedAt(serverTime());
   }
 
-  async function stopRecording(): Promise<void> {
+  async function storeRecording(): Promise<void> {
     setStartedAt(null);
     await recorder.stop();
     await setRecordingAllowed(false);
-    if (recorder.uri) onClip(await keepFile(recorder.uri));
+    if (recorder.uri) onClip(await storeFile(recorder.uri));
   }
 
-  const finishRecording = useEffectEvent(() => stopRecording().catch(announceFailure));
+  const stopRecording = () => delaySubmitUntil(storeRecording());
+
+  const finishRecording = useEffectEvent(stopRecording);
   useEffect(() => {
     if (!startedAt) return;
-    const timer = setTimeout(() => finishRecording(), MAX_CLIP_SECONDS * SECOND);
-    const releaseSubmit = holdSubmit(() => finishRecording());
+    const timer = setTimeout(
+      () => finishRecording().catch(announceFailure),
+      MAX_CLIP_SECONDS * SECOND,
+    );
+    const unregisterInput = registerUnfinishedInput(() => finishRecording());
     return () => {
       clearTimeout(timer);
-      releaseSubmit();
+      unregisterInput();
     };
   }, [startedAt]);
 

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { fileUri } from '@/lib/services/files';
+import { getFileUri } from '@/lib/services/files';
 
 /** The local URI of a file that has not been uploaded yet. */
 export function useFileUri(mediaId: string): string | undefined {
   const [uri, setUri] = useState<string>();
-  useEffect(() => void fileUri(mediaId).then(setUri), [mediaId]);
+  useEffect(() => void getFileUri(mediaId).then(setUri), [mediaId]);
   return uri;
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import type { Permission, PermissionState } from '@/lib/appServices';
+import { onForeground } from '@/lib/utils/appState';
 
 /** `state` is null until the first check, and is checked again when the app returns from Settings. */
 export function usePermission(permission: Permission): {
@@ -12,11 +12,7 @@ export function usePermission(permission: Permission): {
   useEffect(() => {
     const checkPermission = () => void permission.check().then(setState);
     checkPermission();
-    const subscription = AppState.addEventListener(
-      'change',
-      (status) => status === 'active' && checkPermission(),
-    );
-    return () => subscription.remove();
+    return onForeground(checkPermission);
   }, [permission]);
 
   const requestPermission = useCallback(async () => {

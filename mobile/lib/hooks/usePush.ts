@@ -6,28 +6,47 @@ import { refreshReads } from '@/lib/api/cache';
 import { services } from '@/lib/appServices';
 import { onFeed } from '@/lib/services/feed';
 import type { PushStatus } from '@/lib/services/pushService';
+import { onForeground } from '@/lib/utils/appState';
+import { createSerialQueue } from '@/lib/utils/serialQueue';
 
 /** Null until a registration attempt has reached the server. */
 export const usePushStatus = create<PushStatus | null>(() => null);
 
-export async function registerPush(mayPrompt: boolean): Promise<void> {
-  usePushStatus.setState(await services.push.register({ mayPrompt }));
+const runSerially = createSerialQueue();
+
+async function updateRegistration(mayPrompt: boolean): Promise<void> {
+  const previousStatus = usePushStatus.getState();
+  if (previousStatus === 'on' || previousStatus === 'unavailable') return;
+  const status = await services.push.register({ mayPrompt });
+  // Without a prompt, Android reports a denied permission as `off`.
+  if (previousStatus !== 'blocked' || status !== 'off') usePushStatus.setState(status);
+}
+
+export const enablePush = (): Promise<void> => runSerially(() => updateRegistration(true));
+
+/** Prompts only at the first attempt, and never in a browser, which requires a click for that. */
+function registerInBackground(): void {
+  runSerially(() =>
+    updateRegistration(Platform.OS !== 'web' && usePushStatus.getState() === null),
+  ).catch(() => {
+    // The next connection retries.
+  });
 }
 
 /** Registers this device while a member is signed in, and opens tapped notifications. */
 export function usePush(): void {
   useEffect(() => {
-    // Browsers allow the prompt only after a click. A failure is retried at the next connection.
-    const stopRegistering = onFeed(
-      'ready',
-      () => usePushStatus.getState() ?? registerPush(Platform.OS !== 'web').catch(() => {}),
-    );
-    const stopListening = services.push.onMessage(({ openedLink }) =>
-      openedLink ? router.navigate(openedLink) : refreshReads(['alarms', 'emergencies', 'inbox']),
-    );
+    registerInBackground();
+    const unsubscribers = [
+      onFeed('ready', registerInBackground),
+      // The user may have granted the permission or installed a distributor.
+      onForeground(registerInBackground),
+      services.push.onMessage(({ openedLink }) =>
+        openedLink ? router.navigate(openedLink) : refreshReads(['alarms', 'emergencies', 'inbox']),
+      ),
+    ];
     return () => {
-      stopRegistering();
-      stopListening();
+      for (const unsubscribe of unsubscribers) unsubscribe();
       usePushStatus.setState(null, true);
     };
   }, []);

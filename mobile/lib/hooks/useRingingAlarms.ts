@@ -1,6 +1,5 @@
-import { fieldStaff, overseers } from '@watchround/core/roles';
+import { overseers } from '@watchround/core/roles';
 import { alarmRoutes, type Alarm } from '@watchround/core/routes/alarms';
-import { planRoutes } from '@watchround/core/routes/plans';
 import { useEffect } from 'react';
 import { useRecentItems } from '@/lib/services/outbox/queue';
 import { startSiren } from '@/lib/services/siren';
@@ -29,9 +28,4 @@ export function useSiren(): void {
   const isCalled = useAssignments().data?.some(({ state }) => state === 'called');
   const shouldSound = useDueCheckCall() !== null || hasAlarm || isCalled;
   useEffect(() => (shouldSound ? startSiren() : undefined), [shouldSound]);
-}
-
-/** Keeps the plans' steps and contacts in the offline cache. */
-export function usePlansPrefetch(): void {
-  useRead(planRoutes.list, useHasRole(fieldStaff) ? {} : null);
 }

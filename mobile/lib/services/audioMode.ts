@@ -18,6 +18,8 @@ export async function applyAudioMode(): Promise<void> {
   await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
+    // Otherwise Android pauses the siren for good once a video or music takes the audio focus.
+    interruptionMode: 'mixWithOthers',
     allowsRecording,
   });
 }

@@ -1,8 +1,9 @@
 import { toRequest, type Input, type Route } from '@watchround/core/route';
 import type { Attachment } from '@watchround/core/routes/media';
 import { client, serverUrl } from '@/lib/api/client';
+import { sanitizeFileName } from '@/lib/utils/fileName';
 import { translate } from '@/lib/utils/text';
-import { offerFile } from './files';
+import { exportFile } from './exportFile';
 
 export const mediaUri = ({ url }: Attachment): string | undefined =>
   url ? serverUrl() + url : undefined;
@@ -17,7 +18,7 @@ async function saveResponse(url: string, fileName: string): Promise<void> {
         ? JSON.parse(new TextDecoder().decode(bytes))
         : bytes,
   });
-  await offerFile(fileName.replace(/[\\/:*?"<>|%#]/g, ' '), data, String(headers['content-type']));
+  exportFile(sanitizeFileName(fileName), data, String(headers['content-type']));
 }
 
 /** Saves or shares the response of a route whose path ends in a file extension. */

@@ -2,77 +2,81 @@ import { authRoutes, type Claims } from '@watchround/core/routes/auth';
 import { i18n, languageOf } from '@watchround/core/translate';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { openCache } from '@/lib/api/cache';
 import { request } from '@/lib/api/client';
 import { services } from '@/lib/appServices';
-import { openShelf } from '@/lib/stores/memberStore';
+import { setActiveCall } from '@/lib/stores/callStore';
+import { loadMemberStorage } from '@/lib/stores/memberStore';
 import { claimsOf, saveSession, storedSession, useSession } from '@/lib/stores/sessionStore';
-import { inTurn } from '@/lib/utils/inTurn';
+import { onForeground } from '@/lib/utils/appState';
+import { createSerialQueue } from '@/lib/utils/serialQueue';
 import { FeedConnection, onFeed } from './feed';
-import { keepReadsLive } from './liveReads';
+import { startLiveReads } from './liveReads';
 import { onNetworkChange } from './network';
-import { openOutbox } from './outbox/queue';
+import { closeOutbox, openOutbox } from './outbox/queue';
 import { startTracking } from './tracking';
 
 type Stage = 'loading' | 'signedOut' | 'noCompany' | 'member';
-type Stop = () => unknown;
 
 export const useStage = create<Stage>(() => 'loading');
 
-/** Starts all that runs for a signed-in member, and gives the one function that stops it all. */
-async function openMember(member: NonNullable<Claims['member']>): Promise<Stop> {
-  await openShelf(member.id);
+/** Starts everything that runs for a signed-in member. Returns the function that stops it all. */
+async function startMemberServices(
+  member: NonNullable<Claims['member']>,
+): Promise<() => Promise<void>> {
+  await loadMemberStorage(member.id);
   // A new version may expect other shapes than the cached ones.
   const closeCache = await openCache(`${member.id} ${Constants.expoConfig?.version}`);
   const outbox = await openOutbox(member.id);
   const feed = new FeedConnection(member.companyId);
-  const wake = () => {
+  const retryConnections = () => {
     feed.wake();
     outbox.wake();
   };
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && wake());
-  const stops: Stop[] = [
-    () => outbox.close(),
-    onNetworkChange((isConnected) => (isConnected ? wake() : feed.drop())),
-    onFeed('ready', wake),
-    () => foreground.remove(),
-    () => feed.close(),
-    startTracking(),
-    // The server drops the subscription with the session, so a failure here is harmless.
-    () => void services.push.unregister().catch(() => {}),
-    closeCache,
-    () => openShelf(null),
-    () => saveSession({ profile: null }),
+  const unsubscribers = [
+    onNetworkChange((isConnected) => (isConnected ? retryConnections() : feed.drop())),
+    onFeed('ready', retryConnections),
+    onForeground(retryConnections),
   ];
+  const stopTracking = startTracking();
+
   return async () => {
-    for (const stop of stops) await stop();
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    closeOutbox();
+    feed.close();
+    setActiveCall(null);
+    await stopTracking();
+    // The server drops the subscription with the session, so a failure here is harmless.
+    services.push.unregister().catch(() => {});
+    await closeCache();
+    await loadMemberStorage(null);
+    await saveSession({ profile: null });
   };
 }
 
-let open: { memberId: string; stop: Stop } | null = null;
-const oneAtATime = inTurn();
+let activeMember: { id: string; stopServices(): Promise<void> } | null = null;
+const runSerially = createSerialQueue();
 
-async function followSession(): Promise<void> {
-  const { tokens, language } = useSession.getState();
-  const wanted = language ?? languageOf(getLocales()[0]?.languageTag);
-  if (i18n.language !== wanted) await i18n.changeLanguage(wanted);
+async function applySession(): Promise<void> {
+  const session = useSession.getState();
+  const language = session.language ?? languageOf(getLocales()[0]?.languageTag);
+  if (i18n.language !== language) await i18n.changeLanguage(language);
 
-  const member = claimsOf(tokens)?.member;
-  if (!member) useStage.setState(tokens ? 'noCompany' : 'signedOut');
-  if (member?.id === open?.memberId) return;
-  await open?.stop();
-  open = member ? { memberId: member.id, stop: await openMember(member) } : null;
+  const member = claimsOf(session.tokens)?.member;
+  if (!member) useStage.setState(session.tokens ? 'noCompany' : 'signedOut');
+  if (member?.id === activeMember?.id) return;
+  await activeMember?.stopServices();
+  activeMember = member ? { id: member.id, stopServices: await startMemberServices(member) } : null;
   if (member) useStage.setState('member');
 }
 
-/** Resolves once the stored session is back in force. */
+/** Resolves once the stored session has been restored. */
 export async function startLifecycle(): Promise<void> {
-  keepReadsLive();
+  startLiveReads();
   useSession.setState(await storedSession());
-  useSession.subscribe(() => oneAtATime(followSession));
-  await oneAtATime(followSession);
+  useSession.subscribe(() => runSerially(applySession));
+  await runSerially(applySession);
 }
 
 export async function signOut(): Promise<void> {

@@ -1,27 +1,38 @@
 import type { Topic } from '@watchround/core/topics';
-import { refreshReads } from '@/lib/api/cache';
+import { refreshReads, retryFailedReads } from '@/lib/api/cache';
 import { onFeed } from './feed';
 
-const QUIET_MS = 1000;
+const THROTTLE_MS = 1000;
 
-/** For each topic that was refreshed a moment ago: whether it has changed again since. */
-const resting = new Map<Topic, boolean>();
+const throttledTopics = new Set<Topic>();
+/** Topics that changed again while they were throttled. */
+const pendingTopics = new Set<Topic>();
 
 /** A topic's first change shows at once, and a burst of them costs one read a second. */
-function refreshSoon(topics: Topic[]): void {
-  const due = topics.filter((topic) => !resting.has(topic));
-  for (const topic of topics) resting.set(topic, !due.includes(topic));
-  if (due.length === 0) return;
-  void refreshReads(due);
-  setTimeout(() => {
-    const again = due.filter((topic) => resting.get(topic));
-    for (const topic of due) resting.delete(topic);
-    refreshSoon(again);
-  }, QUIET_MS);
+function refreshThrottled(topics: Topic[]): void {
+  const dueTopics = topics.filter((topic) => !throttledTopics.has(topic));
+  for (const topic of topics) {
+    if (dueTopics.includes(topic)) throttledTopics.add(topic);
+    else pendingTopics.add(topic);
+  }
+  if (dueTopics.length === 0) return;
+  void refreshReads(dueTopics);
+  setTimeout(() => endThrottle(dueTopics), THROTTLE_MS);
 }
 
-export function keepReadsLive(): void {
+function endThrottle(topics: Topic[]): void {
+  const changedTopics = topics.filter((topic) => pendingTopics.has(topic));
+  for (const topic of topics) {
+    throttledTopics.delete(topic);
+    pendingTopics.delete(topic);
+  }
+  refreshThrottled(changedTopics);
+}
+
+export function startLiveReads(): void {
   onFeed('ready', () => void refreshReads());
-  onFeed('changed', ({ topics }) => refreshSoon(topics));
-  onFeed('notice', () => refreshSoon(['inbox']));
+  onFeed('changed', ({ topics }) => refreshThrottled(topics));
+  onFeed('notice', () => refreshThrottled(['inbox']));
+  // The feed reports a change once, so one failed refetch would hide it, even a ringing alarm.
+  onFeed('heartbeat', () => void retryFailedReads());
 }

@@ -1,14 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Platform } from 'react-native';
 
-/** Says when a network comes or goes. Whether it reaches our server is found out by trying. */
+/**
+ * Reports when a network connects or disconnects, whether or not it reaches the server.
+ * Returns an unsubscribe function.
+ */
 export function onNetworkChange(handler: (isConnected: boolean) => void): () => void {
-  if (Platform.OS !== 'web')
-    return NetInfo.addEventListener(({ isConnected }) => handler(isConnected !== false));
-  // In Chromium, NetInfo misses these two events.
-  const listening = new AbortController();
-  for (const name of ['online', 'offline']) {
-    window.addEventListener(name, () => handler(navigator.onLine), { signal: listening.signal });
-  }
-  return () => listening.abort();
+  let connectedType: string | undefined;
+  return NetInfo.addEventListener((state) => {
+    const isConnected = state.isConnected !== false;
+    // A switch between Wi-Fi and mobile data leaves sockets dead, but does not close them.
+    if (isConnected && connectedType && connectedType !== state.type) handler(false);
+    connectedType = isConnected ? state.type : undefined;
+    handler(isConnected);
+  });
 }

@@ -2,14 +2,14 @@ import type { TrackPoint } from '@watchround/core/routes/tracks';
 import { isGoodFix } from '@watchround/core/rules/checkpoint';
 import { isNextPoint, TRACK_INTERVAL_MS } from '@watchround/core/rules/track';
 import { between, SECOND } from '@watchround/core/time';
-import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { services, type Fix } from '@/lib/appServices';
 import { dutiesAt, findActiveRun, lastGoodFix } from '@/lib/stores/dutyStore';
-import { memberStore, useShelf } from '@/lib/stores/memberStore';
+import { memberStore, useMemberStorage } from '@/lib/stores/memberStore';
 import { useSession } from '@/lib/stores/sessionStore';
+import { onForeground } from '@/lib/utils/appState';
 import { serverTime } from '@/lib/utils/clock';
-import { inTurn } from '@/lib/utils/inTurn';
+import { createSerialQueue } from '@/lib/utils/serialQueue';
 import { translate } from '@/lib/utils/text';
 import { outbox, waitingIds } from './outbox/queue';
 import { currentPosition, holdPosition, toPosition, useLatestFix } from './position';
@@ -40,67 +40,69 @@ async function recordFix(fix: Fix): Promise<void> {
   await lastTrackPoint.set(point);
 }
 
-const recording = inTurn();
-let lastBackgroundFixAt = 0;
+const recordSerially = createSerialQueue();
+const switchSerially = createSerialQueue();
+let lastBackgroundFixMs = 0;
+let releasePosition: (() => void) | null = null;
+let isTrackingEnabled = false;
 
-/** Takes the fixes that the system delivers in the background. */
-export async function recordFixes(fixes: Fix[]): Promise<void> {
-  lastBackgroundFixAt = Date.now();
-  for (const fix of fixes) await recording(() => recordFix(fix));
-}
-
-let release: (() => void) | null = null;
-
-async function switchOff(): Promise<void> {
-  release?.();
-  release = null;
+async function stopUpdates(): Promise<void> {
+  releasePosition?.();
+  releasePosition = null;
   useTrackingMode.setState('off');
   await services.position.background?.stop().catch(() => {});
 }
 
-/** Also starts again whichever part has gone quiet: phones stop tracking to save power. */
-async function switchOn(): Promise<void> {
-  const releaseEarlier = release;
-  release = holdPosition();
-  releaseEarlier?.();
-  const isAlive =
+/** Also restarts updates that have stalled: phones stop them to save power. */
+async function startUpdates(): Promise<void> {
+  const releasePreviousPosition = releasePosition;
+  releasePosition = holdPosition();
+  releasePreviousPosition?.();
+  const isRunningInBackground =
     useTrackingMode.getState() === 'background' &&
-    Date.now() - lastBackgroundFixAt < 2 * TRACK_INTERVAL_MS;
-  if (isAlive) return;
+    Date.now() - lastBackgroundFixMs < 2 * TRACK_INTERVAL_MS;
+  if (isRunningInBackground) return;
   const notice = {
     title: translate('tracking.noticeTitle'),
     body: translate('tracking.noticeBody'),
   };
-  const started = await services.position.background?.start(notice).then(
+  const hasStarted = await services.position.background?.start(notice).then(
     () => true,
     () => false,
   );
-  useTrackingMode.setState(started ? 'background' : 'foreground');
+  useTrackingMode.setState(hasStarted ? 'background' : 'foreground');
 }
 
-/** Tracks whenever the member is on duty and has agreed to it, until the returned function is called. */
-export function startTracking(): () => Promise<void> {
-  const switching = inTurn();
-  let isWanted: boolean;
-  const apply = () => {
-    isWanted = mayTrack(serverTime());
-    void switching(isWanted ? switchOn : switchOff);
-  };
-  const applyChange = () => isWanted !== mayTrack(serverTime()) && apply();
+function updateTracking(): Promise<void> {
+  isTrackingEnabled = mayTrack(serverTime());
+  return switchSerially(isTrackingEnabled ? startUpdates : stopUpdates);
+}
 
-  const watchdog = setInterval(apply, TRACK_INTERVAL_MS);
-  const foreground = AppState.addEventListener('change', (state) => state === 'active' && apply());
-  const stops = [
-    useShelf.subscribe(applyChange),
-    useSession.subscribe(applyChange),
-    useLatestFix.subscribe((fix) => fix && recording(() => recordFix(fix))),
-    () => clearInterval(watchdog),
-    () => foreground.remove(),
+function updateTrackingIfChanged(): void {
+  if (isTrackingEnabled !== mayTrack(serverTime())) void updateTracking();
+}
+
+export async function recordBackgroundFixes(fixes: Fix[]): Promise<void> {
+  lastBackgroundFixMs = Date.now();
+  for (const fix of fixes) await recordSerially(() => recordFix(fix));
+  // Android pauses the watchdog timer in the background, so the end of a shift is detected here.
+  if (!mayTrack(serverTime())) await updateTracking();
+}
+
+/** Tracks whenever the member is on duty and has consented, until the returned function is called. */
+export function startTracking(): () => Promise<void> {
+  const watchdog = setInterval(updateTracking, TRACK_INTERVAL_MS);
+  const unsubscribers = [
+    onForeground(updateTracking),
+    useMemberStorage.subscribe(updateTrackingIfChanged),
+    useSession.subscribe(updateTrackingIfChanged),
+    useLatestFix.subscribe((fix) => fix && recordSerially(() => recordFix(fix))),
   ];
-  apply();
+  void updateTracking();
   return () => {
-    for (const stop of stops) stop();
-    return switching(switchOff);
+    clearInterval(watchdog);
+    for (const unsubscribe of unsubscribers) unsubscribe();
+    return switchSerially(stopUpdates);
   };
 }
 
@@ -108,7 +110,7 @@ export function startTracking(): () => Promise<void> {
 export async function beginTrack(): Promise<void> {
   if (!mayTrack(serverTime())) return;
   const position = await currentPosition(0);
-  if (position) await recording(() => recordFix({ ...position, takenAt: Date.now() }));
+  if (position) await recordSerially(() => recordFix({ ...position, takenAt: Date.now() }));
   const permission = services.position.background?.permission;
   if ((await permission?.check()) === 'undetermined') await permission?.request();
 }

@@ -4,40 +4,40 @@ import { create } from 'zustand';
 import { client } from '@/lib/api/client';
 import { RequestFailure } from '@/lib/api/failure';
 import { translate } from '@/lib/utils/text';
-import { uploadBody } from './files';
 import type { LocalFile } from './outbox/item';
+import { createUploadConfig } from './uploadConfig';
 
-const STALLED_MS = MINUTE;
+const IDLE_TIMEOUT_MS = MINUTE;
 
-/** The share sent so far of the file that is going up. */
-export const useUploadProgress = create<Record<string, number>>(() => ({}));
+/** The progress of each running upload, from 0 to 1, by media id. */
+export const useUploadProgress = create<Record<string, number | undefined>>(() => ({}));
 
 /** Posts the stored file `fileId` to `url` as multipart form data, and returns the response body. */
 export async function postFile<Body>(url: string, fileId: string): Promise<Body> {
-  const body = await uploadBody(fileId);
-  if (!body) throw new RequestFailure(translate('sync.fileGone'), 410);
+  const uploadConfig = await createUploadConfig(fileId);
+  if (!uploadConfig) throw new RequestFailure(translate('sync.fileGone'), 410);
 
-  // A slow upload may take any time, but one that has stopped moving must free the queue.
-  const stall = new AbortController();
-  let timer = setTimeout(() => stall.abort(), STALLED_MS);
+  // A slow upload may take any time, but one without progress must not block the outbox.
+  const controller = new AbortController();
+  let idleTimer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
   const onUploadProgress = ({ progress = 0 }) => {
-    clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), STALLED_MS);
-    useUploadProgress.setState({ [fileId]: progress }, true);
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
+    useUploadProgress.setState({ [fileId]: progress });
   };
   try {
     const { data } = await client.request<Body>({
       method: 'POST',
       url,
       timeout: 0,
-      signal: stall.signal,
+      signal: controller.signal,
       onUploadProgress,
-      ...body,
+      ...uploadConfig,
     });
     return data;
   } finally {
-    clearTimeout(timer);
-    useUploadProgress.setState({}, true);
+    clearTimeout(idleTimer);
+    useUploadProgress.setState({ [fileId]: undefined });
   }
 }
 

@@ -1,32 +1,23 @@
 import { MAX_MEGABYTES } from '@watchround/core/routes/media';
-import {
-  launchCameraAsync,
-  launchImageLibraryAsync,
-  requestCameraPermissionsAsync,
-  type ImagePickerResult,
-} from 'expo-image-picker';
-import { translate } from '@/lib/utils/text';
-import { keepFile } from './files';
+import { launchImageLibraryAsync, type ImagePickerResult } from 'expo-image-picker';
+import { assertFileSize, launchCamera } from './pickers';
 
 const MAX_RECORDING_SECONDS = 60;
 
-/** Stores the picked video and returns its media id, or null on cancel. */
-async function storeVideo({ assets }: ImagePickerResult): Promise<string | null> {
+/** Returns undefined on cancel. */
+function getVideoUri({ assets }: ImagePickerResult): string | undefined {
   const asset = assets?.[0];
-  if (!asset) return null;
-  const limit = MAX_MEGABYTES.video;
-  if ((asset.fileSize ?? 0) > limit * 2 ** 20)
-    throw new Error(translate('media.tooLarge', { limit }));
-  return keepFile(asset.uri);
+  assertFileSize(asset?.fileSize, MAX_MEGABYTES.video);
+  return asset?.uri;
 }
 
-export const chooseVideo = async (): Promise<string | null> =>
-  storeVideo(await launchImageLibraryAsync({ mediaTypes: ['videos'] }));
-
-export async function recordVideo(): Promise<string | null> {
-  if (!(await requestCameraPermissionsAsync()).granted)
-    throw new Error(translate('device.blocked.camera'));
-  return storeVideo(
-    await launchCameraAsync({ mediaTypes: ['videos'], videoMaxDuration: MAX_RECORDING_SECONDS }),
+export const chooseVideo = async (): Promise<string | undefined> =>
+  getVideoUri(
+    // By default, iOS fails on a video whose original is only in iCloud.
+    await launchImageLibraryAsync({ mediaTypes: ['videos'], shouldDownloadFromNetwork: true }),
   );
-}
+
+export const recordVideo = async (): Promise<string | undefined> =>
+  getVideoUri(
+    await launchCamera({ mediaTypes: ['videos'], videoMaxDuration: MAX_RECORDING_SECONDS }),
+  );

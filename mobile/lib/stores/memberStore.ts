@@ -1,35 +1,35 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-interface Shelf {
+interface MemberStorage {
   memberId: string | null;
   values: Record<string, unknown>;
 }
 
-export const useShelf = create<Shelf>(() => ({ memberId: null, values: {} }));
+export const useMemberStorage = create<MemberStorage>(() => ({ memberId: null, values: {} }));
 
-const prefixOf = (memberId: string | null) => `member/v1/${memberId}/`;
+const getKeyPrefix = (memberId: string | null) => `member/v1/${memberId}/`;
 
-/** Puts away the last member's drafts and duty, and takes out this one's. */
-export async function openShelf(memberId: string | null): Promise<void> {
-  const prefix = prefixOf(memberId);
+/** Replaces the previous member's values with those stored for `memberId`. */
+export async function loadMemberStorage(memberId: string | null): Promise<void> {
+  const prefix = getKeyPrefix(memberId);
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const pairs = await AsyncStorage.multiGet(keys);
   const values = pairs.map(([key, json]) => [key.slice(prefix.length), JSON.parse(json ?? 'null')]);
-  useShelf.setState({ memberId, values: Object.fromEntries(values) });
+  useMemberStorage.setState({ memberId, values: Object.fromEntries(values) });
 }
 
 /** A value that survives restarts and belongs to the signed-in member alone. */
 export function memberStore<Value>(name: string, initial: Value) {
-  const select = (shelf: Shelf) => (shelf.values[name] ?? initial) as Value;
+  const selectValue = (storage: MemberStorage) => (storage.values[name] ?? initial) as Value;
   return {
-    useValue: (): Value => useShelf(select),
-    get: (): Value => select(useShelf.getState()),
+    useValue: (): Value => useMemberStorage(selectValue),
+    get: (): Value => selectValue(useMemberStorage.getState()),
     async set(value: Value): Promise<void> {
-      const { memberId, values } = useShelf.getState();
+      const { memberId, values } = useMemberStorage.getState();
       if (!memberId) return;
-      useShelf.setState({ values: { ...values, [name]: value } });
-      await AsyncStorage.setItem(prefixOf(memberId) + name, JSON.stringify(value));
+      useMemberStorage.setState({ values: { ...values, [name]: value } });
+      await AsyncStorage.setItem(getKeyPrefix(memberId) + name, JSON.stringify(value));
     },
   };
 }

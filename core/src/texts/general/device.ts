@@ -9,6 +9,8 @@ export const device = {
     'Select the icon at the left of the address bar, allow the permission for this site, then reload.',
     '点击地址栏左侧的图标，为本网站开启该权限，然后重新加载。',
   ],
+  cameraFailed: ['The camera did not start', '相机未能启动'],
+  cameraFailedHint: ['Close other apps that are using it.', '请关闭正在使用相机的其他应用。'],
   captureFailed: ['The camera took no photo. Try again.', '拍照失败，请重试。'],
   located: ['Position found', '已定位'],
   locating: ['Finding your position…', '正在定位…'],

@@ -8,6 +8,7 @@ export const media = {
   clips: ['Voice clips', '语音'],
   clipTooLong: ['A voice clip may last at most {{limit}} s', '每段语音最长 {{limit}} 秒'],
   damaged: ['The file is damaged or incomplete', '文件已损坏或不完整'],
+  keepPreviousFile: ['Keep the previous file', '保留原文件'],
   'kind.document': ['Document', '文档'],
   'kind.pdf': ['PDF file', 'PDF 文件'],
   'kind.photo': ['Photo', '照片'],

@@ -5,13 +5,13 @@ import {
   type TrackPoint,
 } from '@watchround/core/routes/tracks';
 import { RequestFailure } from '../../api/failure';
-import { inTurn } from '../../utils/inTurn';
+import { createSerialQueue } from '../../utils/serialQueue';
 import { lanes, type NewItem, type OutboxItem } from './item';
 
-const FIRST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 30_000;
+const MIN_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
 
-export interface OutboxSetup {
+interface OutboxOptions {
   memberId: string;
   storage: {
     getAllKeys(): Promise<readonly string[]>;
@@ -25,167 +25,176 @@ export interface OutboxSetup {
   onChange(items: OutboxItem[]): void;
 }
 
-const rank = (item: OutboxItem) => lanes.indexOf(item.lane);
+const getLaneIndex = (item: OutboxItem) => lanes.indexOf(item.lane);
 
 /** One member's unsent work. Everything is stored before it is sent, and kept until it is answered. */
 export class Outbox {
   private items: OutboxItem[] = [];
-  private readonly sending = new Map<string, OutboxItem>();
-  /** Items that failed for now, and sit out until the next wake. */
-  private readonly resting = new Set<string>();
-  private readonly write = inTurn();
-  private timer: ReturnType<typeof setTimeout> | undefined;
-  private waitMs = FIRST_WAIT_MS;
+  private readonly inFlightItems = new Set<OutboxItem>();
+  /** Items that had a transient failure, and are skipped until the next retry. */
+  private readonly deferredIds = new Set<string>();
+  private readonly runSerially = createSerialQueue();
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private backoffMs = MIN_BACKOFF_MS;
   private isClosed = false;
 
-  constructor(private readonly setup: OutboxSetup) {}
+  constructor(private readonly options: OutboxOptions) {}
 
   async open(): Promise<this> {
-    const { storage } = this.setup;
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.keyOf('')));
+    const { storage } = this.options;
+    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(this.getKey('')));
     const values = await Promise.all(keys.map((key) => storage.getItem(key)));
-    this.replace(values.flatMap((json) => (json ? [JSON.parse(json)] : [])));
+    this.setItems(values.flatMap((json) => (json ? [JSON.parse(json)] : [])));
     return this;
   }
 
   close(): void {
     this.isClosed = true;
-    clearTimeout(this.timer);
-    this.setup.onChange([]);
+    clearTimeout(this.retryTimer);
+    this.options.onChange([]);
   }
 
   add(newItems: NewItem[]): Promise<void> {
-    // Or a new record would overtake earlier ones that are sitting out a wait.
-    this.resting.clear();
-    return this.write(() => this.store(this.stamp(newItems)));
+    // Otherwise a new record would overtake the deferred ones.
+    this.deferredIds.clear();
+    return this.runSerially(() => this.appendItems(newItems));
   }
 
   /** Points share items, so that a long night offline fits in the phone's storage. */
   addTrackPoint(point: TrackPoint, after: string[]): Promise<void> {
-    return this.write(() => {
+    // Android pauses timers in the background, where each point must trigger the retry instead.
+    this.deferredIds.clear();
+    return this.runSerially(() => {
       const last = this.items.at(-1);
-      const held = (last?.request?.body?.points ?? []) as TrackPoint[];
-      const canGrow =
+      const points = (last?.request?.body?.points ?? []) as TrackPoint[];
+      const canExtend =
         last?.request &&
         last.lane === 'track' &&
         !last.refusal &&
-        held.length < MAX_POINTS_PER_REQUEST;
-      if (canGrow && String(last.after) === String(after)) {
-        return this.store([
-          { ...last, request: toRequest(trackRoutes.send, { points: [...held, point] }) },
+        points.length < MAX_POINTS_PER_REQUEST;
+      if (canExtend && String(last.after) === String(after)) {
+        return this.storeItems([
+          { ...last, request: toRequest(trackRoutes.send, { points: [...points, point] }) },
         ]);
       }
       const request = toRequest(trackRoutes.send, { points: [point] });
-      return this.store(
-        this.stamp([
-          { id: `track-${point.at}`, lane: 'track', label: 'sync.track', after, request },
-        ]),
-      );
+      return this.appendItems([
+        { id: `track-${point.at}`, lane: 'track', label: 'sync.track', after, request },
+      ]);
     });
   }
 
   retry(id: string): Promise<void> {
-    return this.write(() => this.mark(id, undefined));
+    return this.runSerially(() => this.setRefusal(id, undefined));
   }
 
-  /** Takes the item's own files with it. */
+  /** Also deletes the item's files. */
   discard(id: string): Promise<void> {
-    const belongs = (item: OutboxItem) => item.id === id || (item.file && item.after.includes(id));
-    return this.write(() => this.remove(this.items.filter(belongs)));
+    const isOwned = (item: OutboxItem) => item.id === id || (item.file && item.after.includes(id));
+    return this.runSerially(() => this.removeItems(this.items.filter(isOwned)));
   }
 
-  /** Tries again now, instead of after the current wait. */
+  /** Retries now, without waiting for the backoff. */
   wake(): void {
-    clearTimeout(this.timer);
-    this.timer = undefined;
-    this.resting.clear();
-    this.sendNext();
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.deferredIds.clear();
+    this.sendNextItem();
   }
 
-  private keyOf(id: string): string {
-    return `outbox/v1/${this.setup.memberId}/${id}`;
+  private getKey(id: string): string {
+    return `outbox/v1/${this.options.memberId}/${id}`;
   }
 
-  private stamp(newItems: NewItem[]): OutboxItem[] {
-    const next = this.items.reduce((highest, { seq }) => Math.max(highest, seq), 0) + 1;
-    return newItems.map((item, index) => ({
-      ...item,
-      seq: next + index,
-      queuedAt: new Date().toISOString(),
-    }));
+  private listItemsExcept(excluded: OutboxItem[]): OutboxItem[] {
+    return this.items.filter((item) => !excluded.some(({ id }) => id === item.id));
   }
 
-  private without(changed: OutboxItem[]): OutboxItem[] {
-    return this.items.filter((item) => !changed.some(({ id }) => id === item.id));
-  }
-
-  private async store(changed: OutboxItem[]): Promise<void> {
-    await this.setup.storage.multiSet(
-      changed.map((item) => [this.keyOf(item.id), JSON.stringify(item)]),
+  private appendItems(newItems: NewItem[]): Promise<void> {
+    const nextSeq = this.items.reduce((highest, { seq }) => Math.max(highest, seq), 0) + 1;
+    const queuedAt = new Date().toISOString();
+    return this.storeItems(
+      newItems.map((item, index) => ({ ...item, seq: nextSeq + index, queuedAt })),
     );
-    this.replace([...this.without(changed), ...changed]);
   }
 
-  private async mark(id: string, refusal: string | undefined): Promise<void> {
+  private async storeItems(changed: OutboxItem[]): Promise<void> {
+    await this.options.storage.multiSet(
+      changed.map((item) => [this.getKey(item.id), JSON.stringify(item)]),
+    );
+    this.setItems([...this.listItemsExcept(changed), ...changed]);
+  }
+
+  private async removeItems(removed: OutboxItem[]): Promise<void> {
+    if (removed.length === 0) return;
+    await this.options.storage.multiRemove(removed.map(({ id }) => this.getKey(id)));
+    this.setItems(this.listItemsExcept(removed));
+    for (const { file } of removed) if (file) await this.options.discardFile(file.id);
+  }
+
+  private async setRefusal(id: string, refusal: string | undefined): Promise<void> {
     const item = this.items.find((candidate) => candidate.id === id);
-    if (item) await this.store([{ ...item, refusal }]);
+    if (!item) return;
+    // Another browser tab may have delivered the item, and deleted it with its file.
+    const isStored = (await this.options.storage.getItem(this.getKey(id))) !== null;
+    await (isStored ? this.storeItems([{ ...item, refusal }]) : this.removeItems([item]));
   }
 
-  private async remove(gone: OutboxItem[]): Promise<void> {
-    if (gone.length === 0) return;
-    await this.setup.storage.multiRemove(gone.map(({ id }) => this.keyOf(id)));
-    this.replace(this.without(gone));
-    for (const { file } of gone) if (file) await this.setup.discardFile(file.id);
-  }
-
-  private replace(items: OutboxItem[]): void {
-    this.items = items.sort((a, b) => rank(a) - rank(b) || a.seq - b.seq);
+  private setItems(items: OutboxItem[]): void {
+    this.items = items.sort((a, b) => getLaneIndex(a) - getLaneIndex(b) || a.seq - b.seq);
     if (this.isClosed) return;
-    this.setup.onChange(this.items);
-    this.sendNext();
+    this.options.onChange(this.items);
+    this.sendNextItem();
   }
 
-  /** An item waits for its own lane and the ones before it, so no upload ever holds up an SOS. */
-  private sendNext(): void {
-    const waiting = new Set(this.items.map(({ id }) => id));
+  /** An item waits for its own lane and the ones before it, so no upload ever blocks an SOS. */
+  private sendNextItem(): void {
+    const queuedIds = new Set(this.items.map(({ id }) => id));
     const next = this.items.find(
       (item) =>
-        !item.refusal && !this.resting.has(item.id) && !item.after.some((id) => waiting.has(id)),
+        !item.refusal &&
+        !this.deferredIds.has(item.id) &&
+        !item.after.some((id) => queuedIds.has(id)),
     );
     if (this.isClosed || !next) return;
-    if ([...this.sending.values()].every((item) => rank(item) > rank(next))) void this.send(next);
+    if ([...this.inFlightItems].every((item) => getLaneIndex(item) > getLaneIndex(next)))
+      void this.sendItem(next);
   }
 
-  private async send(item: OutboxItem): Promise<void> {
-    this.sending.set(item.id, item);
-    await this.attempt(item).catch((error) => this.rest(item, error));
-    this.sending.delete(item.id);
-    this.sendNext();
+  private async sendItem(item: OutboxItem): Promise<void> {
+    this.inFlightItems.add(item);
+    await this.attemptDelivery(item).catch((error) => this.deferItem(item, error));
+    this.inFlightItems.delete(item);
+    this.sendNextItem();
   }
 
-  private async attempt(item: OutboxItem): Promise<void> {
+  private async attemptDelivery(item: OutboxItem): Promise<void> {
     try {
-      await this.setup.deliver(item);
+      await this.options.deliver(item);
     } catch (error) {
       if (!(error instanceof RequestFailure && error.isRefusal)) throw error;
-      return this.write(() => this.mark(item.id, error.message));
+      return this.runSerially(() => this.setRefusal(item.id, error.message));
     }
-    this.waitMs = FIRST_WAIT_MS;
-    // A track item that has grown meanwhile is another object, and stays to be sent again.
-    await this.write(() => this.remove(this.items.filter((held) => held === item)));
+    this.backoffMs = MIN_BACKOFF_MS;
+    // A track item that was extended in flight is another object, and stays to be sent again.
+    await this.runSerially(() => this.removeItems(this.items.filter((other) => other === item)));
   }
 
-  private rest(item: OutboxItem, error: unknown): void {
-    // With no answer at all, whatever comes after it would only fail the same way.
-    const isUnreachable = error instanceof RequestFailure && !error.status;
-    for (const other of this.items) {
-      if (other.id === item.id || (isUnreachable && rank(other) >= rank(item)))
-        this.resting.add(other.id);
+  private deferItem(item: OutboxItem, error: unknown): void {
+    this.deferredIds.add(item.id);
+    // Without a response the later items would fail too. An upload, though, can fail by its size.
+    const isUnreachable = error instanceof RequestFailure && !error.status && item.lane !== 'media';
+    if (isUnreachable) {
+      for (const other of this.items)
+        if (getLaneIndex(other) >= getLaneIndex(item)) this.deferredIds.add(other.id);
     }
-    const isSos = item.lane === 'sos';
-    if (this.isClosed || (this.timer && !isSos)) return;
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => this.wake(), isSos ? FIRST_WAIT_MS : this.waitMs);
-    this.waitMs = Math.min(LONGEST_WAIT_MS, 2 * this.waitMs);
+    this.scheduleRetry(item.lane === 'sos');
+  }
+
+  private scheduleRetry(isUrgent: boolean): void {
+    if (this.isClosed || (this.retryTimer && !isUrgent)) return;
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => this.wake(), isUrgent ? MIN_BACKOFF_MS : this.backoffMs);
+    this.backoffMs = Math.min(MAX_BACKOFF_MS, 2 * this.backoffMs);
   }
 }

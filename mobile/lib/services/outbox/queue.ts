@@ -47,6 +47,11 @@ export function openOutbox(memberId: string): Promise<Outbox> {
   return current.open();
 }
 
+export function closeOutbox(): void {
+  current?.close();
+  useDeliveredItems.setState([], true);
+}
+
 export function outbox(): Outbox {
   if (!current) throw new Error(translate('error.unauthorised'));
   return current;

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { inTurn } from '@/lib/utils/inTurn';
+import { createSerialQueue } from '@/lib/utils/serialQueue';
 import { releaseTrack } from './webrtc';
 
 interface LocalMediaState {
@@ -33,7 +33,7 @@ export class LocalMedia {
     isMicrophoneMissing: false,
     isCameraMissing: false,
   }));
-  private readonly runSerially = inTurn();
+  private readonly runSerially = createSerialQueue();
 
   setMicrophone(isOn: boolean): Promise<void> {
     return this.runSerially(async () => {

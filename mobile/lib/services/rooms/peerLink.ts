@@ -1,6 +1,6 @@
 import type { IceConfiguration, Signal } from '@watchround/core/rooms';
 import { SECOND } from '@watchround/core/time';
-import { inTurn } from '@/lib/utils/inTurn';
+import { createSerialQueue } from '@/lib/utils/serialQueue';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND;
 const SPEECH_LEVEL = 0.02;
@@ -33,7 +33,7 @@ export class PeerLink {
   private attempt = 0;
   private timeout: ReturnType<typeof setTimeout> | undefined;
   private isClosed = false;
-  private readonly runSerially = inTurn();
+  private readonly runSerially = createSerialQueue();
 
   constructor(private readonly options: PeerLinkOptions) {
     this.startAttempt();

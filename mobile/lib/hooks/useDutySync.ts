@@ -1,9 +1,6 @@
-import { fieldStaff, patrollers } from '@watchround/core/roles';
+import { fieldStaff } from '@watchround/core/roles';
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
-import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
 import { onPostRoutes } from '@watchround/core/routes/onPost';
-import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
-import { postRoutes } from '@watchround/core/routes/posts';
 import type { Shift } from '@watchround/core/routes/shifts';
 import { shiftFor } from '@watchround/core/rules/attendance';
 import { useEffect } from 'react';
@@ -12,7 +9,6 @@ import { adoptDutyEnd } from '@/lib/services/onPost';
 import { findShiftEnd, lastClocking, type DutyEnd } from '@/lib/stores/dutyStore';
 import { useHasRole } from './useMe';
 import { useRead } from './useRead';
-import { useOfflineRoundReminder } from './useRounds';
 
 /** Stores the end of the current duty, so that background tracking stops at that time offline too. */
 function useDutyEndSync(shifts: Shift[], serverEnd: DutyEnd | null | undefined): void {
@@ -26,13 +22,9 @@ function useDutyEndSync(shifts: Shift[], serverEnd: DutyEnd | null | undefined):
   }, [clockInId, endsAt]);
 }
 
-/** Keeps the reads that duty and patrol need offline in the cache, whichever screen is open. */
-export function useDutyPrefetch(): void {
+/** Copies the server's latest clocking and duty end to the device. */
+export function useDutySync(): void {
   const fieldStaffInput = useHasRole(fieldStaff) ? {} : null;
-  useRead(postRoutes.list, fieldStaffInput);
-  useRead(incidentCategoryRoutes.list, fieldStaffInput);
-  useRead(patrolRouteRoutes.mine, useHasRole(patrollers) ? {} : null);
-  useOfflineRoundReminder();
   const duty = useRead(attendanceRoutes.mine, fieldStaffInput).data;
   const briefing = useRead(onPostRoutes.getBriefing, fieldStaffInput).data;
   useDutyEndSync(duty?.shifts ?? [], briefing?.dutyEnd);
