@@ -12,12 +12,18 @@ function createProject(platform) {
     rootDir: path.join(__dirname, '..'),
     roots: ['<rootDir>/test/app'],
     testMatch: ['**/*.test.ts?(x)'],
-    transform: { ...preset.transform, '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: {
+      // Only React Native's own packages need Babel, which is many times slower than esbuild.
+      '/node_modules/(react-native|@react-native[^/]*)/.*\\.js$': ['babel-jest', babelOptions],
+      ...preset.transform,
+      '\\.[jt]sx?$': [require.resolve('./jestTransformer'), { platform }],
+    },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@noble|@shopify|marked))',
+      '/node_modules/(?!(@?react-native|@react-navigation|@?expo|@noble|marked))',
     ],
     moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/mobile/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/support/app/setup.js'],
+    clearMocks: true,
   };
 }
 

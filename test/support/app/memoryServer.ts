@@ -44,6 +44,13 @@ export class MemoryServer {
     return socket;
   }
 
+  /** Stands in for expo-file-system's native upload. */
+  async handleUpload(url, headers) {
+    const { pathname, search } = new URL(url);
+    const response = await this.handleRequest({ method: 'POST', url: pathname + search, headers });
+    return { ...response, body: JSON.stringify(response.data) };
+  }
+
   /** An axios adapter. */
   async handleRequest(config) {
     if (!this.isReachable) throw new AxiosError('Network Error', 'ERR_NETWORK', config);

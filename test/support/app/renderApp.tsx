@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { memberRoutes } from '@watchround/core/routes/members';
+import { createUploadTask } from 'expo-file-system/legacy';
 import { renderRouter } from 'expo-router/testing-library';
 import { randomUUID } from 'node:crypto';
 import { CameraCodeReader } from '@/components/device/CameraCodeReader';
@@ -11,20 +12,21 @@ import { localPush } from '../../../dev/phone/localPush';
 import { createExampleOutput, MemoryServer } from './memoryServer';
 
 const fixListeners = new Set();
-const grantPermission = async () => 'granted';
+const permission = { check: async () => 'granted', request: async () => 'granted' };
 
 jest.useFakeTimers();
 createApp(undefined, {
   serverUrl: 'https://watchround.invalid',
   CodeReader: CameraCodeReader,
-  push: localPush,
+  push: { ...localPush, register: jest.fn(async () => 'on') },
   tileContexts: [],
   position: {
-    permission: { check: grantPermission, request: grantPermission },
+    permission,
     watch(listener) {
       fixListeners.add(listener);
       return () => fixListeners.delete(listener);
     },
+    background: { permission, onFixes() {}, start: async () => {}, stop: jest.fn(async () => {}) },
   },
 });
 
@@ -41,6 +43,11 @@ export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsy
 /** Each render can start a request, whose response causes the next render. */
 export async function flushUpdates() {
   for (let round = 0; round < 6; round++) await advanceTime(1);
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushUpdates();
 }
 
 export function createTokens(member, sessionId = 'session') {
@@ -70,6 +77,9 @@ export async function renderApp(path, { role = 'guard', outputs = [] } = {}) {
   server.outputs = new Map([[memberRoutes.me, profile], ...outputs]);
   client.defaults.adapter = (config) => server.handleRequest(config);
   globalThis.WebSocket = jest.fn(() => server.openSocket());
+  createUploadTask.mockImplementation((url, _uri, { headers }) => ({
+    uploadAsync: () => server.handleUpload(url, headers),
+  }));
 
   if (role) await saveSession({ tokens: createTokens(member) });
   await jest.advanceTimersByTimeAsync(1);
@@ -78,8 +88,15 @@ export async function renderApp(path, { role = 'guard', outputs = [] } = {}) {
   return { server, member };
 }
 
+/** Unmounts the screens and mounts them again at `path`, in the same session. */
+export async function remountApp(path) {
+  await cleanupAsync();
+  renderRouter('mobile/app', { initialUrl: path });
+  await flushUpdates();
+}
+
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   await saveSession({ tokens: null });
   await jest.advanceTimersByTimeAsync(2000);
   await AsyncStorage.clear();

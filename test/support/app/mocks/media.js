@@ -1,5 +1,11 @@
 const mockGrantPermission = async () => ({ status: 'granted' });
 const mockPlayer = { play: jest.fn(), pause: jest.fn(), remove: jest.fn(), seekTo: async () => {} };
+const mockRecorder = {
+  uri: 'file:///cache/clip.m4a',
+  prepareToRecordAsync: async () => {},
+  record() {},
+  stop: () => new Promise((resolve) => setTimeout(resolve, 100)),
+};
 
 jest.mock('react-native-pdf', () => 'Pdf');
 
@@ -16,7 +22,7 @@ jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => mockPlayer),
   useAudioPlayer: () => mockPlayer,
   useAudioPlayerStatus: () => ({ playing: false, currentTime: 0, duration: 1 }),
-  useAudioRecorder: () => ({}),
+  useAudioRecorder: () => mockRecorder,
   setAudioModeAsync: jest.fn(async () => {}),
   setIsAudioActiveAsync: jest.fn(async () => {}),
   getRecordingPermissionsAsync: mockGrantPermission,

@@ -1,10 +1,7 @@
-const mockVideoPlayer = {
+const player = {
   play: jest.fn(),
   pause: jest.fn(),
-  replace: jest.fn(),
-  replaceAsync: async () => {},
-  addListener: () => ({ remove() {} }),
-  status: 'readyToPlay',
+  addListener: jest.fn(() => ({ remove() {} })),
 };
 
-jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: () => mockVideoPlayer }));
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: jest.fn(() => player) }));

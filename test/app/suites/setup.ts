@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { postRoutes } from '@watchround/core/routes/posts';
 import { setupRoutes } from '@watchround/core/routes/setup';
-import { createExampleOutput } from '../support/app/memoryServer';
-import { flushUpdates, renderApp } from '../support/app/renderApp';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { flushUpdates, renderApp } from '../../support/app/renderApp';
 
 const status = {
   hasPost: true,

@@ -5,9 +5,10 @@ import { memberRoutes } from '@watchround/core/routes/members';
 import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { setActiveCall } from '@/lib/stores/callStore';
-import { createExampleOutput } from '../support/app/memoryServer';
-import { advanceTime, flushUpdates, renderApp } from '../support/app/renderApp';
+import { signOut } from '@/lib/services/lifecycle';
+import { setActiveCall, useActiveCall } from '@/lib/stores/callStore';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { advanceTime, flushUpdates, renderApp } from '../../support/app/renderApp';
 
 async function startCall(kind) {
   await renderApp('/sync');
@@ -25,6 +26,13 @@ test('a voice call can switch to the speaker', async () => {
   await startCall('voice');
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Speaker on' })));
   expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenLastCalledWith(true);
+});
+
+test('signing out ends the call', async () => {
+  await startCall('voice');
+  await act(signOut);
+  await flushUpdates();
+  expect(useActiveCall.getState()).toBeNull();
 });
 
 test('ringing stops after the timeout without an event from the server', async () => {

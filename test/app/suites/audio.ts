@@ -4,24 +4,28 @@ import { setRecordingAllowed } from '@/lib/services/audioMode';
 import { announceSuccess } from '@/lib/services/outcome';
 import { startCallAudio } from '@/lib/services/rooms/callAudio';
 import { startSiren } from '@/lib/services/siren';
-
-jest.useFakeTimers();
+import { flushUpdates } from '../../support/app/renderApp';
 
 function playSiren() {
   const stopSiren = startSiren();
   stopSiren();
 }
 
-beforeEach(async () => {
-  await setRecordingAllowed(false);
-  jest.clearAllMocks();
-  jest.clearAllTimers();
-});
-
 test('the siren plays in silent mode and in the background', () => {
   playSiren();
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ playsInSilentMode: true, shouldPlayInBackground: true }),
+  );
+});
+
+test('the siren starts in a mode that other audio cannot interrupt', async () => {
+  const stopSiren = startSiren();
+  await flushUpdates();
+  stopSiren();
+  const [{ value: player }] = createAudioPlayer.mock.results;
+  expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('mixWithOthers');
+  expect(player.play.mock.invocationCallOrder[0]).toBeGreaterThan(
+    setAudioModeAsync.mock.invocationCallOrder[0],
   );
 });
 
@@ -31,6 +35,7 @@ test('the siren does not stop a recording', async () => {
   expect(setAudioModeAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ allowsRecording: true }),
   );
+  await setRecordingAllowed(false);
 });
 
 test("the siren leaves a call's audio mode unchanged", () => {
@@ -57,6 +62,6 @@ test('call audio stops only when the last of two overlapping calls ends', () => 
 test('the audio session is reactivated after a call', () => {
   const stopCallAudio = startCallAudio(false);
   stopCallAudio();
-  jest.runAllTimers();
+  jest.runOnlyPendingTimers();
   expect(setIsAudioActiveAsync).toHaveBeenCalledWith(true);
 });

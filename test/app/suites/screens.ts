@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getSectionRoles } from '@/constants/sections';
-import { renderApp } from '../support/app/renderApp';
-import { listScreenPaths } from '../support/screenPaths';
+import { renderApp } from '../../support/app/renderApp';
+import { listScreenPaths } from '../../support/screenPaths';
 
 const cases = listScreenPaths().flatMap((pattern) => {
   const allowedRoles = getSectionRoles(pattern.split('/')[1]);

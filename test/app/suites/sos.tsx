@@ -1,9 +1,11 @@
-import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { alarmRoutes } from '@watchround/core/routes/alarms';
 import { SECOND } from '@watchround/core/time';
+import { useVideoPlayer } from 'expo-video';
 import { VolumeManager } from 'react-native-volume-manager';
+import { VideoTile } from '@/components/media/VideoTile';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
-import { advanceTime, renderApp } from '../support/app/renderApp';
+import { advanceTime, renderApp } from '../../support/app/renderApp';
 
 async function pressVolumeKey(count, intervalMs) {
   const [onVolumeChange] = VolumeManager.addVolumeListener.mock.lastCall;
@@ -43,6 +45,16 @@ test.each([
 test('presses during a call or playback raise no SOS', async () => {
   const { server } = await renderApp('/sync');
   renderHook(() => useAudioActivity(true));
+  await pressVolumeKey(5, 300);
+  await advanceTime(5 * SECOND);
+  expect(server.listInputs(alarmRoutes.raiseSos)).toEqual([]);
+});
+
+test('turning up a playing video raises no SOS', async () => {
+  const { server } = await renderApp('/sync');
+  render(<VideoTile uri="https://watchround.invalid/video" />);
+  const [, onPlayingChange] = useVideoPlayer.mock.results[0].value.addListener.mock.lastCall;
+  act(() => onPlayingChange({ isPlaying: true }));
   await pressVolumeKey(5, 300);
   await advanceTime(5 * SECOND);
   expect(server.listInputs(alarmRoutes.raiseSos)).toEqual([]);

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal, Platform, Text, View } from 'react-native';
 import { ModalLayer, ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { askToDiscard } from '@/lib/stores/questionStore';
-import { renderApp } from '../support/app/renderApp';
+import { renderApp } from '../../support/app/renderApp';
 
 const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 

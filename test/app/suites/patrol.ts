@@ -8,8 +8,8 @@ import { Vibration } from 'react-native';
 import { useFeedDown } from '@/lib/services/feed';
 import { captureCodeScan, recordScan, startRun } from '@/lib/services/runs';
 import { localRun } from '@/lib/stores/dutyStore';
-import { createExampleOutput } from '../support/app/memoryServer';
-import { advanceTime, emitFix, flushUpdates, renderApp } from '../support/app/renderApp';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { advanceTime, emitFix, flushUpdates, renderApp } from '../../support/app/renderApp';
 
 const position = { lat: 60.17, lng: 24.94, accuracyM: 5, mocked: false };
 

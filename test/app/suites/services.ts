@@ -1,40 +1,14 @@
 import Bugsnag from '@bugsnag/expo';
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { authRoutes } from '@watchround/core/routes/auth';
 import { inboxRoutes } from '@watchround/core/routes/inbox';
-import { trackRoutes } from '@watchround/core/routes/tracks';
-import { SECOND } from '@watchround/core/time';
 import Constants from 'expo-constants';
 import { request } from '@/lib/api/client';
-import { recordClocking } from '@/lib/services/clocking';
 import { saveConsent } from '@/lib/services/consent';
 import { startCrashReports } from '@/lib/services/crashReports';
 import { useSession } from '@/lib/stores/sessionStore';
-import { createExampleOutput } from '../support/app/memoryServer';
-import {
-  advanceTime,
-  createTokens,
-  emitFix,
-  flushUpdates,
-  renderApp,
-} from '../support/app/renderApp';
-
-jest.mock('expo-constants', () => ({
-  ...jest.requireActual('expo-constants'),
-  __esModule: true,
-  default: { expoConfig: { version: '1.2.3', scheme: 'watchround' } },
-}));
-
-const position = { lat: 60.17, lng: 24.94, accuracyM: 5, mocked: false };
-
-async function emitFixesForSeconds(seconds) {
-  for (let second = 0; second < seconds; second++) {
-    emitFix(position);
-    await advanceTime(SECOND);
-  }
-}
+import { createTokens, flushUpdates, renderApp } from '../../support/app/renderApp';
 
 test('five concurrent 401 responses share one token refresh', async () => {
   const { server, member } = await renderApp('/sync', {
@@ -47,17 +21,6 @@ test('five concurrent 401 responses share one token refresh', async () => {
   );
   expect(results).toEqual(Array(5).fill({ duty: 1 }));
   expect(server.listInputs(authRoutes.refresh)).toHaveLength(1);
-});
-
-test('a fix a second for 600 s on duty gives 20 points, and none after clock-out', async () => {
-  const offDuty = { ...createExampleOutput(attendanceRoutes.mine), shifts: [], records: [] };
-  const { server } = await renderApp('/sync', { outputs: [[attendanceRoutes.mine, offDuty]] });
-  await act(() => recordClocking('in', position, null));
-  await advanceTime(SECOND);
-  await emitFixesForSeconds(600);
-  await act(() => recordClocking('out', position, null));
-  await emitFixesForSeconds(90);
-  expect(server.listInputs(trackRoutes.send).flatMap(({ points }) => points)).toHaveLength(20);
 });
 
 test('the queue drains when NetInfo reports connected but not reachable', async () => {

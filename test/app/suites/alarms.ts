@@ -1,0 +1,47 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
+import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { AppState } from 'react-native';
+import { services } from '@/lib/appServices';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { flushUpdates, renderApp } from '../../support/app/renderApp';
+
+test('an alarm whose refetch failed rings after the next heartbeat', async () => {
+  const { server } = await renderApp('/sync', {
+    role: 'supervisor',
+    outputs: [[alarmRoutes.listRinging, []]],
+  });
+  const [alarm] = createExampleOutput(alarmRoutes.listRinging);
+  server.outputs.set(alarmRoutes.listRinging, [alarm]);
+  server.isReachable = false;
+  act(() => server.emitEvent({ type: 'changed', topics: ['alarms'] }));
+  await flushUpdates();
+  expect(screen.queryByRole('button', { name: 'Acknowledge alarm' })).toBeNull();
+
+  server.isReachable = true;
+  act(() => server.emitEvent({ type: 'heartbeat' }));
+  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Acknowledge alarm' })).toBeOnTheScreen();
+});
+
+test('the feed reconnects at once after a switch from Wi-Fi to mobile data', async () => {
+  await renderApp('/sync');
+  const [onNetworkChange] = NetInfo.addEventListener.mock.lastCall;
+  act(() => onNetworkChange({ isConnected: true, type: 'wifi' }));
+  expect(WebSocket).toHaveBeenCalledTimes(1);
+  act(() => onNetworkChange({ isConnected: true, type: 'cellular' }));
+  expect(WebSocket).toHaveBeenCalledTimes(2);
+});
+
+test('push registers although the feed was ready before the screens', async () => {
+  await renderApp('/sync');
+  expect(services.push.register.mock.calls).toEqual([[{ mayPrompt: true }]]);
+});
+
+test('blocked push registers again, without a prompt, after a return from Settings', async () => {
+  services.push.register.mockResolvedValueOnce('blocked');
+  await renderApp('/sync');
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  await flushUpdates();
+  expect(services.push.register).toHaveBeenLastCalledWith({ mayPrompt: false });
+});
