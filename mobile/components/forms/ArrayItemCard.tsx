@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { space } from '@/constants/theme';
 import { useText } from '@/lib/hooks/useText';
 
 interface Props {
@@ -15,12 +17,19 @@ export function ArrayItemCard({ canRemove, onRemove, children }: Props) {
   const t = useText();
   return (
     <Card>
-      {children}
-      {canRemove && (
-        <Row>
-          <Button kind="plain" icon="delete" label={t('common.remove')} onPress={onRemove} />
-        </Row>
-      )}
+      <Row gap="none" style={styles.row}>
+        <Column grow>{children}</Column>
+        {canRemove && (
+          <View style={styles.removeButton}>
+            <IconButton icon="delete" label={t('common.remove')} onPress={onRemove} />
+          </View>
+        )}
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  removeButton: { marginTop: -space.gap, marginRight: -space.card },
+});

@@ -5,7 +5,7 @@ import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
 import { fonts, mapColours } from '@/constants/theme';
 import { getMetresPerPixel, toPixel, type Viewport } from '@/lib/utils/viewport';
 import type { MarkerCluster } from './clusterMarkers';
-import { selectLabelledClusters } from './selectLabels';
+import { selectLabelledClusters, truncateLabel } from './selectLabels';
 import type { MapFence, MapMarker, MapPath, MapShapes } from './shapes';
 
 const MIN_FENCE_PIXELS = 4;
@@ -22,13 +22,14 @@ const markerStyles: Record<MapMarker['kind'], { radius: number; fill: string; in
 const font = { fontFamily: fonts.semibold, fontSize: 11, textAnchor: 'middle' } as const;
 
 function MapLabel({ x, y, text }: Point & { text: string }) {
+  const label = truncateLabel(text);
   return (
     <>
       <Text {...font} x={x} y={y} stroke={mapColours.card} strokeWidth={4} strokeLinejoin="round">
-        {text}
+        {label}
       </Text>
       <Text {...font} x={x} y={y} fill={mapColours.text}>
-        {text}
+        {label}
       </Text>
     </>
   );

@@ -1,12 +1,20 @@
 import type { MarkerCluster } from './clusterMarkers';
 
 const MAX_LABELLED_MARKERS = 40;
+const MAX_LABEL_LENGTH = 24;
 const LINE_PIXELS = 16;
 const CHARACTER_PIXELS = 7;
 
+export function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
+    : label;
+}
+
 /** SVG text cannot be measured before it is drawn. A Chinese character counts double. */
 const estimateLabelWidth = ({ marker: { label = '' } }: MarkerCluster): number =>
-  label.replace(/[\u3000-\u9fff]/g, 'xx').length * CHARACTER_PIXELS;
+  truncateLabel(label).replace(/[\u3000-\u9fff]/g, 'xx').length * CHARACTER_PIXELS;
 
 const doLabelsOverlap = (first: MarkerCluster, second: MarkerCluster): boolean =>
   Math.abs(first.pixel.y - second.pixel.y) < LINE_PIXELS &&

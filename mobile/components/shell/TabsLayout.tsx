@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { CountBadge } from '@/components/ui/Pill';
+import { HasTabContext } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { tabsOf } from '@/constants/sections';
@@ -16,6 +17,8 @@ import { SectionGate } from './RoleGate';
 // Takes an inactive tab out of a browser's focus order, and keeps its layout for a quick return.
 const hiddenSceneStyle = { visibility: 'hidden' } as ViewStyle;
 
+const toRouteName = (sectionName: string) => sectionName || 'index';
+
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useText();
   const styles = useStyles();
@@ -23,7 +26,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {tabsOf(useMe().role).map(({ name, icon, title }) => {
-        const routeName = name || 'index';
+        const routeName = toRouteName(name);
         const isCurrent = state.routes[state.index]?.name === routeName;
         const colour = isCurrent ? 'text' : 'muted';
         return (
@@ -56,12 +59,15 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 export function TabsLayout() {
   const isDesktop = useIsDesktop();
+  const tabRouteNames = tabsOf(useMe().role).map(({ name }) => toRouteName(name));
   return (
     <Tabs
       backBehavior="history"
       tabBar={(props) => !isDesktop && <TabBar {...props} />}
       screenLayout={({ route, children }) => (
-        <SectionGate routeName={route.name}>{children}</SectionGate>
+        <HasTabContext value={tabRouteNames.includes(route.name)}>
+          <SectionGate routeName={route.name}>{children}</SectionGate>
+        </HasTabContext>
       )}
       screenOptions={({ route, navigation }) => {
         const { routes, index } = navigation.getState();
@@ -86,5 +92,5 @@ const useStyles = themed((colours) => ({
     justifyContent: 'center',
     paddingTop: space.tight,
   },
-  badge: { position: 'absolute', top: 2, right: 2 },
+  badge: { position: 'absolute', top: 3, left: '56%' },
 }));

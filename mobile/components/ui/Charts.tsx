@@ -69,6 +69,11 @@ export function LineChart({ labels, series, includeValues = [0] }: LineChartProp
     CHART_INSET + (index * (width - 2 * CHART_INSET)) / Math.max(1, labels.length - 1);
   const toY = (value: number) =>
     CHART_INSET + ((maxValue - value) * (CHART_HEIGHT - 2 * CHART_INSET)) / (maxValue - minValue);
+  const getStrokeProps = (seriesIndex: number) => ({
+    stroke: seriesIndex ? palette.muted : palette.action,
+    strokeWidth: 2.5,
+    strokeDasharray: seriesIndex ? '5 4' : undefined,
+  });
   return (
     <Column
       gap="tight"
@@ -97,10 +102,8 @@ export function LineChart({ labels, series, includeValues = [0] }: LineChartProp
                 key={name}
                 points={values.map((value, index) => `${toX(index)},${toY(value)}`).join(' ')}
                 fill="none"
-                stroke={seriesIndex ? palette.muted : palette.action}
-                strokeWidth={2.5}
                 strokeLinejoin="round"
-                strokeDasharray={seriesIndex ? '5 4' : undefined}
+                {...getStrokeProps(seriesIndex)}
               />
             ))}
             {series[0]?.values.slice(-1).map((value) => (
@@ -120,9 +123,16 @@ export function LineChart({ labels, series, includeValues = [0] }: LineChartProp
         <Caption>{labels.at(-1)}</Caption>
       </Row>
       {series[1] && (
-        <Caption centered>
-          ━ {series[0]?.name} ┅ {series[1].name}
-        </Caption>
+        <Row gap="page" wrap centered>
+          {series.map(({ name }, seriesIndex) => (
+            <Row key={name}>
+              <Svg width={24} height={4}>
+                <Line x2={24} y1={2} y2={2} {...getStrokeProps(seriesIndex)} />
+              </Svg>
+              <Caption>{name}</Caption>
+            </Row>
+          ))}
+        </Row>
       )}
     </Column>
   );

@@ -35,6 +35,6 @@ export function DetailRow({ label, value, onPress }: Props) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  label: { width: '36%', maxWidth: 180 },
+  label: { width: '36%', maxWidth: 180, flexShrink: 0 },
   link: { justifyContent: 'center' },
 });

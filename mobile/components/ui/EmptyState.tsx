@@ -31,5 +31,5 @@ export function EmptyState({ icon, title, hint, children }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: space.wide, paddingVertical: 2 * space.wide },
+  container: { flexGrow: 1, padding: space.wide },
 });

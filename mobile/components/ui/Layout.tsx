@@ -1,5 +1,5 @@
 import { Children, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { space } from '@/constants/theme';
 
 interface Props extends ViewProps {
@@ -30,7 +30,7 @@ export function Row({ gap = 'small', wrap, style, ...props }: Props & { wrap?: b
   return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
 }
 
-/** Equal columns, as many as fit at `minColumnWidth`. */
+/** Equal columns, as many as fit at `minColumnWidth`, which grows with the user's text size. */
 export function Grid({
   minColumnWidth,
   children,
@@ -39,7 +39,11 @@ export function Grid({
   children: ReactNode;
 }) {
   const [width, setWidth] = useState(340);
-  const columnCount = Math.max(1, Math.floor(width / (minColumnWidth + space.gap)));
+  const { fontScale } = useWindowDimensions();
+  const columnCount = Math.max(
+    1,
+    Math.floor(width / (minColumnWidth * Math.max(1, fontScale) + space.gap)),
+  );
   return (
     <View
       style={styles.grid}

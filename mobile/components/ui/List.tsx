@@ -37,7 +37,7 @@ export function List<Item extends { id: string }>({
         </Column>
       }
       ListEmptyComponent={
-        <View style={styles.row}>
+        <View style={[styles.row, styles.emptyRow]}>
           {query.data ? (
             <EmptyState {...empty} />
           ) : (
@@ -58,6 +58,7 @@ export function List<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   content: { paddingVertical: space.small },
+  emptyRow: { marginVertical: space.wide },
   row: {
     width: '100%',
     maxWidth: widths.page,

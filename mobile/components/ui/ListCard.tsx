@@ -69,5 +69,5 @@ const useStyles = themed((colours) => ({
     ...shadow,
   },
   selected: { boxShadow: `0 0 0 2px ${colours.action}` },
-  accessory: { alignSelf: 'flex-start', maxWidth: '50%' },
+  accessory: { alignSelf: 'flex-start', maxWidth: '50%', marginBottom: 2 },
 }));

@@ -39,9 +39,20 @@ export function StatePill({ state }: { state: StateLook }) {
 }
 
 export function CountBadge({ count = 0 }: { count?: number }) {
+  const styles = useStyles();
   if (count === 0) return null;
   return (
-    <Pill tone="solid" label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count)} />
+    <View style={[styles.badge, styles.solid]}>
+      <Text
+        variant="label"
+        colour="onAction"
+        maxFontSizeMultiplier={1.2}
+        numberOfLines={1}
+        centered
+      >
+        {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+      </Text>
+    </View>
   );
 }
 
@@ -56,6 +67,7 @@ const useStyles = themed((colours) => ({
     borderRadius: radius.panel,
     borderWidth: 1,
   },
+  badge: { minWidth: 18, paddingHorizontal: space.tight, borderRadius: radius.round },
   solid: { backgroundColor: colours.action, borderColor: colours.action },
   outline: { backgroundColor: colours.card, borderColor: colours.action },
   quiet: { backgroundColor: colours.fill, borderColor: colours.fill },

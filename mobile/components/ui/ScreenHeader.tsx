@@ -14,6 +14,9 @@ import { Text } from './Text';
 /** Content that the shell adds to every screen: header `actions`, and `banners` below the header. */
 export const ShellContext = createContext<{ actions?: ReactNode; banners?: ReactNode }>({});
 
+/** True for a screen that has its own button in the tab bar. */
+export const HasTabContext = createContext(false);
+
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -22,14 +25,15 @@ export interface ScreenHeaderProps {
   tabs?: ReactNode;
 }
 
-/** Tab screens have no back button, and on desktop neither have the sidebar's sections. */
+/** Screens with a tab have no back button, and on desktop neither have the sidebar's sections. */
 function useHasBackButton(): boolean {
   const navigation = useNavigation();
   const isDesktop = useIsDesktop();
+  const hasTab = useContext(HasTabContext);
   const [stateAtMount] = useState(() => navigation.getState());
   const routeName = stateAtMount?.routes[stateAtMount.index]?.name ?? '';
   const isSectionRoot = !routeName.replace(/\/index$/, '').includes('/');
-  return stateAtMount?.type !== 'tab' && !(isDesktop && isSectionRoot);
+  return !hasTab && !(isDesktop && isSectionRoot);
 }
 
 export function ScreenHeader({ title, subtitle, leading, actions, tabs }: ScreenHeaderProps) {

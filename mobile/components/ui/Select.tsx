@@ -1,11 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
-import { Platform, View } from 'react-native';
-import { usePalette } from '@/constants/theme';
+import { Platform, StyleSheet, View, type TextStyle } from 'react-native';
+import { space, touch, usePalette } from '@/constants/theme';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useText } from '@/lib/hooks/useText';
 import { Button } from './Button';
 import type { OptionListProps } from './Chips';
 import { Dialog } from './Dialog';
+import { Icon } from './Icon';
 import { PickerButton, useInputStyles } from './Input';
 
 interface Props<Value> extends Omit<OptionListProps<Value>, 'onChange'> {
@@ -24,6 +25,7 @@ export function Select<Value extends string>({
 }: Props<Value>) {
   const t = useText();
   const styles = useInputStyles();
+  const palette = usePalette();
   const dialog = useDialog();
   const emptyLabel = placeholder ?? t('common.choose');
   const picker = (
@@ -31,9 +33,13 @@ export function Select<Value extends string>({
       accessibilityLabel={label}
       selectedValue={value ?? ''}
       onValueChange={(selected) => onChange(selected || undefined)}
-      dropdownIconColor={usePalette().muted}
+      dropdownIconColor={palette.muted}
       itemStyle={styles.text}
-      style={[styles.text, Platform.OS === 'web' && styles.box]}
+      style={[
+        styles.text,
+        !value && { color: palette.muted },
+        Platform.OS === 'web' && [styles.box, webStyles.select],
+      ]}
     >
       <Picker.Item label={emptyLabel} value="" />
       {options.map((option) => (
@@ -42,7 +48,15 @@ export function Select<Value extends string>({
     </Picker>
   );
 
-  if (Platform.OS === 'web') return picker;
+  if (Platform.OS === 'web')
+    return (
+      <View style={webStyles.container}>
+        {picker}
+        <View style={webStyles.arrow}>
+          <Icon name="arrow-drop-down" size="action" colour="muted" />
+        </View>
+      </View>
+    );
   if (Platform.OS === 'android') return <View style={styles.box}>{picker}</View>;
   return (
     <>
@@ -64,3 +78,10 @@ export function Select<Value extends string>({
     </>
   );
 }
+
+// A browser's own arrow cannot be positioned, so it is replaced by that of `PickerButton`.
+const webStyles = StyleSheet.create({
+  container: { justifyContent: 'center' },
+  select: { appearance: 'none', width: '100%', paddingRight: touch.field } as TextStyle,
+  arrow: { position: 'absolute', right: space.gap, pointerEvents: 'none' },
+});

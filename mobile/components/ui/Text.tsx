@@ -23,7 +23,8 @@ export function Text({
       maxFontSizeMultiplier={2}
       style={[
         type[variant],
-        { color: palette[colour], flexShrink: 1 },
+        // Without `minWidth`, a browser does not shrink text below its longest word.
+        { color: palette[colour], flexShrink: 1, minWidth: 0 },
         centered && { textAlign: 'center', maxWidth: '100%' },
         grow && { flex: 1 },
         style,

@@ -23,7 +23,8 @@ const TILE_SIZE = 256;
 const MIN_ZOOM = 1;
 const MAX_ZOOM = 20;
 const MAX_FIT_ZOOM = 17;
-const FIT_PADDING = 44;
+// The horizontal padding also clears the zoom buttons.
+const FIT_PADDING = { x: 68, y: 44 };
 
 const clamp = (value: number, min: number, max: number): number =>
   Math.min(max, Math.max(min, value));
@@ -71,11 +72,14 @@ export function fitCamera(locations: Place[], { width, height }: Size): Camera {
   if (locations.length === 0) return { centre: { x: 0.55, y: 0.4 }, zoom: MIN_ZOOM };
   const { minX, minY, maxX, maxY } = getBounds(locations.map(projectLocation));
   const getFittingZoom = (pixels: number, extent: number) =>
-    Math.log2(Math.max(1, pixels - 2 * FIT_PADDING) / (extent * TILE_SIZE));
+    Math.log2(Math.max(1, pixels) / (extent * TILE_SIZE));
   return {
     centre: { x: (minX + maxX) / 2, y: (minY + maxY) / 2 },
     zoom: clamp(
-      Math.min(getFittingZoom(width, maxX - minX), getFittingZoom(height, maxY - minY)),
+      Math.min(
+        getFittingZoom(width - 2 * FIT_PADDING.x, maxX - minX),
+        getFittingZoom(height - 2 * FIT_PADDING.y, maxY - minY),
+      ),
       MIN_ZOOM,
       MAX_FIT_ZOOM,
     ),

@@ -22,6 +22,17 @@ test.each(cases)('%s renders for %s', async (pattern, role) => {
   expect(consoleError).not.toHaveBeenCalled();
 });
 
+test.each([
+  ['gate', 0],
+  ['supervisor', 1],
+])(
+  'Gate shows a %s %i back buttons, depending on whether it is their tab',
+  async (role, expectedCount) => {
+    await renderApp('/gate', { role });
+    expect(screen.queryAllByRole('button', { name: 'Back' })).toHaveLength(expectedCount);
+  },
+);
+
 test('sign-in offers to change the server address', async () => {
   await renderApp('/', { role: null });
   expect(screen.getByRole('button', { name: 'Change server' })).toBeOnTheScreen();
