@@ -13,8 +13,12 @@ function createProject(platform) {
     roots: ['<rootDir>/test/app'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: {
-      // Only React Native's own packages need Babel, which is many times slower than esbuild.
-      '/node_modules/(react-native|@react-native[^/]*)/.*\\.js$': ['babel-jest', babelOptions],
+      // Babel is many times slower than esbuild. React Native's own packages need it, and it
+      // changes the behaviour of marked's regular expressions, which tests must see.
+      '/node_modules/(react-native|@react-native[^/]*|marked)/.*\\.js$': [
+        'babel-jest',
+        babelOptions,
+      ],
       ...preset.transform,
       '\\.[jt]sx?$': [require.resolve('./jestTransformer'), { platform }],
     },

@@ -49,17 +49,24 @@ export const fonts = {
   bold: family('Poppins_700Bold'),
 };
 
+// A browser's fallback face needs the weight stated, which must not also thicken Poppins.
+const fallbackWeight = Platform.select({
+  web: { fontWeight: '600', fontSynthesisWeight: 'none' } as const,
+});
+const semibold = { fontFamily: fonts.semibold, ...fallbackWeight };
+const bold = { fontFamily: fonts.bold, ...fallbackWeight };
+
 export const type = {
-  timer: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 58 },
-  statistic: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 38 },
-  title: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 28 },
-  heading: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 24 },
-  button: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 22 },
+  timer: { ...bold, fontSize: 44, lineHeight: 58 },
+  statistic: { ...bold, fontSize: 28, lineHeight: 38 },
+  title: { ...bold, fontSize: 20, lineHeight: 28 },
+  heading: { ...semibold, fontSize: 16, lineHeight: 24 },
+  button: { ...semibold, fontSize: 15, lineHeight: 22 },
   field: { fontFamily: fonts.regular, fontSize: 15 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 21 },
-  strong: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 21 },
+  strong: { ...semibold, fontSize: 14, lineHeight: 21 },
   detail: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 18 },
-  label: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 18 },
+  label: { ...semibold, fontSize: 12, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
 export const radius = { field: 8, card: 10, panel: 12, hero: 14, round: 999 };

@@ -7,7 +7,7 @@ import { radius, space, themed } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/useAction';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
-import { raiseSos } from '@/lib/services/sos';
+import { prepareSosPosition, raiseSos } from '@/lib/services/sos';
 
 /** A long press raises an SOS; a tap opens the SOS screen. */
 export function SosButton({ isLarge }: { isLarge?: boolean }) {
@@ -21,6 +21,7 @@ export function SosButton({ isLarge }: { isLarge?: boolean }) {
       accessibilityActions={[{ name: 'longpress' }]}
       onAccessibilityAction={() => runAction()}
       delayLongPress={SECOND}
+      onPressIn={prepareSosPosition}
       onLongPress={() => runAction()}
       onPress={() => router.navigate('/sos')}
       style={[styles.button, isLarge && styles.large]}

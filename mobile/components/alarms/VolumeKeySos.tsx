@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 import { announceFailure } from '@/lib/services/outcome';
-import { raiseSos } from '@/lib/services/sos';
+import { prepareSosPosition, raiseSos } from '@/lib/services/sos';
 import { watchVolumeKeys } from '@/lib/services/volumeKeys';
 
 const COUNTDOWN_SECONDS = 3;
@@ -25,6 +25,7 @@ function stopCountdown(): void {
 function startCountdown(): void {
   if (useSecondsLeft.getState() > 0) return;
   Vibration.vibrate();
+  void prepareSosPosition();
   useSecondsLeft.setState(COUNTDOWN_SECONDS);
   countdownTimer = setInterval(() => {
     useSecondsLeft.setState((seconds) => seconds - 1);

@@ -2,8 +2,11 @@ import { optionalPushKinds, pushRoutes } from '@watchround/core/routes/push';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CheckboxRow } from '@/components/ui/CheckboxRow';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { StatusRow } from '@/components/ui/StatusRow';
+import { Caption, Text } from '@/components/ui/Text';
 import { services } from '@/lib/appServices';
 import { enablePush, usePushStatus } from '@/lib/hooks/usePush';
 import { useRead } from '@/lib/hooks/useRead';
@@ -33,13 +36,13 @@ export function NotificationsCard() {
           onPress={() => services.push.send('alarm', { body: t('push.testBody') })}
         />
       )}
-      <CheckboxRow
-        label={t('push.kind.alarm')}
-        hint={t('push.alwaysOn')}
-        isChecked
-        disabled
-        onChange={() => {}}
-      />
+      <Row gap="gap">
+        <Icon name="lock" size="statistic" colour="muted" />
+        <Column gap="none" grow>
+          <Text variant="strong">{t('push.kind.alarm')}</Text>
+          <Caption>{t('push.alwaysOn')}</Caption>
+        </Column>
+      </Row>
       <QueryView query={useRead(pushRoutes.getSettings, {})}>
         {({ mutedKinds }) =>
           optionalPushKinds.map((kind) => (

@@ -8,6 +8,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ModalLayerProvider } from '@/components/ui/ModalLayer';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { usePalette } from '@/constants/theme';
 import { queryClient } from '@/lib/api/cache';
 import { useStage } from '@/lib/services/lifecycle';
 import { NativeProviders } from './NativeProviders';
@@ -21,6 +22,7 @@ const fontFiles = {
 
 export function RootLayout() {
   const stage = useStage();
+  const palette = usePalette();
   const [areFontsLoaded, fontError] = useFonts(fontFiles);
   if (stage === 'loading' || !(areFontsLoaded || fontError)) return null;
   return (
@@ -28,7 +30,9 @@ export function RootLayout() {
       <NativeProviders>
         <StatusBar style={stage === 'member' ? 'light' : 'auto'} />
         <ModalLayerProvider>
-          <Stack screenOptions={{ headerShown: false }}>
+          <Stack
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+          >
             <Stack.Protected guard={stage === 'member'}>
               <Stack.Screen name="(member)" />
             </Stack.Protected>

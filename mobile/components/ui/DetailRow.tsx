@@ -1,8 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// With larger text, the label stands above the value.
+const MAX_INLINE_FONT_SCALE = 1.3;
 
 interface Props {
   label: string;
@@ -12,10 +15,11 @@ interface Props {
 
 /** A label and its value. Renders nothing for an empty value. */
 export function DetailRow({ label, value, onPress }: Props) {
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   if (value == null || value === '') return null;
   const row = (
-    <Row style={styles.row}>
-      <Text colour="muted" style={styles.label}>
+    <Row wrap={isStacked} style={styles.row}>
+      <Text colour="muted" style={isStacked ? styles.stackedLabel : styles.label}>
         {label}
       </Text>
       <Text grow selectable={!onPress} variant={onPress ? 'strong' : 'body'}>
@@ -34,7 +38,8 @@ export function DetailRow({ label, value, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'flex-start', rowGap: 0 },
   label: { width: '36%', maxWidth: 180, flexShrink: 0 },
+  stackedLabel: { width: '100%' },
   link: { justifyContent: 'center' },
 });

@@ -31,7 +31,7 @@ export function List<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
       ListHeaderComponent={
-        <Column style={styles.row}>
+        <Column style={Boolean(header || query.error) && styles.row}>
           {header}
           <StaleDataRow query={query} />
         </Column>
@@ -57,7 +57,7 @@ export function List<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: space.small },
+  content: { paddingVertical: space.page - space.gap / 2 },
   emptyRow: { marginVertical: space.wide },
   row: {
     width: '100%',

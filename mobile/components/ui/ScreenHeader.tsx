@@ -11,6 +11,11 @@ import { HeaderButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
+// About as many characters as fit on one line of a phone.
+const PHONE_TITLE_LENGTH = 22;
+// The header does not scroll, so enlarged text must leave room for the content.
+const MAX_FONT_SCALE = 1.3;
+
 /** Content that the shell adds to every screen: header `actions`, and `banners` below the header. */
 export const ShellContext = createContext<{ actions?: ReactNode; banners?: ReactNode }>({});
 
@@ -41,6 +46,7 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
   const styles = useStyles();
   const shell = useContext(ShellContext);
   const hasBackButton = useHasBackButton();
+  const isTitleLong = !useIsDesktop() && title.length > PHONE_TITLE_LENGTH;
   // Banners on covered screens would render again at every change of the outbox.
   const isFocused = useIsFocused();
   return (
@@ -52,11 +58,22 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
           )}
           {leading && <View style={styles.leading}>{leading}</View>}
           <Column gap="none" grow>
-            <Text variant="title" colour="onBand" role="heading" numberOfLines={2}>
+            <Text
+              variant={isTitleLong ? 'heading' : 'title'}
+              colour="onBand"
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
               {title}
             </Text>
             {!!subtitle && (
-              <Text variant="detail" colour="onBandMuted" numberOfLines={1}>
+              <Text
+                variant="detail"
+                colour="onBandMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             )}

@@ -12,38 +12,44 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const KEPT_FOR_MS = 14 * DAY;
+const MAX_AGE_MS = 14 * DAY;
 // Android reads no value over 2 MB, and the queue needs the rest of its 6 MB.
 const MAX_STORED_CHARACTERS = 700_000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
     // The device's own idea of being offline is often wrong, so a read is always tried.
-    queries: { networkMode: 'always', retry: false, staleTime: 5 * SECOND, gcTime: KEPT_FOR_MS },
+    queries: { networkMode: 'always', retry: false, staleTime: 5 * SECOND, gcTime: MAX_AGE_MS },
   },
 });
 
 /** Keeps what fits: first the reads under `/me`, which a guard needs offline, then the newest. */
-function serialize(cache: PersistedClient): string {
-  const isMine = ({ queryKey }: { queryKey: readonly unknown[] }) =>
+function serializeCache(cache: PersistedClient): string {
+  const getPriority = ({ queryKey }: { queryKey: readonly unknown[] }) =>
     Number(/^\/me\b/.test(String(queryKey[0])));
-  let room = MAX_STORED_CHARACTERS;
+  let remainingLength = MAX_STORED_CHARACTERS;
   const queries = [...cache.clientState.queries]
-    .sort((a, b) => isMine(b) - isMine(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort(
+      (a, b) => getPriority(b) - getPriority(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+    )
     .map((query) => ({
       ...query,
       state: { ...query.state, status: 'success', error: null, isInvalidated: true },
     }))
     .filter((query) => {
       const { length } = JSON.stringify(query);
-      if (length > room) return false;
-      room -= length;
+      if (length > remainingLength) return false;
+      remainingLength -= length;
       return true;
     });
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'reads', serialize });
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'reads',
+  serialize: serializeCache,
+});
 
 /** Restores a member's cached reads and keeps storing them. The returned function clears them. */
 export async function openCache(owner: string): Promise<() => Promise<void>> {
@@ -51,7 +57,7 @@ export async function openCache(owner: string): Promise<() => Promise<void>> {
     queryClient,
     persister,
     buster: owner,
-    maxAge: KEPT_FOR_MS,
+    maxAge: MAX_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery: (query) => query.state.data !== undefined },
   });
   // A cache that cannot be read has been thrown away, and is filled again by use.

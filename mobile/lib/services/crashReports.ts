@@ -11,3 +11,7 @@ export function startCrashReports(): void {
     enabledBreadcrumbTypes: ['error', 'state'],
   });
 }
+
+export function reportError(error: Error): void {
+  if (Bugsnag.isStarted()) Bugsnag.notify(error);
+}

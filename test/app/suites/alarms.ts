@@ -1,7 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, screen } from '@testing-library/react-native';
 import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { AppState } from 'react-native';
+import { queryClient } from '@/lib/api/cache';
 import { services } from '@/lib/appServices';
 import { createExampleOutput } from '../../support/app/memoryServer';
 import { flushUpdates, renderApp } from '../../support/app/renderApp';
@@ -21,6 +23,17 @@ test('an alarm whose refetch failed rings after the next heartbeat', async () =>
   server.isReachable = true;
   act(() => server.emitEvent({ type: 'heartbeat' }));
   await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Acknowledge alarm' })).toBeOnTheScreen();
+});
+
+test('an alarm can be acknowledged on a screen that failed to render', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await renderApp('/inbox', { role: 'supervisor' });
+  const malformedPages = { pages: [{ items: [null], next: null }], pageParams: [''] };
+  act(() => void queryClient.setQueryData([inboxRoutes.list.path, {}, 'pages'], malformedPages));
+  await flushUpdates();
+  consoleError.mockRestore();
+  expect(screen.getByText('This could not be loaded')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Acknowledge alarm' })).toBeOnTheScreen();
 });
 

@@ -1,11 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { SECOND } from '@watchround/core/time';
 import { useVideoPlayer } from 'expo-video';
 import { VolumeManager } from 'react-native-volume-manager';
 import { VideoTile } from '@/components/media/VideoTile';
+import { raiseSos } from '@/lib/services/sos';
 import { useAudioActivity } from '@/lib/stores/audioActivity';
-import { advanceTime, renderApp } from '../../support/app/renderApp';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { advanceTime, emitFix, renderApp } from '../../support/app/renderApp';
 
 async function pressVolumeKey(count, intervalMs) {
   const [onVolumeChange] = VolumeManager.addVolumeListener.mock.lastCall;
@@ -22,6 +26,23 @@ test('five quick volume presses raise an SOS after 3 s, without a position', asy
   expect(server.listInputs(alarmRoutes.raiseSos)).toEqual([]);
   await advanceTime(2);
   expect(server.listInputs(alarmRoutes.raiseSos)).toMatchObject([{ position: null }]);
+});
+
+test('an SOS off duty carries a fix that arrives during the countdown', async () => {
+  const offDuty = { ...createExampleOutput(attendanceRoutes.mine), records: [] };
+  const { server } = await renderApp('/sync', { outputs: [[attendanceRoutes.mine, offDuty]] });
+  await pressVolumeKey(5, 300);
+  await advanceTime(SECOND);
+  emitFix({ lat: 60.17, lng: 24.94 });
+  await advanceTime(3 * SECOND);
+  expect(server.listInputs(alarmRoutes.raiseSos)).toMatchObject([{ position: { lat: 60.17 } }]);
+});
+
+test("an SOS is sent although the device's storage is full", async () => {
+  const { server } = await renderApp('/sync');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  await act(raiseSos);
+  expect(server.listInputs(alarmRoutes.raiseSos)).toHaveLength(1);
 });
 
 test('the countdown can be cancelled', async () => {

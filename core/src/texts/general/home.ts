@@ -12,6 +12,10 @@ export const home = {
     'The link may be old, or meant for another role.',
     '链接可能已失效，或仅供其他角色使用。',
   ],
+  screenErrorHint: [
+    'Your unsent records are safe, and alarms still work.',
+    '未发送的记录不会丢失，警报功能仍然可用。',
+  ],
   'setup.awaitingStaff': [
     'Nobody has joined yet. Shifts can be planned once they enter their code.',
     '还没有人加入。对方输入邀请码后即可排班。',

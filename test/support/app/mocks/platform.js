@@ -17,7 +17,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('@bugsnag/expo', () => ({ start: jest.fn() }));
+jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), isStarted: () => false }));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
