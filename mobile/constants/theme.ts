@@ -53,7 +53,7 @@ export const fonts = {
 const fallbackWeight = Platform.select({
   web: { fontWeight: '600', fontSynthesisWeight: 'none' } as const,
 });
-const semibold = { fontFamily: fonts.semibold, ...fallbackWeight };
+export const semibold = { fontFamily: fonts.semibold, ...fallbackWeight };
 const bold = { fontFamily: fonts.bold, ...fallbackWeight };
 
 export const type = {

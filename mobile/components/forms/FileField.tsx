@@ -33,6 +33,8 @@ function PendingFileRow({ document: { id, name } }: { document: PickedDocument }
 
 interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, Parsed> {
   kind: DocumentKind;
+  /** The name of the file that the form starts with. */
+  fileName?: string;
   /** Called once the chosen file has been uploaded. */
   onPick?(fileName: string): void;
 }
@@ -40,12 +42,13 @@ interface Props<Values extends FieldValues, Parsed> extends FieldProps<Values, P
 /** Uploads the chosen file at once, and holds its media id. A failed upload can be retried or undone. */
 export function FileField<Values extends FieldValues, Parsed>({
   kind,
+  fileName,
   onPick,
   ...props
 }: Props<Values, Parsed>) {
   const t = useText();
   const { value, onChange } = useController(props).field;
-  const [uploadedName, setUploadedName] = useState<string>();
+  const [uploadedName, setUploadedName] = useState(fileName);
   const [pending, setPending] = useState<PendingUpload>();
 
   async function uploadDocument({ document, previousValue }: PendingUpload): Promise<void> {
@@ -81,7 +84,7 @@ export function FileField<Values extends FieldValues, Parsed>({
         <Column gap="small">
           {pending && <PendingFileRow document={pending.document} />}
           {!!value && (
-            <StatusRow icon="description" text={uploadedName ?? t(`media.kind.${kind}`)} />
+            <StatusRow icon="description" text={uploadedName || t(`media.kind.${kind}`)} />
           )}
           <FieldError message={pending?.errorMessage} />
           {!!pending?.errorMessage && (

@@ -18,7 +18,7 @@ export function DetailRow({ label, value, onPress }: Props) {
   const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
   if (value == null || value === '') return null;
   const row = (
-    <Row wrap={isStacked} style={styles.row}>
+    <Row wrap={isStacked} gap={isStacked ? 'none' : 'small'} style={styles.row}>
       <Text colour="muted" style={isStacked ? styles.stackedLabel : styles.label}>
         {label}
       </Text>
@@ -38,7 +38,7 @@ export function DetailRow({ label, value, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', rowGap: 0 },
+  row: { alignItems: 'flex-start' },
   label: { width: '36%', maxWidth: 180, flexShrink: 0 },
   stackedLabel: { width: '100%' },
   link: { justifyContent: 'center' },

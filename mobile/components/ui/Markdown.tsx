@@ -1,7 +1,7 @@
 import type { MarkedToken, Token, Tokens } from 'marked';
 import { useMemo, type ReactNode } from 'react';
 import { Linking, Text as InlineText, View } from 'react-native';
-import { fonts, radius, space, themed } from '@/constants/theme';
+import { radius, semibold, space, themed } from '@/constants/theme';
 import { useText } from '@/lib/hooks/useText';
 import { announceFailure } from '@/lib/services/outcome';
 import { isSafeLink, parseMarkdown } from '@/lib/utils/markdown';
@@ -144,7 +144,7 @@ export function Markdown({ source }: { source: string }) {
 }
 
 const useStyles = themed((colours) => ({
-  strong: { fontFamily: fonts.semibold },
+  strong: semibold,
   em: { fontStyle: 'italic' },
   del: { textDecorationLine: 'line-through' },
   link: { textDecorationLine: 'underline' },

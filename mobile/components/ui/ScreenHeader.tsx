@@ -57,7 +57,7 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
             <HeaderButton icon="arrow-back" label={t('common.back')} onPress={goBack} />
           )}
           {leading && <View style={styles.leading}>{leading}</View>}
-          <Column gap="none" grow>
+          <Column gap="none" grow style={styles.titles}>
             <Text
               variant={isTitleLong ? 'heading' : 'title'}
               colour="onBand"
@@ -97,5 +97,6 @@ const useStyles = themed((colours) => ({
     paddingVertical: space.tight,
   },
   rootRow: { paddingLeft: space.page },
+  titles: { marginRight: space.tight },
   leading: { marginRight: space.small },
 }));
