@@ -1,6 +1,19 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+// The address bar's popups cost a second of CPU per page. This list replaces Playwright's own, so
+// it repeats the entries that these tests need.
+const disabledFeatures = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export default defineConfig({
   globalSetup: './test/support/templateDatabase.ts',
   fullyParallel: true,
@@ -18,6 +31,7 @@ export default defineConfig({
         '--allow-loopback-in-peer-connection',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--autoplay-policy=no-user-gesture-required',
+        `--disable-features=${disabledFeatures.join()}`,
       ],
     },
   },

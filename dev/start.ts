@@ -7,7 +7,7 @@ import { toSampleDeviceId } from './sample/cards';
 import { loadSampleCompany } from './sample/company';
 import { toSampleEmail } from './sample/staff';
 import { createControlledServer, type ControlledServer } from './server/controlledServer';
-import { ensureDatabase } from './server/databases';
+import { ensureDatabase, migrateDatabase } from './server/databases';
 import { createDevServices } from './server/services';
 import { mountCardEventRoute, startCardSimulator } from './simulators/cards';
 import { startGuardSimulator } from './simulators/guards';
@@ -30,8 +30,10 @@ function printMessages({ runtime, options }: ControlledServer): void {
   Object.assign(runtime, { mailer, sms });
 }
 
+const databaseUrl = await ensureDatabase('watchround_dev').catch(exitWithoutDatabase);
+await migrateDatabase(databaseUrl);
 const server = await createControlledServer({
-  databaseUrl: await ensureDatabase('watchround_dev').catch(exitWithoutDatabase),
+  databaseUrl,
   mediaDirectory: '.data/media',
   environment: { PUBLIC_URL: `http://localhost:${PORT}`, ...process.env, PORT },
 });

@@ -44,9 +44,12 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return getDatabaseUrl(name);
 }
 
+export const migrateDatabase = (url: string): Promise<void> =>
+  migrate(url, pino({ level: 'error' }));
+
 export async function createMigratedDatabase(): Promise<string> {
   const url = await createTemporaryDatabase();
-  await migrate(url, pino({ level: 'error' }));
+  await migrateDatabase(url);
   return url;
 }
 

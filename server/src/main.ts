@@ -10,6 +10,7 @@ import { smsGateway } from './adapters/smsGateway';
 import { smtpMailer } from './adapters/smtpMailer';
 import { createWebPushSender } from './adapters/webPushSender';
 import { systemClock } from './platform/clock';
+import { migrate } from './platform/migrate';
 import { createMetricsServer, mountReadiness } from './platform/monitoring';
 import type { Services } from './platform/runtime';
 import { readSettings, settingsSchema } from './platform/settings';
@@ -59,7 +60,9 @@ function createServices(settings: z.output<typeof schema>): Services {
 try {
   const webApp = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
   const settings = readSettings(schema, process.env);
-  const server = await createServer(createServices(settings), webApp);
+  const services = createServices(settings);
+  await migrate(settings.DATABASE_URL, services.log);
+  const server = await createServer(services, webApp);
   mountReadiness(server.app, server.runtime);
   if (settings.METRICS_PORT)
     createMetricsServer(server.app).listen(settings.METRICS_PORT, settings.METRICS_HOST);

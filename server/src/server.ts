@@ -6,7 +6,6 @@ import { openDatabase } from './platform/database';
 import { mountFeed } from './platform/feed';
 import { createHttpServer } from './platform/http';
 import { startJobs } from './platform/jobRunner';
-import { migrate } from './platform/migrate';
 import { mountRoute, type AnyHandler } from './platform/routing';
 import type { Runtime, Services } from './platform/runtime';
 import { createSecrets } from './platform/secrets';
@@ -14,7 +13,6 @@ import { handlers, jobs } from './registry';
 
 async function openRuntime(services: Services): Promise<Runtime> {
   const { settings, log, clock } = services;
-  await migrate(settings.DATABASE_URL, log);
   const database = openDatabase(settings.DATABASE_URL, log);
   await database.assertRowSecurity();
   const bus = new Bus(settings.DATABASE_URL, log);
@@ -22,7 +20,7 @@ async function openRuntime(services: Services): Promise<Runtime> {
   return { ...services, database, bus, secrets: createSecrets(settings.APP_SECRET, clock) };
 }
 
-/** Migrates the database and assembles the server. Nothing listens or runs until `start`. */
+/** Assembles the server on a migrated database. Nothing listens or runs until `start`. */
 export async function createServer(services: Services, webAppDirectory?: string) {
   const runtime = await openRuntime(services);
   const app = await createHttpServer(runtime, webAppDirectory);

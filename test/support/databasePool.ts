@@ -1,4 +1,5 @@
-import { createTemporaryDatabase, queryDatabase } from '../../dev/server/databases';
+import pg from 'pg';
+import { createTemporaryDatabase } from '../../dev/server/databases';
 
 // One statement deletes from all tables, so that foreign keys hold at its end.
 const DELETE_ALL_ROWS = `
@@ -25,12 +26,24 @@ const DELETE_ALL_ROWS = `
   end $$`;
 
 const freeUrls: string[] = [];
+// A connection that stays open has the catalog cached, which speeds up DELETE_ALL_ROWS.
+const connectionsByUrl = new Map<string, pg.Pool>();
+
+async function cloneTemplate(): Promise<string> {
+  const url = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+  const connection = new pg.Pool({ connectionString: url, max: 1, allowExitOnIdle: true });
+  // Tests that cut the database's connections also cut this one.
+  connectionsByUrl.set(
+    url,
+    connection.on('error', () => {}),
+  );
+  return url;
+}
 
 /** Returns an empty, migrated database. Reusing one is several times faster than cloning. */
-export const acquireDatabase = async (): Promise<string> =>
-  freeUrls.pop() ?? createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+export const acquireDatabase = async (): Promise<string> => freeUrls.pop() ?? cloneTemplate();
 
 export async function releaseDatabase(url: string): Promise<void> {
-  await queryDatabase(url, DELETE_ALL_ROWS);
+  await connectionsByUrl.get(url).query(DELETE_ALL_ROWS);
   freeUrls.push(url);
 }
