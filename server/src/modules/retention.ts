@@ -51,7 +51,7 @@ export const scheduleRetention = (ctx: Context): Promise<void> =>
 
 export const retentionJob: Job<object> = {
   name: 'retention.apply',
-  heavy: true,
+  lane: 'heavy',
   async run({ transact }) {
     const { cutoff, members } = await transact(async (ctx) => {
       await scheduleRetention(ctx);

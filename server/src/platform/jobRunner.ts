@@ -145,7 +145,7 @@ export function startJobs(runtime: Runtime, jobs: Job[]): () => Promise<void> {
   const supervisor = new RunnerSupervisor(runtime);
   for (const [lane, concurrency] of Object.entries(concurrencyByLane))
     supervisor.startRunner(
-      jobs.filter((job) => (job.heavy ? 'heavy' : (job.lane ?? 'default')) === lane),
+      jobs.filter((job) => (job.lane ?? 'default') === lane),
       concurrency,
     );
   return () => supervisor.stop();

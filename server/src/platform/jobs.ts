@@ -19,8 +19,6 @@ export type JobLane = 'default' | 'heavy' | 'push' | 'email' | 'phone';
 export interface Job<Payload extends object = never> {
   /** Stored with queued jobs, so a released name must keep working. */
   name: string;
-  /** Slow work has its own workers, so that it never delays an alarm. */
-  heavy?: boolean;
   lane?: JobLane;
   run(job: JobRun, payload: Payload): Promise<unknown>;
 }

@@ -1,10 +1,10 @@
 import { checkCallJob } from '../modules/alarms/checkCalls';
 import { alarmHandlers } from '../modules/alarms/handlers';
-import { alarmAlertJob, escalationJob } from '../modules/alarms/ringing';
+import { alarmAlertJobs, escalationJob } from '../modules/alarms/ringing';
 import { emergencyCommandHandlers } from '../modules/emergencies/command';
 import { emergencyHandlers } from '../modules/emergencies/handlers';
 import { planHandlers } from '../modules/emergencies/plans';
-import { recallJob, responderAlertJob } from '../modules/emergencies/responders';
+import { recallJob, responderAlertJobs } from '../modules/emergencies/responders';
 import { emergencyResponseHandlers } from '../modules/emergencies/response';
 import { pushHandlers, pushJob } from '../modules/push';
 import type { Job } from '../platform/jobs';
@@ -19,10 +19,10 @@ export const emergencyAreaHandlers = {
 };
 
 export const emergencyAreaJobs: Job[] = [
-  ...Object.values(alarmAlertJob),
+  ...Object.values(alarmAlertJobs),
   checkCallJob,
   escalationJob,
   pushJob,
   recallJob,
-  ...Object.values(responderAlertJob),
+  ...Object.values(responderAlertJobs),
 ];

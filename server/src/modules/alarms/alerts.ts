@@ -59,7 +59,7 @@ function createChannelJob(
   };
 }
 
-export const createAlertJob = (name: string, isUnanswered: AlertPredicate): AlertJobs => ({
+export const createAlertJobs = (name: string, isUnanswered: AlertPredicate): AlertJobs => ({
   email: createChannelJob(`${name}.email`, 'email', isUnanswered),
   phone: createChannelJob(`${name}.phone`, 'phone', isUnanswered),
 });

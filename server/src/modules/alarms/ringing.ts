@@ -6,7 +6,7 @@ import { reachableContacts } from '../auth/contacts';
 import type { Message } from '../inbox';
 import { memberById } from '../members/directory';
 import { enqueuePush } from '../push';
-import { createAlertJob, enqueueAlerts } from './alerts';
+import { createAlertJobs, enqueueAlerts } from './alerts';
 
 const ESCALATION_ROLES = ['supervisor', 'admin'] as const;
 
@@ -95,7 +95,7 @@ async function escalateAlarm(ctx: Context, alarmId: string): Promise<void> {
   const message = await createAlarmMessage(ctx, alarm);
   await pushAlarm(ctx, recipients, message);
   for (const member of recipients)
-    await enqueueAlerts(ctx, alarmAlertJob, alarmId, member, message);
+    await enqueueAlerts(ctx, alarmAlertJobs, alarmId, member, message);
   await scheduleEscalation(
     ctx,
     alarmId,
@@ -109,7 +109,7 @@ export const escalationJob: Job<{ alarmId: string }> = {
   run: ({ transact }, { alarmId }) => transact((ctx) => escalateAlarm(ctx, alarmId)),
 };
 
-export const alarmAlertJob = createAlertJob('alarms.sendAlert', async (ctx, { recordId }) =>
+export const alarmAlertJobs = createAlertJobs('alarms.sendAlert', async (ctx, { recordId }) =>
   Boolean(await selectRingingAlarm(ctx, recordId).executeTakeFirst()),
 );
 

@@ -96,7 +96,7 @@ async function recordFace(ctx: Context, id: string, face: FaceVerdict): Promise<
 
 export const selfieJob: Job<{ id: string; memberId: string; selfieId: string }> = {
   name: 'attendance.checkSelfie',
-  heavy: true,
+  lane: 'heavy',
   async run(job, { id, memberId, selfieId }) {
     const face = await checkFace(job, memberId, selfieId);
     await job.transact((ctx) => recordFace(ctx, id, face));

@@ -77,7 +77,7 @@ async function prepareDocument(
 
 export const prepareDocumentJob: Job<{ documentId: string }> = {
   name: 'contracts.prepareDocument',
-  heavy: true,
+  lane: 'heavy',
   async run(job, { documentId }) {
     const document = await job.transact((ctx) =>
       selectDocument(ctx, documentId).executeTakeFirst(),

@@ -88,7 +88,7 @@ async function recordSealingFailure(ctx: Context, contractId: string): Promise<v
 
 export const sealContractJob: Job<ContractInput> = {
   name: 'contracts.seal',
-  heavy: true,
+  lane: 'heavy',
   async run(job, { contractId }) {
     try {
       await sealContract(job, contractId);

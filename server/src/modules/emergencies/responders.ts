@@ -4,7 +4,7 @@ import { plus, SECOND } from '@watchround/core/time';
 import type { Context } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { invalid } from '../../platform/refusal';
-import { createAlertJob, enqueueAlerts } from '../alarms/alerts';
+import { createAlertJobs, enqueueAlerts } from '../alarms/alerts';
 import { getEscalationSeconds } from '../alarms/ringing';
 import { addHistoryEntry } from '../history';
 import { notify, type Message } from '../inbox';
@@ -61,7 +61,7 @@ async function repeatCall(ctx: Context, key: ResponderKey): Promise<void> {
   });
   await enqueueAlerts(
     ctx,
-    responderAlertJob,
+    responderAlertJobs,
     key.emergencyId,
     await memberById(ctx, key.memberId),
     message,
@@ -74,7 +74,7 @@ export const recallJob: Job<ResponderKey> = {
   run: ({ transact }, key) => transact((ctx) => repeatCall(ctx, key)),
 };
 
-export const responderAlertJob = createAlertJob(
+export const responderAlertJobs = createAlertJobs(
   'emergencies.sendAlert',
   async (ctx, { recordId, memberId }) =>
     (await selectResponder(ctx, { emergencyId: recordId, memberId }).executeTakeFirst())?.state ===

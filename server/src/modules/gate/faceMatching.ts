@@ -76,7 +76,7 @@ export async function matchFace(
 
 export const storeVisitorFaceJob: Job<{ visitorId: string; photoId: string }> = {
   name: 'visitors.storeFace',
-  heavy: true,
+  lane: 'heavy',
   async run(job, { visitorId, photoId }) {
     const reading = await readFace(job, photoId);
     if (reading.outcome !== 'face') return;

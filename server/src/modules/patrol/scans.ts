@@ -34,7 +34,7 @@ export const checkpointFaceJob: Job<{
   selfieId: string;
 }> = {
   name: 'patrol.checkFace',
-  heavy: true,
+  lane: 'heavy',
   async run(job, { scanId, runId, memberId, selfieId }) {
     const face = await checkFace(job, memberId, selfieId);
     await job.transact(async (ctx) => {

@@ -81,14 +81,14 @@ async function notifySubscribers(ctx: Context, tenderId: string): Promise<void> 
 
 export const notifySubscribersJob: Job<{ tenderId: string }> = {
   name: 'tenders.notifySubscribers',
-  heavy: true,
+  lane: 'heavy',
   run: ({ transact }, { tenderId }) => transact((ctx) => notifySubscribers(ctx, tenderId)),
 };
 
 /** Queues one job in each company that has subscribers, so that keywords never leave their company. */
 export const fanOutTenderJob: Job<{ tenderId: string }> = {
   name: 'tenders.fanOut',
-  heavy: true,
+  lane: 'heavy',
   async run({ runtime, transact }, payload) {
     const { rows } = await transact(({ db }) =>
       sql<{ companyId: string }>`select * from list_subscriber_companies()`.execute(db),
