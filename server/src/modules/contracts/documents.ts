@@ -3,10 +3,10 @@ import type { Context, MemberContext } from '../../platform/context';
 import { loggable } from '../../platform/errorReplies';
 import { enqueue, type Job, type JobRun } from '../../platform/jobs';
 import { found } from '../../platform/refusal';
-import type { Runtime } from '../../platform/runtime';
 import type { Tables } from '../../platform/tables';
 import { bytesOf, claimMedia, eraseMedia, storedFile } from '../media/attachments';
 import { claimGeneratedPdf, storeGeneratedPdf } from '../media/generated';
+import { convertUpload } from './conversion';
 
 type DocumentChanges = Updateable<Tables['contractDocuments']>;
 
@@ -35,32 +35,6 @@ async function updateDocument(
   ctx.live.changed('contracts');
 }
 
-async function convertDocx({ documentEngine, wordConverter }: Runtime, docx: Uint8Array) {
-  const frozen = await documentEngine.freezeDocx({ docx, isFromDoc: false });
-  return 'problem' in frozen ? frozen : wordConverter.convert(frozen.file, 'docx', 'pdf');
-}
-
-/** A .doc can be inspected only through a .docx copy. The PDF comes from the original. */
-async function convertDoc({ documentEngine, wordConverter }: Runtime, doc: Uint8Array) {
-  const copy = await wordConverter.convert(doc, 'doc', 'docx');
-  if ('problem' in copy) return copy;
-  const inspection = await documentEngine.freezeDocx({ docx: copy.file, isFromDoc: true });
-  return 'problem' in inspection ? inspection : wordConverter.convert(doc, 'doc', 'pdf');
-}
-
-async function convertUpload(
-  { runtime, transact }: JobRun,
-  documentId: string,
-  upload: Uint8Array,
-) {
-  const detection = await runtime.documentEngine.detectFormat(upload);
-  if ('problem' in detection) return detection;
-  if (detection.format === 'pdf') return runtime.documentEngine.preparePdf(upload);
-  await transact((ctx) => updateDocument(ctx, documentId, { state: 'converting' }));
-  const conversion = await (detection.format === 'doc' ? convertDoc : convertDocx)(runtime, upload);
-  return 'problem' in conversion ? conversion : runtime.documentEngine.preparePdf(conversion.file);
-}
-
 async function prepareDocument(
   job: JobRun,
   document: { id: string; uploadId: string; uploaderId: string },
@@ -69,7 +43,9 @@ async function prepareDocument(
     await updateDocument(ctx, document.id, { state: 'checking' });
     return storedFile(ctx, document.uploadId);
   });
-  const result = await convertUpload(job, document.id, await bytesOf(upload));
+  const result = await convertUpload(job.runtime, await bytesOf(upload), () =>
+    job.transact((ctx) => updateDocument(ctx, document.id, { state: 'converting' })),
+  );
   if ('problem' in result) return { state: 'failed', problem: result.problem };
   const pdf = await storeGeneratedPdf(job, result.file, document.uploaderId);
   return { state: 'ready', pdfId: pdf.id, pageCount: result.pageCount };

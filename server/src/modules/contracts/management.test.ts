@@ -1,6 +1,6 @@
 import { contractRoutes } from '@watchround/core/routes/contracts';
 import { DAY, HOUR } from '@watchround/core/time';
-import { expect } from 'vitest';
+import { beforeEach, expect } from 'vitest';
 import { createDraft, sendContract } from '../../../../dev/actions/contracts';
 import {
   completeContract,
@@ -10,6 +10,7 @@ import {
   test,
   verifySigner,
 } from '../../../../test/support/contractFixtures';
+import { reuseKeyPairs } from '../../../../test/support/keyPairCache';
 import { interleaveTransactions } from '../../../../test/support/races';
 import { inCompany } from '../../platform/context';
 import { lockContract, updateSigner } from './records';
@@ -23,6 +24,8 @@ async function advanceDays(server, dayCount) {
   await server.advanceTime(HOUR);
   for (let day = 0; day < dayCount; day++) await server.advanceTime(DAY);
 }
+
+beforeEach(reuseKeyPairs);
 
 test('reminders go to those who have not signed, on days 3 and 6 and on the deadline', async ({
   server,

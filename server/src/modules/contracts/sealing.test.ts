@@ -1,7 +1,7 @@
 import { contractRoutes } from '@watchround/core/routes/contracts';
 import { signingRoutes } from '@watchround/core/routes/signing';
 import { createPrivateKey, X509Certificate } from 'node:crypto';
-import { expect, vi } from 'vitest';
+import { beforeEach, expect, vi } from 'vitest';
 import { createCompany } from '../../../../dev/actions/accounts';
 import { requestSigningCode, sampleStrokes } from '../../../../dev/actions/contracts';
 import {
@@ -14,6 +14,7 @@ import {
   verifySigner,
 } from '../../../../test/support/contractFixtures';
 import { changeOneByte, hashFile } from '../../../../test/support/documents';
+import { reuseKeyPairs } from '../../../../test/support/keyPairCache';
 import { runJob } from '../../platform/jobRunner';
 import { sealContractJob } from './sealing';
 
@@ -28,6 +29,8 @@ async function failSealingOnce(server, signers, contractId) {
   };
   await expect(completeContract(signers, contractId)).rejects.toThrow('Worker crashed');
 }
+
+beforeEach(reuseKeyPairs);
 
 test('two simultaneous signatures give one final PDF, whose hash is stored', async ({
   server,
