@@ -94,4 +94,13 @@ export const articleRoutes = {
     output: nothing,
     changes: ['articles'],
   },
+  remove: {
+    summary: 'Delete an unpublished article of my company, with its file',
+    method: 'DELETE',
+    path: '/articles/:articleId',
+    audience: editors,
+    input: z.object({ articleId: id }),
+    output: nothing,
+    changes: ['articles'],
+  },
 } as const satisfies RouteTable;

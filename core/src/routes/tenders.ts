@@ -90,6 +90,15 @@ export const tenderRoutes = {
     output: nothing,
     changes: ['tenders'],
   },
+  remove: {
+    summary: 'Delete an unpublished tender of my company',
+    method: 'DELETE',
+    path: '/tenders/:tenderId',
+    audience: editors,
+    input: z.object({ tenderId: id }),
+    output: nothing,
+    changes: ['tenders'],
+  },
   getSubscription: {
     summary: 'Read my tender keywords',
     method: 'GET',

@@ -4,6 +4,7 @@ import {
   articleRoutes,
   articleSections,
   type Article,
+  type ArticleSection,
 } from '@watchround/core/routes/articles';
 import { editors } from '@watchround/core/routes/publications';
 import { router } from 'expo-router';
@@ -21,13 +22,21 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { goBack } from '@/lib/utils/navigation';
 import { MarkdownField } from './MarkdownField';
 
-function ArticleForm({ article }: { article?: Article }) {
+function ArticleForm({
+  article,
+  initialSection = 'culture',
+}: {
+  article?: Article;
+  initialSection?: ArticleSection;
+}) {
   const t = useText();
   const createArticle = useWrite(articleRoutes.create, 'common.saved');
   const updateArticle = useWrite(articleRoutes.update, 'common.saved');
   const form = useSchemaForm(
     articleDetails,
-    article ?? { section: 'culture', title: '', body: '', fileId: null, fileName: '' },
+    article
+      ? { ...article, fileId: article.file?.id ?? null }
+      : { section: initialSection, title: '', body: '', fileId: null, fileName: '' },
   );
   const { control } = form;
   const [section, fileId] = useWatch({ control, name: ['section', 'fileId'] });
@@ -66,7 +75,13 @@ function ArticleForm({ article }: { article?: Article }) {
   );
 }
 
-export function ArticleFormScreen({ articleId }: { articleId?: string }) {
+export function ArticleFormScreen({
+  articleId,
+  section,
+}: {
+  articleId?: string;
+  section?: string;
+}) {
   const t = useText();
   const query = useRead(articleRoutes.get, articleId ? { articleId } : null);
   return (
@@ -76,7 +91,7 @@ export function ArticleFormScreen({ articleId }: { articleId?: string }) {
           {(article) => <ArticleForm article={article} />}
         </QueryScreen>
       ) : (
-        <ArticleForm />
+        <ArticleForm initialSection={articleSections.find((value) => value === section)} />
       )}
     </RoleGate>
   );

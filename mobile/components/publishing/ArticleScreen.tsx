@@ -9,6 +9,7 @@ export function ArticleScreen({ articleId }: { articleId: string }) {
   const t = useText();
   const query = useRead(articleRoutes.get, { articleId });
   const setState = useWrite(articleRoutes.setState, 'common.saved');
+  const removeArticle = useWrite(articleRoutes.remove);
   const article = query.data;
   return (
     <PublicationScreen
@@ -17,6 +18,7 @@ export function ArticleScreen({ articleId }: { articleId: string }) {
       labels={article ? [t(`culture.section.${article.section}`)] : []}
       editPath={`/culture/${articleId}/edit`}
       onSetState={(state) => setState({ articleId, state })}
+      onDelete={() => removeArticle({ articleId })}
     >
       {article?.file && <FileCard file={article.file} fileName={article.fileName} />}
     </PublicationScreen>

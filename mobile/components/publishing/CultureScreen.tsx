@@ -46,7 +46,11 @@ export function CultureScreen() {
         tab === 'drafts' ? { search, isUnpublished: true } : { search, section: tab },
       )}
       header={<SearchInput label={t('culture.search')} onSearch={setSearch} />}
-      empty={{ icon: 'auto-stories', title: t('culture.empty'), hint: t('culture.emptyHint') }}
+      empty={{
+        icon: 'auto-stories',
+        title: t(tab === 'drafts' ? 'publications.noDrafts' : 'culture.empty'),
+        hint: t(tab === 'drafts' ? 'publications.noDraftsHint' : 'culture.emptyHint'),
+      }}
       renderItem={(article, selection) => (
         <PublicationCard
           publication={article}
@@ -61,7 +65,7 @@ export function CultureScreen() {
             kind="main"
             icon="edit"
             label={t('culture.new')}
-            onPress={() => router.push('/culture/new')}
+            onPress={() => router.push(`/culture/new?section=${tab}`)}
           />
         )
       }

@@ -11,6 +11,7 @@ import { Pill } from '@/components/ui/Pill';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useCloseDetail } from '@/components/ui/useCloseDetail';
 import { RequestFailure } from '@/lib/api/failure';
 import type { ReadResult } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
@@ -49,13 +50,15 @@ interface Props extends EditorActionsProps {
   title: string;
   query: ReadResult<PublicationContent>;
   labels: string[];
+  onDelete(): Promise<unknown>;
   /** Shown below the body. */
   children?: ReactNode;
 }
 
 /** The reader of a tender or an article. */
-export function PublicationScreen({ title, query, labels, children, ...actions }: Props) {
+export function PublicationScreen({ title, query, labels, onDelete, children, ...actions }: Props) {
   const t = useText();
+  const closeDetail = useCloseDetail();
   if (query.error instanceof RequestFailure && query.error.status === 404)
     return (
       <Screen title={title}>
@@ -88,6 +91,14 @@ export function PublicationScreen({ title, query, labels, children, ...actions }
               <Markdown source={publication.body} />
             </Card>
             {children}
+            {publication.canEdit && publication.state !== 'published' && (
+              <ConfirmButton
+                icon="delete"
+                label={t('publications.delete')}
+                question={{ title: publication.title, text: t('publications.deleteText') }}
+                onConfirm={() => onDelete().then(closeDetail)}
+              />
+            )}
           </>
         )}
       </QueryView>

@@ -8,6 +8,7 @@ export function TenderScreen({ tenderId }: { tenderId: string }) {
   const t = useText();
   const query = useRead(tenderRoutes.get, { tenderId });
   const setState = useWrite(tenderRoutes.setState, 'common.saved');
+  const removeTender = useWrite(tenderRoutes.remove);
   const tender = query.data;
   return (
     <PublicationScreen
@@ -16,6 +17,7 @@ export function TenderScreen({ tenderId }: { tenderId: string }) {
       labels={tender ? [t(`tenders.kind.${tender.kind}`), tender.region] : []}
       editPath={`/tenders/${tenderId}/edit`}
       onSetState={(state) => setState({ tenderId, state })}
+      onDelete={() => removeTender({ tenderId })}
     />
   );
 }

@@ -2,8 +2,8 @@ import { editors } from '@watchround/core/routes/publications';
 import { tenderKinds, tenderRoutes, type TenderKind } from '@watchround/core/routes/tenders';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { FieldRow } from '@/components/office/FieldRow';
 import { Button } from '@/components/ui/Button';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Select } from '@/components/ui/Select';
@@ -44,30 +44,30 @@ export function TendersScreen() {
       header={
         <>
           <SearchInput label={t('tenders.search')} onSearch={setSearch} />
-          <Row>
-            <Column grow>
-              <Select
-                label={t('tenders.regionQuestion')}
-                placeholder={t('tenders.allRegions')}
-                options={regions.map((value) => ({ value, label: value }))}
-                value={region}
-                onChange={setRegion}
-              />
-            </Column>
-            <Column grow>
-              <Select<TenderKind>
-                label={t('tenders.kindQuestion')}
-                placeholder={t('tenders.allKinds')}
-                options={tenderKinds.map((value) => ({ value, label: t(`tenders.kind.${value}`) }))}
-                value={kind}
-                onChange={setKind}
-              />
-            </Column>
-          </Row>
+          <FieldRow>
+            <Select
+              label={t('tenders.regionQuestion')}
+              placeholder={t('tenders.allRegions')}
+              options={regions.map((value) => ({ value, label: value }))}
+              value={region}
+              onChange={setRegion}
+            />
+            <Select<TenderKind>
+              label={t('tenders.kindQuestion')}
+              placeholder={t('tenders.allKinds')}
+              options={tenderKinds.map((value) => ({ value, label: t(`tenders.kind.${value}`) }))}
+              value={kind}
+              onChange={setKind}
+            />
+          </FieldRow>
           <SubscriptionButton />
         </>
       }
-      empty={{ icon: 'gavel', title: t('tenders.empty'), hint: t('tenders.emptyHint') }}
+      empty={{
+        icon: 'gavel',
+        title: t(isUnpublished ? 'publications.noDrafts' : 'tenders.empty'),
+        hint: t(isUnpublished ? 'publications.noDraftsHint' : 'tenders.emptyHint'),
+      }}
       renderItem={(tender, selection) => (
         <PublicationCard
           publication={tender}

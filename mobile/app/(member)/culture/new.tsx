@@ -1,1 +1,6 @@
-export { ArticleFormScreen as default } from '@/components/publishing/ArticleFormScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { ArticleFormScreen } from '@/components/publishing/ArticleFormScreen';
+
+export default function NewArticleRoute() {
+  return <ArticleFormScreen section={useLocalSearchParams<{ section?: string }>().section} />;
+}

@@ -9,6 +9,7 @@ import { attachmentOf, claimMedia, eraseMedia } from '../media/attachments';
 import {
   authorizeRead,
   buildStateFilter,
+  deletePublication,
   publicationColumns,
   setPublicationState,
 } from './publications';
@@ -74,6 +75,12 @@ export const articleHandlers: Handlers<typeof articleRoutes> = {
     await ctx.db.updateTable('articles').set(details).where('id', '=', articleId).execute();
     if (isFileReplaced && previous.fileId) await eraseMedia(ctx, previous.fileId);
     if (previous.state === 'published') ctx.live.involveEveryone();
+  },
+
+  async remove(ctx, { articleId }) {
+    const { fileId } = await found(selectArticle(ctx, articleId).forUpdate());
+    await deletePublication(ctx, 'articles', articleId);
+    if (fileId) await eraseMedia(ctx, fileId);
   },
 
   setState: (ctx, { articleId, state }) => setPublicationState(ctx, 'articles', articleId, state),

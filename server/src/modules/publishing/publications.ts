@@ -3,6 +3,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext } from '../../platform/context';
 import { forbidden, found, notFound } from '../../platform/refusal';
 
+type PublicationTable = 'tenders' | 'articles';
+
 export const publicationColumns = ['id', 'state', 'title', 'publisherName', 'publishedAt'] as const;
 
 /** Row-level security already hides the unpublished rows of other companies. */
@@ -26,7 +28,7 @@ export function authorizeRead<Row extends Publication & { companyId: string }>(
 
 export async function setPublicationState(
   ctx: MemberContext,
-  table: 'tenders' | 'articles',
+  table: PublicationTable,
   id: string,
   state: TargetState,
 ): Promise<void> {
@@ -40,4 +42,15 @@ export async function setPublicationState(
       .returning('id'),
   );
   ctx.live.involveEveryone();
+}
+
+/** A published row must be withdrawn first, and gives a 404. */
+export async function deletePublication(
+  { db }: MemberContext,
+  table: PublicationTable,
+  id: string,
+): Promise<void> {
+  await found(
+    db.deleteFrom(table).where('id', '=', id).where('state', '!=', 'published').returning('id'),
+  );
 }

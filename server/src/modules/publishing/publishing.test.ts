@@ -35,6 +35,18 @@ describe('tenders', () => {
     });
   });
 
+  test('an editor deletes a draft', async ({ editor }) => {
+    await editor.call(tenderRoutes.remove, {
+      tenderId: (await editor.call(tenderRoutes.create, DRAFT)).id,
+    });
+    expect(await listTitles(editor, { isUnpublished: true })).toEqual([]);
+  });
+
+  test('a published tender cannot be deleted', async ({ editor }) => {
+    const tenderId = await publishTender(editor);
+    expect((await editor.send(tenderRoutes.remove, { tenderId })).statusCode).toBe(404);
+  });
+
   test('drafts and withdrawn tenders are listed only for their editors', async ({
     server,
     editor,
@@ -146,6 +158,13 @@ describe('library', () => {
     const articleId = await publishDocument(editor, await createTitlePdf('Guide'));
     await editor.call(articleRoutes.setState, { articleId, state: 'withdrawn' });
     expect((await reader.send(articleRoutes.get, { articleId })).statusCode).toBe(404);
+  });
+
+  test('deleting a withdrawn document deletes its file', async ({ server, editor }) => {
+    const articleId = await publishDocument(editor, await createTitlePdf('Guide'));
+    await editor.call(articleRoutes.setState, { articleId, state: 'withdrawn' });
+    await editor.call(articleRoutes.remove, { articleId });
+    expect(await server.querySql('select id from media')).toEqual([]);
   });
 
   test('a document needs a file', async ({ editor }) => {

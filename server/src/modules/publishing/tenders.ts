@@ -10,6 +10,7 @@ import { found } from '../../platform/refusal';
 import {
   authorizeRead,
   buildStateFilter,
+  deletePublication,
   publicationColumns,
   setPublicationState,
 } from './publications';
@@ -91,6 +92,7 @@ export const tenderHandlers: Handlers<typeof tenderRoutes> = {
     if (state === 'published') await enqueue(ctx, fanOutTenderJob, { tenderId });
   },
 
+  remove: (ctx, { tenderId }) => deletePublication(ctx, 'tenders', tenderId),
   getSubscription,
   setSubscription,
 };
