@@ -32,7 +32,7 @@ test('a supervisor approves leave and finds cover for its shift', async ({
   await fillField(guardPage, 'From', getFutureDay(server, 2));
   await fillField(guardPage, 'To', getFutureDay(server, 6));
   await clickButton(guardPage, 'Submit request');
-  await expect(getText(guardPage, 'With Sam Supervisor')).toBeVisible();
+  await expect(getText(guardPage, 'Waiting for Sam Supervisor')).toBeVisible();
 
   const page = await openApp({ member: company.supervisor, device: 'desktop', path: '/waiting' });
   await clickButton(page, /^Decide for Gia Guard: Leave/);
@@ -69,7 +69,7 @@ test('a returned expense is corrected and keeps its receipt', async ({ company, 
   await choosePhotos(page, [await drawScenePhoto()]);
   await expect(getText(page, '(1/9)')).toBeVisible();
   await clickButton(page, 'Submit request');
-  await expect(getText(page, 'With Anna Admin')).toBeVisible();
+  await expect(getText(page, 'Waiting for Anna Admin')).toBeVisible();
 
   await decideRequest(company.admin, page.url().split('/').at(-1), 'returned', 'Add the tip');
   await clickButton(page, 'Edit and resubmit');
@@ -101,7 +101,7 @@ test('a colleague agrees to a swap before the supervisor gets it', async ({
   const colleaguePage = await openApp({ member: company.secondGuard, path: '/waiting' });
   await clickButton(colleaguePage, /Shift swap Since/);
   await submitReason(colleaguePage, 'Agree to swap', 'Fine by me', 'Comment');
-  await expect(getText(page, 'With Sam Supervisor')).toBeVisible();
+  await expect(getText(page, 'Waiting for Sam Supervisor')).toBeVisible();
 });
 
 test('an attendance record opens its correction', async ({ server, company, openApp }) => {

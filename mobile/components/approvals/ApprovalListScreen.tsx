@@ -7,12 +7,12 @@ import {
 import { approvalKinds, approvalStates } from '@watchround/core/rules/approvals';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { FieldRow } from '@/components/office/FieldRow';
 import { Button } from '@/components/ui/Button';
 import { DayRangeInput } from '@/components/ui/DayRangeInput';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { FilterBar } from '@/components/ui/FilterBar';
 import { HeaderButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { Select } from '@/components/ui/Select';
 import { TopTabs } from '@/components/ui/TopTabs';
@@ -29,29 +29,25 @@ function FilterFields({ filter, onChange }: { filter: Filter; onChange(filter: F
   const t = useText();
   return (
     <>
-      <Row>
-        <Column grow>
-          <Select
-            label={t('approvals.kind')}
-            placeholder={t('approvals.allKinds')}
-            options={approvalKinds.map((value) => ({ value, label: t(`approvals.kind.${value}`) }))}
-            value={filter.kind}
-            onChange={(kind) => onChange({ ...filter, kind })}
-          />
-        </Column>
-        <Column grow>
-          <Select
-            label={t('common.state')}
-            placeholder={t('approvals.allStates')}
-            options={approvalStates.map((value) => ({
-              value,
-              label: t(`approvals.state.${value}`),
-            }))}
-            value={filter.state}
-            onChange={(state) => onChange({ ...filter, state })}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <Select
+          label={t('approvals.kind')}
+          placeholder={t('approvals.allKinds')}
+          options={approvalKinds.map((value) => ({ value, label: t(`approvals.kind.${value}`) }))}
+          value={filter.kind}
+          onChange={(kind) => onChange({ ...filter, kind })}
+        />
+        <Select
+          label={t('common.state')}
+          placeholder={t('approvals.allStates')}
+          options={approvalStates.map((value) => ({
+            value,
+            label: t(`approvals.state.${value}`),
+          }))}
+          value={filter.state}
+          onChange={(state) => onChange({ ...filter, state })}
+        />
+      </FieldRow>
       <DayRangeInput
         range={filter}
         labels={{ from: t('approvals.submitted.from'), to: t('approvals.submitted.to') }}

@@ -23,8 +23,10 @@ function useSummary({ details, amountMinor, currency }: Approval): string {
   const formats = useFormats();
   const language = useLanguage();
   switch (details.kind) {
-    case 'leave':
-      return `${formats.shortDay(details.from)} – ${formats.day(details.to)} · ${t('approvals.dayCount', { count: countDays(details) })}`;
+    case 'leave': {
+      const days = [...new Set([details.from, details.to])].map((day) => formats.day(day));
+      return `${days.join(' – ')} · ${t('approvals.dayCount', { count: countDays(details) })}`;
+    }
     case 'expense':
       return formatMoney(amountMinor!, currency!, language);
     case 'overtime':

@@ -13,6 +13,7 @@ import { DateTimeField } from '@/components/forms/DateTimeField';
 import { InstantField } from '@/components/forms/InstantField';
 import { MemberField } from '@/components/forms/MemberField';
 import { TextField } from '@/components/forms/TextField';
+import { FieldRow } from '@/components/office/FieldRow';
 import { Button } from '@/components/ui/Button';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useMe } from '@/lib/hooks/useMe';
@@ -30,14 +31,16 @@ function LeaveFields({ control }: Props) {
   const t = useText();
   return (
     <>
-      <ChipsField
+      <SelectField
         control={control}
         name="details.leaveType"
         label={t('approvals.leaveTypeQuestion')}
         options={leaveTypes.map((value) => ({ value, label: t(`approvals.leave.${value}`) }))}
       />
-      <DateTimeField control={control} name="details.from" mode="date" label={t('common.from')} />
-      <DateTimeField control={control} name="details.to" mode="date" label={t('common.to')} />
+      <FieldRow>
+        <DateTimeField control={control} name="details.from" mode="date" label={t('common.from')} />
+        <DateTimeField control={control} name="details.to" mode="date" label={t('common.to')} />
+      </FieldRow>
     </>
   );
 }

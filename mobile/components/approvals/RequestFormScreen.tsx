@@ -8,12 +8,15 @@ import {
 import { approvalKinds, type ApprovalKind } from '@watchround/core/rules/approvals';
 import { plusDays } from '@watchround/core/time';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { PhotosField } from '@/components/forms/PhotosField';
 import { TextField } from '@/components/forms/TextField';
+import { AttachmentList } from '@/components/media/AttachmentList';
+import { Card } from '@/components/ui/Card';
 import { QueryScreen } from '@/components/ui/QueryScreen';
-import { useHasRole } from '@/lib/hooks/useMe';
+import { useHasRole, useMe } from '@/lib/hooks/useMe';
 import { useToday } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -21,6 +24,7 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { submitWithPhotos } from '@/lib/services/photoUploads';
 import { goBack } from '@/lib/utils/navigation';
+import { ApprovalScreen } from './ApprovalScreen';
 import { emptyExpenseLine, RequestFields } from './RequestFields';
 
 const shiftKinds: ApprovalKind[] = ['swap', 'correction'];
@@ -29,9 +33,11 @@ interface Props {
   title: string;
   defaults: Pick<ApprovalRequest, 'details' | 'reason'>;
   onSubmit(request: ApprovalRequest): Promise<void>;
+  /** Shown below the fields. */
+  children?: ReactNode;
 }
 
-function RequestForm({ title, defaults: { details, reason }, onSubmit }: Props) {
+function RequestForm({ title, defaults: { details, reason }, onSubmit, children }: Props) {
   const t = useText();
   const hasShifts = useHasRole(fieldStaff);
   // `lines` is there from the start, for when the kind changes to an expense.
@@ -65,6 +71,7 @@ function RequestForm({ title, defaults: { details, reason }, onSubmit }: Props) 
         label={t('approvals.receipts')}
         maxCount={MAX_RECEIPTS}
       />
+      {children}
     </FormScreen>
   );
 }
@@ -87,18 +94,31 @@ export function NewRequestScreen() {
   );
 }
 
+/** Shows the request itself unless it was sent back to the signed-in member. */
 export function EditRequestScreen({ approvalId }: { approvalId: string }) {
-  const title = useText()('approvals.resubmit');
+  const t = useText();
+  const me = useMe();
+  const title = t('approvals.resubmit');
   const resubmitApproval = useWrite(approvalRoutes.resubmit, 'approvals.submitted');
   return (
     <QueryScreen title={title} query={useRead(approvalRoutes.get, { approvalId })}>
-      {(approval) => (
-        <RequestForm
-          title={title}
-          defaults={approval}
-          onSubmit={(request) => resubmitApproval({ approvalId, ...request }).then(goBack)}
-        />
-      )}
+      {(approval) =>
+        approval.state === 'returned' && approval.requesterId === me.id ? (
+          <RequestForm
+            title={title}
+            defaults={approval}
+            onSubmit={(request) => resubmitApproval({ approvalId, ...request }).then(goBack)}
+          >
+            {approval.media.length > 0 && (
+              <Card title={t('approvals.receiptsKept')}>
+                <AttachmentList attachments={approval.media} />
+              </Card>
+            )}
+          </RequestForm>
+        ) : (
+          <ApprovalScreen approvalId={approvalId} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -1,5 +1,6 @@
 import { approvalRoutes } from '@watchround/core/routes/approvals';
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { shiftRoutes } from '@watchround/core/routes/shifts';
 import { DAY, HOUR, plus } from '@watchround/core/time';
@@ -95,6 +96,20 @@ test('an approved swap exchanges the shifts', async ({ company }) => {
   await decideRequest(company.supervisor, approvalId);
   expect(await listShifts(company)).toMatchObject([{ memberId: company.secondGuard.id }]);
   expect(await listShifts(company, '2027-02-03')).toMatchObject([{ memberId: company.guard.id }]);
+});
+
+test.for([
+  [
+    'rejected',
+    ({ supervisor }, approvalId) => decideRequest(supervisor, approvalId, 'rejected', 'No'),
+  ],
+  ['withdrawn', ({ guard }, approvalId) => guard.call(approvalRoutes.withdraw, { approvalId })],
+])('a colleague who agreed is told that the swap was %s', async ([, closeRequest], { company }) => {
+  const approvalId = await requestSwap(company);
+  await decideRequest(company.secondGuard, approvalId);
+  await closeRequest(company, approvalId);
+  const { items } = await company.secondGuard.call(inboxRoutes.list, {});
+  expect(items.map(({ text }) => text)).toContain('approvals.notice.swapStopped');
 });
 
 test('a swap that would double-book a member is refused', async ({ company }) => {

@@ -87,7 +87,8 @@ function validateExpense({ lines }: Details<'expense'>, currency: string): Deriv
 }
 
 async function validateSwap(ctx: MemberContext, swap: Details<'swap'>): Promise<DerivedValues> {
-  if (swap.colleagueId === ctx.me.id) throw invalid('details.colleagueId', 'field.invalid');
+  if (swap.colleagueId === ctx.me.id)
+    throw invalid('details.colleagueId', 'approvals.swapWithSelf');
   await activeMember(ctx, swap.colleagueId);
   if (!isSwappable(ctx, await findShift(ctx, swap.shiftId), ctx.me.id))
     throw invalid('details.shiftId', 'approvals.shiftUnavailable');

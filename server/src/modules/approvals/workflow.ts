@@ -161,6 +161,8 @@ export async function decideApproval(ctx: MemberContext, input: Decision): Promi
   }
   if (isApproved) await applyApproval(ctx, updated);
   await notifyOfApproval(ctx, updated, updated.requesterId, `approvals.notice.${decision}`);
+  if (updated.colleagueId && updated.stepIndex > 0 && !isApproved)
+    await notifyOfApproval(ctx, updated, updated.colleagueId, 'approvals.notice.swapStopped');
 }
 
 export async function withdrawApproval(ctx: MemberContext, { approvalId }: ApprovalKey) {
@@ -168,6 +170,8 @@ export async function withdrawApproval(ctx: MemberContext, { approvalId }: Appro
   if (!canWithdraw(ctx, approval)) throw createStaleError(approval);
   await updateApproval(ctx, approval, { state: 'withdrawn', approverId: null });
   await addHistoryEntry(ctx, approvalId, { text: 'approvals.state.withdrawn' });
+  if (approval.colleagueId && approval.state === 'pending')
+    await notifyOfApproval(ctx, approval, approval.colleagueId, 'approvals.notice.swapStopped');
   if (approval.state !== 'approved') return;
   const count = await restoreUncoveredShifts(ctx, ctx.me.id, approvalId);
   await notifySupervisors(ctx, approval, 'approvals.notice.leaveWithdrawn', count);
