@@ -6,18 +6,21 @@ import {
 } from '@watchround/core/rules/inspection';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { z } from 'zod';
 import { ArrayItemCard } from '@/components/forms/ArrayItemCard';
 import { CheckboxField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { NumberField, TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { Column, Row } from '@/components/ui/Layout';
 import { QueryScreen } from '@/components/ui/QueryScreen';
+import { Caption } from '@/components/ui/Text';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 import { goBack } from '@/lib/utils/navigation';
 
 type Checklist = z.infer<typeof checklistDetails>;
@@ -40,6 +43,7 @@ function ChecklistForm({ defaults, onSubmit, children }: Props) {
       onSubmit={(values) => onSubmit(values).then(goBack)}
     >
       <TextField control={control} name="name" label={t('inspections.checklistName')} />
+      <Caption>{t('inspections.weightHint')}</Caption>
       {fields.map((field, index) => (
         <ArrayItemCard key={field.id} canRemove={fields.length > 1} onRemove={() => remove(index)}>
           <TextField
@@ -47,17 +51,22 @@ function ChecklistForm({ defaults, onSubmit, children }: Props) {
             name={`items.${index}.title`}
             label={t('inspections.item', { number: index + 1 })}
           />
-          <NumberField
-            control={control}
-            name={`items.${index}.weight`}
-            label={t('inspections.weightFor', { number: index + 1 })}
-          />
-          <CheckboxField
-            control={control}
-            name={`items.${index}.isCritical`}
-            label={t('inspections.critical')}
-            hint={t('inspections.criticalHint')}
-          />
+          <Row gap="page" style={styles.itemSettings}>
+            <Column grow>
+              <NumberField
+                control={control}
+                name={`items.${index}.weight`}
+                label={t('inspections.weightQuestion')}
+              />
+            </Column>
+            <Column grow>
+              <CheckboxField
+                control={control}
+                name={`items.${index}.isCritical`}
+                label={t('inspections.critical')}
+              />
+            </Column>
+          </Row>
         </ArrayItemCard>
       ))}
       <Button
@@ -86,17 +95,6 @@ export function EditChecklistScreen({ checklistId }: { checklistId: string }) {
   const updateChecklist = useWrite(checklistRoutes.update, 'common.saved');
   const removeChecklist = useWrite(checklistRoutes.remove);
 
-  async function confirmRemoval(name: string): Promise<void> {
-    if (
-      await ask({
-        title: t('common.removeNamed', { name }),
-        text: t('inspections.removeChecklistText'),
-        yes: t('common.remove'),
-      })
-    )
-      await removeChecklist({ checklistId }).then(goBack);
-  }
-
   return (
     <QueryScreen
       title={t('inspections.checklist')}
@@ -107,13 +105,16 @@ export function EditChecklistScreen({ checklistId }: { checklistId: string }) {
           defaults={checklist}
           onSubmit={(values) => updateChecklist({ checklistId, ...values })}
         >
-          <Button
+          <ConfirmButton
             icon="delete"
             label={t('common.removeNamed', { name: checklist.name })}
-            onPress={() => confirmRemoval(checklist.name)}
+            question={{ text: t('inspections.removeChecklistText'), yes: t('common.remove') }}
+            onConfirm={() => removeChecklist({ checklistId }).then(goBack)}
           />
         </ChecklistForm>
       )}
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({ itemSettings: { alignItems: 'flex-end' } });

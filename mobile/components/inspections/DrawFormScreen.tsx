@@ -1,31 +1,33 @@
 import { drawRoutes } from '@watchround/core/routes/draws';
-import { postRoutes, type Post } from '@watchround/core/routes/posts';
+import type { Post } from '@watchround/core/routes/posts';
 import { router } from 'expo-router';
+import { useWatch } from 'react-hook-form';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MembersField, MultiChipsField } from '@/components/forms/MultiChoiceField';
 import { NumberField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useToday } from '@/lib/hooks/useNow';
-import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { ChecklistField } from './ChecklistField';
+import { PostsRequiredScreen } from './PostsRequiredScreen';
 
 function DrawForm({ posts }: { posts: Post[] }) {
   const t = useText();
   const createDraw = useWrite(drawRoutes.create, 'draws.step.drawn');
+  const allPostIds = posts.map(({ id }) => id);
   const form = useSchemaForm(drawRoutes.create.input, {
     inspectorIds: [],
-    postIds: posts.map(({ id }) => id),
+    postIds: allPostIds,
     count: 1,
     plannedOn: useToday(),
     checklistId: null,
   });
   const { control } = form;
+  const hasAllPosts = useWatch({ control, name: 'postIds' }).length === posts.length;
   return (
     <FormScreen
       title={t('draws.new')}
@@ -51,9 +53,9 @@ function DrawForm({ posts }: { posts: Post[] }) {
       <Row>
         <Button
           kind="plain"
-          icon="deselect"
-          label={t('draws.clearPosts')}
-          onPress={() => form.setValue('postIds', [])}
+          icon={hasAllPosts ? 'deselect' : 'select-all'}
+          label={t(hasAllPosts ? 'draws.clearPosts' : 'draws.selectPosts')}
+          onPress={() => form.setValue('postIds', hasAllPosts ? [] : allPostIds)}
         />
       </Row>
       <NumberField control={control} name="count" label={t('draws.countQuestion')} />
@@ -66,8 +68,8 @@ function DrawForm({ posts }: { posts: Post[] }) {
 export function DrawFormScreen() {
   const t = useText();
   return (
-    <QueryScreen title={t('draws.new')} query={useRead(postRoutes.list, {})}>
+    <PostsRequiredScreen title={t('draws.new')}>
       {(posts) => <DrawForm posts={posts} />}
-    </QueryScreen>
+    </PostsRequiredScreen>
   );
 }

@@ -10,8 +10,9 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { goBack } from '@/lib/utils/navigation';
 import { ChecklistField } from './ChecklistField';
+import { PostsRequiredScreen } from './PostsRequiredScreen';
 
-export function InspectionFormScreen() {
+function InspectionForm() {
   const t = useText();
   const createInspection = useWrite(inspectionRoutes.create, 'inspections.planned');
   const defaultPostId = useDefaultPostId();
@@ -37,5 +38,14 @@ export function InspectionFormScreen() {
       <DateTimeField control={control} name="plannedOn" mode="date" label={t('common.day')} />
       <ChecklistField control={control} name="checklistId" />
     </FormScreen>
+  );
+}
+
+export function InspectionFormScreen() {
+  const t = useText();
+  return (
+    <PostsRequiredScreen title={t('inspections.new')}>
+      {() => <InspectionForm />}
+    </PostsRequiredScreen>
   );
 }

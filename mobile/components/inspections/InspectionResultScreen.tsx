@@ -1,26 +1,15 @@
 import type { Output } from '@watchround/core/route';
 import { inspectionReport, inspectionRoutes } from '@watchround/core/routes/inspections';
-import {
-  itemResults,
-  MAX_FINDING_PHOTOS,
-  type InspectionItem,
-} from '@watchround/core/rules/inspection';
 import { plusDays } from '@watchround/core/time';
-import { useState } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { LivePositionRow } from '@/components/device/PositionRow';
-import { ChipsField, SelectField } from '@/components/forms/ChoiceField';
+import { SelectField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormScreen } from '@/components/forms/FormScreen';
-import { PhotosField } from '@/components/forms/PhotosField';
-import { TextField } from '@/components/forms/TextField';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryScreen } from '@/components/ui/QueryScreen';
-import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { services } from '@/lib/appServices';
 import { useToday } from '@/lib/hooks/useNow';
@@ -31,61 +20,13 @@ import { useText } from '@/lib/hooks/useText';
 import { queueInspectionResult } from '@/lib/services/inspections';
 import { announceSuccess } from '@/lib/services/outcome';
 import { goBack } from '@/lib/utils/navigation';
+import { AnswerCard } from './AnswerCard';
+import { InspectionScreen } from './InspectionScreen';
 
 const DEFAULT_DAYS_TO_FIX = 7;
 
 type Assignment = Output<typeof inspectionRoutes.listAssigned>[number];
 type Report = z.output<typeof inspectionReport>;
-
-interface AnswerProps {
-  control: Control<z.input<typeof inspectionReport>, unknown, Report>;
-  item: InspectionItem;
-  index: number;
-}
-
-function AnswerCard({ control, item, index }: AnswerProps) {
-  const t = useText();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const name = `answers.${index}` as const;
-  const { result, finding, photoIds } = useWatch({ control, name });
-  const showsFinding = isExpanded || result === 'fail' || !!finding || !!photoIds?.length;
-  return (
-    <Card>
-      <ChipsField
-        control={control}
-        name={`${name}.result`}
-        label={`${index + 1}. ${item.title}`}
-        hint={item.isCritical ? t('inspections.criticalHint') : undefined}
-        options={itemResults.map((value) => ({ value, label: t(`inspections.result.${value}`) }))}
-      />
-      {showsFinding ? (
-        <>
-          <TextField
-            control={control}
-            name={`${name}.finding`}
-            label={t('inspections.findingFor', { number: index + 1 })}
-            multiline
-          />
-          <PhotosField
-            control={control}
-            name={`${name}.photoIds`}
-            label={t('media.photos')}
-            maxCount={MAX_FINDING_PHOTOS}
-          />
-        </>
-      ) : (
-        !!result && (
-          <Button
-            kind="plain"
-            icon="add-comment"
-            label={t('inspections.addFinding')}
-            onPress={() => setIsExpanded(true)}
-          />
-        )
-      )}
-    </Card>
-  );
-}
 
 function ResultForm({ assignment }: { assignment: Assignment }) {
   const t = useText();
@@ -158,19 +99,20 @@ function ResultForm({ assignment }: { assignment: Assignment }) {
   );
 }
 
+/** Shows the inspection itself unless it is assigned to the signed-in member. */
 export function InspectionResultScreen({ inspectionId }: { inspectionId: string }) {
   const t = useText();
-  const title = t('inspections.inspection');
   return (
-    <QueryScreen title={title} query={useRead(inspectionRoutes.listAssigned, {})}>
+    <QueryScreen
+      title={t('inspections.inspection')}
+      query={useRead(inspectionRoutes.listAssigned, {})}
+    >
       {(assignments) => {
         const assignment = assignments.find(({ id }) => id === inspectionId);
         return assignment ? (
           <ResultForm assignment={assignment} />
         ) : (
-          <Screen title={title}>
-            <EmptyState icon="checklist" title={t('inspections.notAssigned')} />
-          </Screen>
+          <InspectionScreen inspectionId={inspectionId} />
         );
       }}
     </QueryScreen>

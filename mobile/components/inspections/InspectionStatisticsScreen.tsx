@@ -35,6 +35,16 @@ function Summary({ posts, recurringFailures }: Statistics) {
           value={posts.reduce((sum, { count }) => sum + count, 0)}
           label={t('inspections.title')}
         />
+        <StatTile
+          icon="cancel"
+          value={posts.reduce((sum, { failedCount }) => sum + failedCount, 0)}
+          label={t('inspections.state.failed')}
+        />
+        <StatTile
+          icon="repeat"
+          value={recurringFailures.length}
+          label={t('inspections.recurring')}
+        />
       </Grid>
       <Card title={t('inspections.recurring')}>
         {recurringFailures.length === 0 ? (

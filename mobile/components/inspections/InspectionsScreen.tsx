@@ -2,9 +2,9 @@ import { admins, overseers } from '@watchround/core/roles';
 import { inspectionRoutes, type Inspection } from '@watchround/core/routes/inspections';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { StatisticsButton } from '@/components/office/StatisticsButton';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Button } from '@/components/ui/Button';
-import { HeaderButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { TopTabs } from '@/components/ui/TopTabs';
@@ -54,15 +54,7 @@ export function InspectionsScreen() {
     <ListDetailScreen<Inspection>
       title={t('inspections.title')}
       basePath="/inspections"
-      actions={
-        useHasRole(overseers) && (
-          <HeaderButton
-            icon="bar-chart"
-            label={t('common.statistics')}
-            onPress={() => router.push('/inspections/statistics')}
-          />
-        )
-      }
+      actions={useHasRole(overseers) && <StatisticsButton basePath="/inspections" />}
       tabs={
         <TopTabs
           label={t('common.state')}
@@ -76,7 +68,11 @@ export function InspectionsScreen() {
       }
       header={!showsAssigned && <PostFilter value={postId} onChange={setPostId} />}
       query={showsAssigned ? assignedInspections : visibleInspections}
-      empty={{ icon: 'checklist', title: t('inspections.empty'), hint: t('inspections.emptyHint') }}
+      empty={{
+        icon: 'checklist',
+        title: t('inspections.empty'),
+        hint: t(isAdmin ? 'inspections.emptyHintAdmin' : 'inspections.emptyHint'),
+      }}
       renderItem={(inspection, selection) => (
         <InspectionCard inspection={inspection} {...selection} />
       )}

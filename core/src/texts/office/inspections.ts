@@ -16,7 +16,10 @@ export const inspections = {
   ],
   coverage: ['Posts covered', '岗点覆盖率'],
   critical: ['Critical', '关键项'],
-  criticalHint: ['Failing it fails the inspection.', '此项不合格则整次检查不合格。'],
+  criticalHint: [
+    'Critical: failing it fails the inspection.',
+    '关键项：此项不合格则整次检查不合格。',
+  ],
   'default.access': ['Doors, gates and keys are under control', '门禁、大门和钥匙管理到位'],
   'default.equipment': ['Radio, torch and alarms work', '对讲机、手电和报警设备正常'],
   'default.exits': ['Fire exits and extinguishers are clear', '消防通道畅通，灭火器材可用'],
@@ -30,6 +33,10 @@ export const inspections = {
   emptyHint: [
     'Inspections that you do, and results that concern you, appear here.',
     '由您执行的检查及与您相关的结果会显示在这里。',
+  ],
+  emptyHintAdmin: [
+    'Plan one, or let a random draw choose the inspectors and posts.',
+    '可直接安排检查，或随机抽取检查人和岗点。',
   ],
   failedItems: ['Failed items become issues', '不合格项将转为问题'],
   finding: ['Finding', '检查发现'],
@@ -46,7 +53,6 @@ export const inspections = {
   newChecklist: ['New checklist', '新建检查表'],
   noPosition: ['Position unknown', '位置未知'],
   noRecurring: ['No item failed twice at the same post.', '没有在同一岗点重复不合格的检查项。'],
-  notAssigned: ['This inspection is not waiting for you', '该检查不在您的待办中'],
   notFieldStaff: ['{{name}} has a role that does not inspect', '{{name}}的角色不能执行检查'],
   nothingApplies: ['At least one item must apply', '至少须有一项适用'],
   'notice.cancelled': ['The inspection of {{post}} is cancelled', '{{post}}的检查已取消'],
@@ -63,6 +69,7 @@ export const inspections = {
   ownPost: ['Nobody inspects a post where they work', '不能检查自己值勤的岗点'],
   pastDay: ['Choose today or a later day', '请选择今天或之后的日期'],
   planned: ['Inspection planned', '检查已安排'],
+  postNeeded: ['Add the post that you want to inspect.', '请先添加要检查的岗点。'],
   postSummary: [
     'Inspections: {{count}} · failed: {{failedCount}}',
     '检查 {{count}} 次 · 不合格 {{failedCount}} 次',
@@ -96,7 +103,11 @@ export const inspections = {
   title: ['Inspections', '检查'],
   uninspected: ['Not inspected', '未检查'],
   weight: ['Weight {{weight}}', '权重 {{weight}}'],
-  weightFor: ['Weight of item {{number}} (1 to 10)', '第 {{number}} 项的权重（1 至 10）'],
+  weightHint: [
+    'An item counts by its weight. Failing a critical item fails the inspection.',
+    '各项按权重计分，关键项不合格则整次检查不合格。',
+  ],
+  weightQuestion: ['Weight (1 to 10)', '权重（1 至 10）'],
 } satisfies TextTable;
 
 export const draws = {
@@ -122,6 +133,7 @@ export const draws = {
     '在本机用同一种子得到相同结果。',
   ],
   seed: ['Seed', '随机种子'],
+  selectPosts: ['Select all posts', '全选岗点'],
   'step.drawn': ['Drawn', '已抽取'],
   submit: ['Draw now', '开始抽取'],
   title: ['Random draws', '随机抽查'],

@@ -1,7 +1,9 @@
 import { checklistRoutes } from '@watchround/core/routes/checklists';
+import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { inspectionRoutes } from '@watchround/core/routes/inspections';
 import { issueRoutes } from '@watchround/core/routes/issues';
 import { memberRoutes } from '@watchround/core/routes/members';
+import { waitingRoutes } from '@watchround/core/routes/waiting';
 import { HOUR } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { getScore } from '../../../../dev/actions/credit';
@@ -57,6 +59,31 @@ test('editing a checklist does not change a planned inspection', async ({ compan
     items: [item, item],
   });
   expect((await listAssigned(company.supervisor))[0].items).toEqual([item]);
+});
+
+test("a failed item links to its recheck, for the inspector but not for the post's guard", async ({
+  company: { supervisor, guard },
+  inspectionId,
+}) => {
+  await completeInspection(supervisor, inspectionId, blockedExit);
+  const [recheck] = await listAssigned(supervisor);
+  const getLastLink = async (member) =>
+    (await member.call(inspectionRoutes.get, { inspectionId })).history.at(-1).link;
+  expect([await getLastLink(supervisor), await getLastLink(guard)]).toEqual([
+    `/inspections/${recheck.id}`,
+    null,
+  ]);
+});
+
+test('a recheck waits for its inspector without a second notification', async ({
+  company: { supervisor },
+  inspectionId,
+}) => {
+  await completeInspection(supervisor, inspectionId, blockedExit);
+  expect(await supervisor.call(waitingRoutes.list, {})).toMatchObject([
+    { text: 'waiting.recheck' },
+  ]);
+  expect((await supervisor.call(inboxRoutes.list, {})).items).toHaveLength(1);
 });
 
 test('only the inspector can submit', async ({ company: { admin }, inspectionId }) => {

@@ -89,7 +89,7 @@ export async function notifyOfInspection(
   ctx.live.changed('inspections');
 }
 
-/** Notifies the inspector alone. */
+/** Notifies only the inspector, unless they are the caller. */
 export async function planInspection(
   ctx: MemberContext,
   details: NewInspection,
@@ -104,7 +104,13 @@ export async function planInspection(
     text: 'inspections.planned',
     link: details.parentId && `/inspections/${details.parentId}`,
   });
-  await notifyOfInspection(ctx, inspection, [inspection.inspectorId], 'inspections.notice.planned');
+  if (inspection.inspectorId !== ctx.me.id)
+    await notifyOfInspection(
+      ctx,
+      inspection,
+      [inspection.inspectorId],
+      'inspections.notice.planned',
+    );
   return inspection;
 }
 

@@ -3,30 +3,24 @@ import { overseers } from '@watchround/core/roles';
 import type { FullInspection } from '@watchround/core/routes/inspections';
 import { sql } from 'kysely';
 import { getPeriodBounds } from '../../platform/companyTime';
-import { oversees, type Context, type MemberContext } from '../../platform/context';
+import { type Context, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { listHistory } from '../history';
 import { attachmentsOf } from '../media/attachments';
 import { postById } from '../posts';
+import { isInspectionVisible } from '../recordAccess';
 import { selectOwnPostShifts, type InspectionRow } from './planning';
 
 const MAX_RECURRING_FAILURES = 50;
 
-/** Until it is submitted, only its inspector and the admins see an inspection, so no post is warned. */
-export function selectVisibleInspections(ctx: MemberContext) {
-  const query = ctx.db
+export const selectVisibleInspections = (ctx: MemberContext) =>
+  ctx.db
     .selectFrom('inspections')
     .innerJoin('members', 'members.id', 'inspectorId')
     .innerJoin('posts', 'posts.id', 'inspections.postId')
     .selectAll('inspections')
-    .select(['members.name as inspectorName', 'posts.name as postName']);
-  const { id, role } = ctx.me;
-  if (role === 'admin') return query;
-  const canSeeResult = oversees(ctx)
-    ? sql<boolean>`inspected_at is not null`
-    : sql<boolean>`(${id} = any(guard_ids) or owner_id = ${id})`;
-  return query.where((eb) => eb('inspectorId', '=', id).or(canSeeResult));
-}
+    .select(['members.name as inspectorName', 'posts.name as postName'])
+    .where(isInspectionVisible(ctx));
 
 export async function getInspection(
   ctx: MemberContext,

@@ -126,7 +126,7 @@ async function planRecheck(
   items: InspectionItem[],
 ): Promise<void> {
   const { id: parentId, inspectorId, postId, checklistName } = inspection;
-  await planInspection(ctx, {
+  const recheck = await planInspection(ctx, {
     parentId,
     inspectorId,
     postId,
@@ -134,10 +134,10 @@ async function planRecheck(
     items,
     plannedOn: dueOn,
   });
-  // Without a link, since only its inspector and the admins may open a planned inspection.
   for (const recordId of [parentId, ...items.map((item) => item.issueId!)])
     await addHistoryEntry(ctx, recordId, {
       text: 'inspections.recheck.planned',
+      link: `/inspections/${recheck.id}`,
     });
 }
 

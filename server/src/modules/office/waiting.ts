@@ -122,15 +122,15 @@ const listWaitingInspections: WaitingSource = async (ctx) => {
   const rows = await ctx.db
     .selectFrom('inspections')
     .innerJoin('posts', 'posts.id', 'postId')
-    .select(['inspections.id', 'name', 'plannedOn'])
+    .select(['inspections.id', 'name', 'plannedOn', 'parentId'])
     .where('inspectorId', '=', ctx.me.id)
     .where('state', '=', 'planned')
     .orderBy('plannedOn')
     .limit(MAX_WAITING_PER_SOURCE)
     .execute();
-  return rows.map(({ id, name, plannedOn }) => ({
+  return rows.map(({ id, name, plannedOn, parentId }) => ({
     id,
-    text: 'waiting.inspection',
+    text: parentId ? 'waiting.recheck' : 'waiting.inspection',
     params: { post: name },
     link: `/inspections/${id}`,
     at: getDayDeadline(ctx, plannedOn),
