@@ -51,7 +51,7 @@ test('a supervisor schedules a weekly meeting, and a guard accepts it', async ({
   await expect(getText(host, 'Door.jpg')).toBeVisible();
   await clickButton(host, 'Save');
   await clickButton(host, 'Send invitations');
-  await expect(getButton(host, 'Door.jpg')).toBeVisible();
+  await expect(getButton(host, 'Download')).toBeVisible();
 
   const guest = await openApp({ member: company.guard, path: '/inbox' });
   await getText(guest, 'Meeting invitation: Night shift briefing').click();
@@ -137,7 +137,7 @@ test('the host sees a raised hand, shares a screen, mutes and removes', async ({
   // Only the front camera is mirrored.
   await expect(getTile(guest, 'You').locator('video')).toHaveCSS('transform', 'none');
 
-  await clickButton(host, 'Camera off');
+  await clickButton(host, 'Stop video');
   await expect(getTile(guest, 'Sam Supervisor').locator('video')).toHaveCount(0);
   // The browser's screen picker cannot be operated, so the fake camera is the screen.
   await host.evaluate(

@@ -3,6 +3,7 @@ import { created, id, instant, optionalText, pageOf, paging, queryFlag, text } f
 import { overseers, roles } from '../roles';
 import { roomAccess } from '../rooms';
 import { download, nothing, type RouteTable } from '../route';
+import { sourceFields } from '../source';
 import { camera } from './cameras';
 import { attachment } from './media';
 import { task, taskDetails } from './tasks';
@@ -30,6 +31,8 @@ export type MeetingSummary = z.infer<typeof meetingSummary>;
 const meeting = meetingSummary.extend({
   agenda: z.string(),
   minutes: z.string(),
+  /** Null unless the reader may open it. */
+  sourceLink: z.string().nullable(),
   files: z.array(attachment.extend({ name: z.string() })),
   invitees: z.array(z.object({ id, name: z.string(), response: invitationResponse })),
   attendance: z.array(z.object({ id, name: z.string(), durationMs: z.number() })),
@@ -99,11 +102,13 @@ export const meetingRoutes = {
     changes: ['meetings'],
   },
   startNow: {
-    summary: 'Start a meeting at once',
+    summary: 'Start a meeting at once, optionally linked to an issue or emergency',
     method: 'POST',
     path: '/meetings/instant',
     audience: roles,
-    input: meetingDetails.pick({ title: true, memberIds: true }),
+    input: meetingDetails
+      .pick({ title: true, memberIds: true })
+      .extend({ sourceLink: sourceFields.sourceLink }),
     output: created,
     changes: ['meetings'],
   },
@@ -156,7 +161,7 @@ export const meetingRoutes = {
 
 export const meetingRoomRoutes = {
   requestAccess: {
-    summary: "Get a ticket for a meeting's room",
+    summary: "Get a ticket for a meeting's room, which accepts its invitation",
     method: 'POST',
     path: '/meetings/:meetingId/access',
     audience: roles,

@@ -1,7 +1,7 @@
 import { callRoutes, type IncomingCall } from '@watchround/core/routes/calls';
 import { useAudioPlayer } from 'expo-audio';
 import { useEffect } from 'react';
-import { Vibration, View } from 'react-native';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -48,7 +48,7 @@ export function IncomingCallDialog({ call, onDecline }: { call: IncomingCall; on
       }
     >
       {/* Takes the dialog's initial focus, so that a key typed as it opens presses no button. */}
-      <View tabIndex={-1}>
+      <View tabIndex={-1} style={styles.focusTarget}>
         <EmptyState
           icon={call.kind === 'video' ? 'videocam' : 'ring-volume'}
           title={call.callerName}
@@ -57,3 +57,5 @@ export function IncomingCallDialog({ call, onDecline }: { call: IncomingCall; on
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({ focusTarget: { outlineStyle: 'solid', outlineWidth: 0 } });

@@ -8,12 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { Dialog } from '@/components/ui/Dialog';
-import { Row } from '@/components/ui/Layout';
+import { Grid, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useDialog } from '@/lib/hooks/useDialog';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useHasRole } from '@/lib/hooks/useMe';
 import { usePolling } from '@/lib/hooks/usePolling';
 import { usePages } from '@/lib/hooks/useRead';
@@ -102,6 +103,16 @@ function CameraActions({
   );
 }
 
+/** `List` has one column and plays only the visible items, so each of its items is a row of tiles. */
+function groupIntoRows(cameras: Camera[], columnCount: number) {
+  return cameras
+    .filter((_, index) => index % columnCount === 0)
+    .map(({ id }, rowIndex) => ({
+      id,
+      cameras: cameras.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+    }));
+}
+
 export function CamerasScreen() {
   const t = useText();
   const isAdmin = useHasRole(admins);
@@ -109,6 +120,7 @@ export function CamerasScreen() {
   const [address, setAddress] = useState<PublishAddress>();
   const query = usePages(cameraRoutes.list, {});
   usePolling(query, CAMERA_POLL_MS);
+  const columnCount = useIsDesktop() ? 2 : 1;
   return (
     <Screen
       title={t('cameras.title')}
@@ -120,12 +132,20 @@ export function CamerasScreen() {
       }
     >
       <List
-        query={query}
-        empty={{ icon: 'videocam-off', title: t('cameras.empty'), hint: t('cameras.emptyHint') }}
-        renderItem={(camera) => (
-          <CameraTile key={camera.id} camera={camera}>
-            {isAdmin && <CameraActions camera={camera} onAddress={setAddress} />}
-          </CameraTile>
+        query={{ ...query, data: query.data && groupIntoRows(query.data, columnCount) }}
+        empty={{
+          icon: 'videocam-off',
+          title: t('cameras.empty'),
+          hint: t(isAdmin ? 'cameras.emptyHintAdmin' : 'cameras.emptyHint'),
+        }}
+        renderItem={({ cameras }) => (
+          <Grid minColumnWidth={300}>
+            {cameras.map((camera) => (
+              <CameraTile key={camera.id} camera={camera}>
+                {isAdmin && <CameraActions camera={camera} onAddress={setAddress} />}
+              </CameraTile>
+            ))}
+          </Grid>
         )}
       />
       {dialog.isOpen && <NewCameraDialog onAddress={setAddress} onClose={dialog.close} />}

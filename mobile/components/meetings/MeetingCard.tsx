@@ -4,18 +4,24 @@ import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
 import { StatePill } from '@/components/ui/Pill';
 import type { StateLook } from '@/constants/states';
 import { useFormats } from '@/lib/hooks/useFormats';
+import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 
-export const responseStyles: Record<InvitationResponse, StateLook> = {
+const responseStyles: Record<InvitationResponse, StateLook> = {
   pending: { text: 'meetings.response.pending', icon: 'mail', tone: 'solid' },
   accepted: { text: 'meetings.response.accepted', icon: 'check', tone: 'outline' },
   declined: { text: 'meetings.response.declined', icon: 'close', tone: 'quiet' },
 };
 
+const hostStyle: StateLook = { text: 'meetings.host', icon: 'star', tone: 'outline' };
+
 const closedStateStyles: Record<'ended' | 'cancelled', StateLook> = {
   ended: { text: 'meetings.state.ended', icon: 'check', tone: 'quiet' },
   cancelled: { text: 'meetings.state.cancelled', icon: 'block', tone: 'quiet' },
 };
+
+export const getInviteeStyle = (isHost: boolean, response: InvitationResponse): StateLook =>
+  isHost ? hostStyle : responseStyles[response];
 
 export function MeetingCard({
   meeting,
@@ -23,6 +29,7 @@ export function MeetingCard({
 }: SelectionProps & { meeting: MeetingSummary }) {
   const t = useText();
   const formats = useFormats();
+  const isHost = useMe().id === meeting.hostId;
   const { startsAt, durationMinutes, state } = meeting;
   return (
     <ListCard
@@ -35,7 +42,9 @@ export function MeetingCard({
       accessory={
         <StatePill
           state={
-            state === 'scheduled' ? responseStyles[meeting.response] : closedStateStyles[state]
+            state === 'scheduled'
+              ? getInviteeStyle(isHost, meeting.response)
+              : closedStateStyles[state]
           }
         />
       }

@@ -72,6 +72,7 @@ function InvitedPostsField({ control }: ControlProps) {
   const options = posts
     .filter(({ id }) => !postIds.includes(id))
     .map(({ id, name }) => ({ value: id, label: name }));
+  if (posts.length === 0) return null;
   return (
     <Field
       control={control}

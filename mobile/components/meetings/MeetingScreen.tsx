@@ -1,11 +1,13 @@
 import { ROOM_CAPACITY } from '@watchround/core/rooms';
 import { meetingRoutes, type Meeting } from '@watchround/core/routes/meetings';
 import { router } from 'expo-router';
+import { FileCard } from '@/components/media/FileCard';
+import { SourceButton } from '@/components/office/SourceButton';
 import { TaskSection } from '@/components/tasks/TaskSection';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { Pill, StatePill } from '@/components/ui/Pill';
+import { StatePill } from '@/components/ui/Pill';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
@@ -14,9 +16,9 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { saveAttachment, saveDownload } from '@/lib/services/downloads';
+import { saveDownload } from '@/lib/services/downloads';
 import { HostActions, ResponseButtons } from './MeetingActions';
-import { MeetingCard, responseStyles } from './MeetingCard';
+import { getInviteeStyle, MeetingCard } from './MeetingCard';
 import { ChatTranscript } from './MeetingChat';
 import { MinutesCard } from './MinutesCard';
 
@@ -31,32 +33,26 @@ function InviteesCard({ meeting: { invitees, hostId, state } }: { meeting: Meeti
       {invitees.map(({ id, name, response }) => (
         <Row key={id}>
           <Text grow>{name}</Text>
-          {id === hostId ? (
-            <Pill tone="outline" icon="star" label={t('meetings.host')} />
-          ) : (
-            <StatePill state={responseStyles[response]} />
-          )}
+          <StatePill state={getInviteeStyle(id === hostId, response)} />
         </Row>
       ))}
     </Card>
   );
 }
 
-function AgendaCard({ meeting: { agenda, files } }: { meeting: Meeting }) {
+function AgendaSection({ meeting: { agenda, files } }: { meeting: Meeting }) {
   const t = useText();
-  if (!agenda && files.length === 0) return null;
   return (
-    <Card title={t('meetings.agenda')}>
-      {!!agenda && <Text selectable>{agenda}</Text>}
+    <>
+      {!!agenda && (
+        <Card title={t('meetings.agenda')}>
+          <Text selectable>{agenda}</Text>
+        </Card>
+      )}
       {files.map((file) => (
-        <Button
-          key={file.id}
-          icon="attach-file"
-          label={file.name}
-          onPress={() => saveAttachment(file, file.name)}
-        />
+        <FileCard key={file.id} file={file} fileName={file.name} />
       ))}
-    </Card>
+    </>
   );
 }
 
@@ -119,7 +115,8 @@ export function MeetingScreen({ meetingId }: { meetingId: string }) {
                 }
               />
             )}
-            <AgendaCard meeting={meeting} />
+            <SourceButton link={meeting.sourceLink} />
+            <AgendaSection meeting={meeting} />
             <TaskSection
               title={t('meetings.carriedActionItems')}
               tasks={meeting.carriedActionItems}

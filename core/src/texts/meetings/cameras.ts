@@ -15,6 +15,10 @@ export const cameras = {
     'An admin adds cameras to posts under Site video.',
     '管理员可在“现场视频”中为岗点添加摄像头。',
   ],
+  emptyHintAdmin: [
+    'Add a camera to a post to watch it here and on the dashboard.',
+    '为岗点添加摄像头后，即可在这里和看板上观看。',
+  ],
   'hint.live': ['Connecting to the camera…', '正在连接摄像头…'],
   'hint.offline': ['The camera is not sending video.', '摄像头当前没有推送视频。'],
   'hint.unconfigured': [

@@ -15,7 +15,7 @@ export const meetings = {
   cancelWarning: ['Everyone invited will be told.', '所有受邀人都会收到通知。'],
   capacityHint: [
     'The room holds {{limit}} people at a time, you included.',
-    '会议室最多同时容纳 {{limit}} 人（含你本人）。',
+    '会议室最多同时容纳 {{limit}} 人（含您本人）。',
   ],
   carriedActionItems: ['Still open from earlier meetings', '往期会议未完成事项'],
   chat: ['Chat', '聊天'],
@@ -25,7 +25,7 @@ export const meetings = {
   empty: ['No meetings', '暂无会议'],
   emptyHint: [
     'Meetings that you host or are invited to appear here.',
-    '你主持或受邀参加的会议会显示在这里。',
+    '您主持或受邀参加的会议会显示在这里。',
   ],
   end: ['End for everyone', '结束全员会议'],
   endWarning: [
@@ -56,18 +56,18 @@ export const meetings = {
   'notice.cancelled': ['Meeting cancelled: {{title}}', '会议已取消：{{title}}'],
   'notice.changed': ['Meeting changed: {{title}}', '会议有变更：{{title}}'],
   'notice.declined': ['{{name}} declined: {{title}}', '{{name}}谢绝参加：{{title}}'],
-  'notice.hosting': ['You are now the host of: {{title}}', '你已成为会议主持人：{{title}}'],
+  'notice.hosting': ['You are now the host of: {{title}}', '您已成为会议主持人：{{title}}'],
   'notice.invited': ['Meeting invitation: {{title}}', '会议邀请：{{title}}'],
   'notice.minutes': ['Minutes are ready: {{title}}', '会议纪要已发布：{{title}}'],
   'notice.reminder': ['Meeting starts soon: {{title}}', '会议即将开始：{{title}}'],
   'notice.started': ['Join the meeting now: {{title}}', '请立即加入会议：{{title}}'],
-  'notice.uninvited': ['You are no longer invited to: {{title}}', '你已不在受邀名单中：{{title}}'],
+  'notice.uninvited': ['You are no longer invited to: {{title}}', '您已不在受邀名单中：{{title}}'],
   overCapacity: [
     'More people are invited than the room holds. The first {{limit}} to join get in.',
     '受邀人数超过会议室容量，仅最先加入的 {{limit}} 人可以进入。',
   ],
   participants: ['People', '参会人'],
-  past: ['Past', '已过去'],
+  past: ['Past', '历史会议'],
   postsQuestion: ['Everyone at a post?', '邀请某个岗点的所有人？'],
   postsHint: [
     'Those with a shift there within a week of the meeting.',
@@ -91,6 +91,7 @@ export const meetings = {
   startQuestion: ['When does it start?', '何时开始？'],
   'state.cancelled': ['Cancelled', '已取消'],
   'state.ended': ['Ended', '已结束'],
+  'step.started': ['Meeting started', '已发起会议'],
   title: ['Meetings', '会议'],
   titleQuestion: ['What is it about?', '会议主题是什么？'],
   tooManyInvitees: [

@@ -13,9 +13,7 @@ import {
   lockHostedMeeting,
   selectMeetingsOfMember,
 } from './queries';
-import { cancelMeeting, scheduleMeeting, updateMeeting } from './scheduling';
-
-const INSTANT_MEETING_MINUTES = 30;
+import { cancelMeeting, scheduleMeeting, startInstantMeeting, updateMeeting } from './scheduling';
 
 export const meetingHandlers: Handlers<typeof meetingRoutes> = {
   list: (ctx, input) =>
@@ -29,15 +27,7 @@ export const meetingHandlers: Handlers<typeof meetingRoutes> = {
   schedule: scheduleMeeting,
   update: updateMeeting,
   cancel: cancelMeeting,
-
-  startNow(ctx, input) {
-    const details = meetingRoutes.schedule.input.parse({
-      ...input,
-      startsAt: ctx.now,
-      durationMinutes: INSTANT_MEETING_MINUTES,
-    });
-    return scheduleMeeting(ctx, details, 'meetings.notice.started');
-  },
+  startNow: startInstantMeeting,
 
   async respond(ctx, { meetingId, response }) {
     const meeting = await getOwnMeeting(ctx, meetingId);

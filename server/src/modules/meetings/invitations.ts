@@ -84,6 +84,18 @@ export async function withdrawInvitation(
   await setInvitees(ctx, meeting, [...inviteeIds]);
 }
 
+/** Accepts one meeting for the caller, and none of its repeats. */
+export async function acceptInvitation(ctx: MemberContext, meetingId: string): Promise<void> {
+  await ctx.db
+    .updateTable('meetingInvitations')
+    .set({ response: 'accepted' })
+    .where('meetingId', '=', meetingId)
+    .where('memberId', '=', ctx.me.id)
+    .execute();
+  ctx.live.changed('meetings');
+  await involveInvitees(ctx, meetingId);
+}
+
 /** A response applies to one start time, so guests are asked again after a move. */
 export async function resetResponses({ db }: Context, { id, hostId }: MeetingRow): Promise<void> {
   await db

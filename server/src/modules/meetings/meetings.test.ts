@@ -92,9 +92,13 @@ describe('invitations', () => {
     expect(invitations).toMatchObject([{ id: meetingId, hostName: 'Sam Supervisor' }]);
   });
 
-  test('an instant meeting notifies its people', async ({ company: { supervisor, guard } }) => {
-    await supervisor.call(meetingRoutes.startNow, { title: 'Fire', memberIds: [guard.id] });
-    expect(await listNoticeTexts(guard)).toEqual(['meetings.notice.started']);
+  test('joining accepts that meeting of a series', async ({ company: { guard }, meetingId }) => {
+    await guard.call(meetingRoomRoutes.requestAccess, { meetingId });
+    expect((await listUpcoming(guard)).map(({ response }) => response)).toEqual([
+      'accepted',
+      'pending',
+      'pending',
+    ]);
   });
 
   test('an invitee downloads an attached file', async ({ company: { supervisor, guard } }) => {

@@ -6,7 +6,7 @@ import { forbidden } from '../../platform/refusal';
 import { addStreamStatus, getCameraRow } from '../cameras/cameras';
 import { createRoomAccess } from '../rooms/credentials';
 import { listLiveConnections, muteParticipant } from '../rooms/rooms';
-import { withdrawInvitation } from './invitations';
+import { acceptInvitation, withdrawInvitation } from './invitations';
 import { closeMeeting } from './lifecycle';
 import { assertScheduled, getOwnMeeting, involveInvitees, lockHostedMeeting } from './queries';
 
@@ -23,7 +23,9 @@ async function findShownCamera(ctx: MemberContext, meetingId: string) {
 
 export const meetingRoomHandlers: Handlers<typeof meetingRoomRoutes> = {
   async requestAccess(ctx, { meetingId }) {
-    assertScheduled(await getOwnMeeting(ctx, meetingId));
+    const meeting = await getOwnMeeting(ctx, meetingId);
+    assertScheduled(meeting);
+    if (meeting.response !== 'accepted') await acceptInvitation(ctx, meetingId);
     return createRoomAccess(ctx, meetingId, ctx.me);
   },
 
