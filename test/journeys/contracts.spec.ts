@@ -23,7 +23,6 @@ async function verifyOnScreen(page, idNumber) {
   await clickButton(page, 'Read and sign');
   await expect(page.locator('canvas').first()).not.toBeEmpty();
   await clickButton(page, 'Agree and continue');
-  await clickButton(page, 'Verify identity');
   await fillField(page, 'What is your ID number?', idNumber);
   await setCameraImage(page, await readFacePhoto());
   await clickButton(page, 'Take a face photo');

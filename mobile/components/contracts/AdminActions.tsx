@@ -84,7 +84,6 @@ export function AdminActions({ contract }: { contract: Contract }) {
         />
         {status !== 'voided' && (
           <ReasonButton
-            kind="danger"
             icon="block"
             label={t('contracts.void')}
             hint={t('contracts.voidHint')}

@@ -8,6 +8,7 @@ import { FileField } from '@/components/forms/FileField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MembersField } from '@/components/forms/MultiChoiceField';
 import { TextField } from '@/components/forms/TextField';
+import { Grid } from '@/components/ui/Layout';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 
@@ -58,25 +59,27 @@ export function ContractForm({ title, initialValues, onSubmit }: Props) {
           hint={t('contracts.addUncoveredHint', { limit: MAX_SEPARATE_CONTRACTS })}
         />
       )}
-      <DateTimeField
-        control={control}
-        name="deadlineOn"
-        mode="date"
-        label={t('contracts.deadlineQuestion')}
-      />
-      <DateTimeField
-        control={control}
-        name="startsOn"
-        mode="date"
-        label={t('contracts.startsQuestion')}
-      />
-      <DateTimeField
-        control={control}
-        name="endsOn"
-        mode="date"
-        label={t('contracts.endsQuestion')}
-        hint={t('contracts.endsHint')}
-      />
+      <Grid minColumnWidth={260}>
+        <DateTimeField
+          control={control}
+          name="deadlineOn"
+          mode="date"
+          label={t('contracts.deadlineQuestion')}
+        />
+        <DateTimeField
+          control={control}
+          name="startsOn"
+          mode="date"
+          label={t('contracts.startsQuestion')}
+        />
+        <DateTimeField
+          control={control}
+          name="endsOn"
+          mode="date"
+          label={t('contracts.endsQuestion')}
+          hint={t('contracts.endsHint')}
+        />
+      </Grid>
     </FormScreen>
   );
 }

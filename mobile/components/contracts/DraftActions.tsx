@@ -36,7 +36,6 @@ export function DraftActions({ contractId }: { contractId: string }) {
         onPress={() => router.push(`/contracts/${contractId}/edit`)}
       />
       <ConfirmButton
-        kind="danger"
         icon="delete"
         label={t('contracts.delete')}
         question={{ text: t('contracts.deleteText') }}

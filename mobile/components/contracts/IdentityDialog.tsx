@@ -1,3 +1,4 @@
+import type { Contract } from '@watchround/core/routes/contracts';
 import { signingRoutes } from '@watchround/core/routes/signing';
 import { SelfieDialog } from '@/components/device/SelfieDialog';
 import { Field } from '@/components/forms/Field';
@@ -43,7 +44,13 @@ function SelfieInput({
   );
 }
 
-export function IdentityDialog({ contractId, onClose }: { contractId: string; onClose(): void }) {
+export function IdentityDialog({
+  contract: { id: contractId },
+  onClose,
+}: {
+  contract: Contract;
+  onClose(): void;
+}) {
   const t = useText();
   const { faceConsent } = useMe();
   const verifyIdentity = useWrite(signingRoutes.verifyIdentity);

@@ -1,3 +1,4 @@
+import type { Contract } from '@watchround/core/routes/contracts';
 import { signingRoutes } from '@watchround/core/routes/signing';
 import type { Stroke } from '@watchround/core/rules/contract';
 import { useState } from 'react';
@@ -51,7 +52,13 @@ function CodeDialog({ contact, onResend, onSubmit, onClose }: CodeDialogProps) {
   );
 }
 
-export function SignatureDialog({ contractId, onClose }: { contractId: string; onClose(): void }) {
+export function SignatureDialog({
+  contract: { id: contractId },
+  onClose,
+}: {
+  contract: Contract;
+  onClose(): void;
+}) {
   const t = useText();
   const { height: windowHeight } = useWindowDimensions();
   const requestCode = useWrite(signingRoutes.requestCode, 'signing.codeSent');

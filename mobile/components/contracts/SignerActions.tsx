@@ -21,9 +21,13 @@ function useOwnPendingSigner({ state, signers }: Contract): Signer | undefined {
     : undefined;
 }
 
-function ReadButton({ contract: { id, title, pdf } }: { contract: Contract }) {
+interface StepDialogProps {
+  contract: Contract;
+  onClose(): void;
+}
+
+function AgreementDialog({ contract: { id, title, pdf }, onClose }: StepDialogProps) {
   const t = useText();
-  const dialog = useDialog();
   const agreeToSign = useWrite(signingRoutes.agree);
   const footer = (
     <>
@@ -32,44 +36,39 @@ function ReadButton({ contract: { id, title, pdf } }: { contract: Contract }) {
         kind="main"
         icon="check"
         label={t('signing.agree')}
-        onPress={() => agreeToSign({ contractId: id }).then(dialog.close)}
+        onPress={() => agreeToSign({ contractId: id })}
       />
     </>
   );
-  return (
-    <>
-      <Button kind="main" icon="menu-book" label={t('signing.read')} onPress={dialog.open} />
-      {dialog.isOpen && pdf && (
-        <PdfDialog title={title} attachment={pdf} footer={footer} onClose={dialog.close} />
-      )}
-    </>
-  );
+  return pdf && <PdfDialog title={title} attachment={pdf} footer={footer} onClose={onClose} />;
 }
 
-function VerifyButton({ contractId, needsVouch }: { contractId: string; needsVouch: boolean }) {
+function getSigningStep({ state }: Signer) {
+  if (state === 'invited')
+    return { icon: 'menu-book', text: 'signing.read', StepDialog: AgreementDialog } as const;
+  if (state === 'verified')
+    return { icon: 'draw', text: 'signing.sign', StepDialog: SignatureDialog } as const;
+  return {
+    icon: 'badge',
+    text: state === 'needs_vouch' ? 'common.retry' : 'signing.verify',
+    StepDialog: IdentityDialog,
+  } as const;
+}
+
+/** Agreeing leaves the dialog open, so the signer's new state leads on to the identity check. */
+function NextStepButton({ contract, signer }: { contract: Contract; signer: Signer }) {
   const t = useText();
   const dialog = useDialog();
+  const { icon, text, StepDialog } = getSigningStep(signer);
   return (
     <>
-      {needsVouch && <StatusRow icon="how-to-reg" text={t('signing.vouchPending')} />}
       <Button
-        kind={needsVouch ? 'outlined' : 'main'}
-        icon="badge"
-        label={t(needsVouch ? 'common.retry' : 'signing.verify')}
+        kind={signer.state === 'needs_vouch' ? 'outlined' : 'main'}
+        icon={icon}
+        label={t(text)}
         onPress={dialog.open}
       />
-      {dialog.isOpen && <IdentityDialog contractId={contractId} onClose={dialog.close} />}
-    </>
-  );
-}
-
-function SignButton({ contractId }: { contractId: string }) {
-  const t = useText();
-  const dialog = useDialog();
-  return (
-    <>
-      <Button kind="main" icon="draw" label={t('signing.sign')} onPress={dialog.open} />
-      {dialog.isOpen && <SignatureDialog contractId={contractId} onClose={dialog.close} />}
+      {dialog.isOpen && <StepDialog contract={contract} onClose={dialog.close} />}
     </>
   );
 }
@@ -80,9 +79,14 @@ export function SigningStepButton({ contract }: { contract: Contract }) {
   const signer = useOwnPendingSigner(contract);
   if (!signer) return null;
   if (signer.isLocked) return <StatusRow isError icon="lock" text={t('signing.locked')} />;
-  if (signer.state === 'invited') return <ReadButton contract={contract} />;
-  if (signer.state === 'verified') return <SignButton contractId={contract.id} />;
-  return <VerifyButton contractId={contract.id} needsVouch={signer.state === 'needs_vouch'} />;
+  return (
+    <>
+      {signer.state === 'needs_vouch' && (
+        <StatusRow icon="how-to-reg" text={t('signing.vouchPending')} />
+      )}
+      <NextStepButton contract={contract} signer={signer} />
+    </>
+  );
 }
 
 export function DeclineButton({ contract }: { contract: Contract }) {
