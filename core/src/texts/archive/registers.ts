@@ -21,6 +21,7 @@ export const companyDocuments = {
 export const transients = {
   add: ['Add an entry', '新增登记'],
   address: ['Staying at', '暂住地址'],
+  auditRemoved: ['Removed the temporary resident {{name}}', '删除了流动人口登记：{{name}}'],
   empty: ['No entries', '暂无登记'],
   emptyHint: [
     'Record people who stay or work at your sites for a while.',

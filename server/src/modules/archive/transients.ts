@@ -3,6 +3,7 @@ import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { found } from '../../platform/refusal';
+import { audit } from '../audit';
 
 export const transientHandlers: Handlers<typeof transientRoutes> = {
   list: ({ db }, input) =>
@@ -29,6 +30,10 @@ export const transientHandlers: Handlers<typeof transientRoutes> = {
   update: ({ db }, { transientId, ...details }) =>
     found(db.updateTable('transients').set(details).where('id', '=', transientId).returning('id')),
 
-  remove: ({ db }, { transientId }) =>
-    found(db.deleteFrom('transients').where('id', '=', transientId).returning('id')),
+  async remove(ctx, { transientId }) {
+    const { name } = await found(
+      ctx.db.deleteFrom('transients').where('id', '=', transientId).returning('name'),
+    );
+    await audit(ctx, 'transients.auditRemoved', { name });
+  },
 };
