@@ -24,7 +24,7 @@ export const feedbackRoutes = {
     method: 'GET',
     path: '/feedback',
     audience: roles,
-    input: z.object(paging),
+    input: z.object({ ...paging, state: feedback.shape.state.optional() }),
     output: pageOf(feedback),
     reads: ['feedback'],
   },

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { LineChart } from '@/components/ui/Charts';
 import { HeroCard } from '@/components/ui/HeroCard';
+import { HeaderButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -74,7 +75,16 @@ export function RecordScreen(props: { memberId?: string }) {
     <Screen
       title={colleague?.name ?? t('credit.myRecord')}
       layout="fill"
-      actions={<ScoringRulesButton />}
+      actions={
+        <>
+          <HeaderButton
+            icon="rate-review"
+            label={t('feedback.title')}
+            onPress={() => router.push('/feedback')}
+          />
+          <ScoringRulesButton />
+        </>
+      }
       tabs={
         <TopTabs
           label={t('credit.myRecord')}

@@ -1,9 +1,9 @@
 import { creditKinds, creditRoutes, type CreditFilter } from '@watchround/core/routes/credit';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { FieldRow } from '@/components/office/FieldRow';
 import { Button } from '@/components/ui/Button';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
-import { Column, Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { Select } from '@/components/ui/Select';
@@ -45,20 +45,16 @@ export function RewardsScreen() {
         />
       }
       header={
-        <Row>
-          <Column grow>
-            <SearchInput label={t('people.search')} onSearch={setSearch} />
-          </Column>
-          <Column grow>
-            <Select
-              label={t('approvals.kind')}
-              placeholder={t('approvals.allKinds')}
-              options={creditKinds.map((value) => ({ value, label: t(`credit.kind.${value}`) }))}
-              value={kind}
-              onChange={(value) => setKind(value)}
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <SearchInput label={t('people.search')} onSearch={setSearch} />
+          <Select
+            label={t('approvals.kind')}
+            placeholder={t('approvals.allKinds')}
+            options={creditKinds.map((value) => ({ value, label: t(`credit.kind.${value}`) }))}
+            value={kind}
+            onChange={(value) => setKind(value)}
+          />
+        </FieldRow>
       }
       query={usePages(creditRoutes.list, filter)}
       empty={{ icon: 'military-tech', title: t('credit.empty'), hint: t('credit.emptyHint') }}

@@ -14,6 +14,7 @@ import { NumberField, TextField } from '@/components/forms/TextField';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
+import { Grid } from '@/components/ui/Layout';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
@@ -21,6 +22,8 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { newId } from '@/lib/utils/ids';
 import { goBack } from '@/lib/utils/navigation';
+
+const MIN_FIELD_WIDTH = 260;
 
 function ScoringForm({ rules }: { rules: ScoringRules }) {
   const t = useText();
@@ -37,17 +40,19 @@ function ScoringForm({ rules }: { rules: ScoringRules }) {
       <SectionTitle title={t('scoring.catalogue')} />
       {fields.map((field, index) => (
         <ArrayItemCard key={field.id} canRemove onRemove={() => remove(index)}>
-          <TextField
-            control={control}
-            name={`catalogue.${index}.title`}
-            label={t('scoring.entryTitle', { number: index + 1 })}
-          />
-          <NumberField
-            control={control}
-            name={`catalogue.${index}.delta`}
-            label={t('scoring.entryPoints', { number: index + 1 })}
-            isSigned
-          />
+          <Grid minColumnWidth={MIN_FIELD_WIDTH}>
+            <TextField
+              control={control}
+              name={`catalogue.${index}.title`}
+              label={t('scoring.entryTitle', { number: index + 1 })}
+            />
+            <NumberField
+              control={control}
+              name={`catalogue.${index}.delta`}
+              label={t('scoring.entryPoints', { number: index + 1 })}
+              isSigned
+            />
+          </Grid>
         </ArrayItemCard>
       ))}
       <Button
@@ -57,27 +62,31 @@ function ScoringForm({ rules }: { rules: ScoringRules }) {
         onPress={() => append({ id: newId(), title: '', delta: 1 })}
       />
       <Card title={t('scoring.automatic')}>
-        {automaticDeltaNames.map((name) => (
-          <NumberField
-            key={name}
-            control={control}
-            name={`deltas.${name}`}
-            label={t(`scoring.delta.${name}`)}
-            isSigned
-          />
-        ))}
-        <NumberField control={control} name="passMark" label={t('scoring.passMark')} />
-        <NumberField control={control} name="rewardMark" label={t('scoring.rewardMark')} />
+        <Grid minColumnWidth={MIN_FIELD_WIDTH}>
+          {automaticDeltaNames.map((name) => (
+            <NumberField
+              key={name}
+              control={control}
+              name={`deltas.${name}`}
+              label={t(`scoring.delta.${name}`)}
+              isSigned
+            />
+          ))}
+          <NumberField control={control} name="passMark" label={t('scoring.passMark')} />
+          <NumberField control={control} name="rewardMark" label={t('scoring.rewardMark')} />
+        </Grid>
       </Card>
       <Card title={t('scoring.weights')}>
-        {evaluationFactors.map((factor) => (
-          <NumberField
-            key={factor}
-            control={control}
-            name={`weights.${factor}`}
-            label={t(`evaluations.factor.${factor}`)}
-          />
-        ))}
+        <Grid minColumnWidth={MIN_FIELD_WIDTH}>
+          {evaluationFactors.map((factor) => (
+            <NumberField
+              key={factor}
+              control={control}
+              name={`weights.${factor}`}
+              label={t(`evaluations.factor.${factor}`)}
+            />
+          ))}
+        </Grid>
       </Card>
     </FormScreen>
   );

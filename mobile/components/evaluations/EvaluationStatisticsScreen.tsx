@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { BarChart } from '@/components/ui/Charts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
+import { Grid } from '@/components/ui/Layout';
 import { PeriodPicker } from '@/components/ui/PeriodPicker';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +16,7 @@ import { useLanguage, useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
 
 const DEFAULT_DAY_COUNT = 181;
+const MIN_CARD_WIDTH = 440;
 
 const toRankedBars = (ranking: { name: string; mean: number }[]) =>
   ranking.map(({ name, mean }) => ({
@@ -33,14 +35,17 @@ export function EvaluationStatisticsScreen() {
     <Screen
       title={t('common.statistics')}
       subtitle={t('evaluations.title')}
+      layout="wide"
       actions={
         <ExportCsvButton
           onPress={() => saveDownload(evaluationRoutes.exportCsv, filter, t('evaluations.title'))}
         />
       }
     >
-      <PeriodPicker period={period} onChange={setPeriod} />
-      <PostFilter value={postId} onChange={setPostId} />
+      <Grid minColumnWidth={MIN_CARD_WIDTH}>
+        <PeriodPicker period={period} onChange={setPeriod} />
+        <PostFilter value={postId} onChange={setPostId} />
+      </Grid>
       <QueryView query={useRead(evaluationRoutes.getStatistics, filter)}>
         {({ members, posts, trend, distribution }) =>
           trend.length === 0 ? (
@@ -50,7 +55,7 @@ export function EvaluationStatisticsScreen() {
               hint={t('evaluations.memberEmptyHint')}
             />
           ) : (
-            <>
+            <Grid minColumnWidth={MIN_CARD_WIDTH}>
               <Card title={t('evaluations.trend')}>
                 <BarChart
                   maxValue={100}
@@ -74,7 +79,7 @@ export function EvaluationStatisticsScreen() {
               <Card title={t('evaluations.ranking')}>
                 <BarChart bars={toRankedBars(members)} maxValue={100} />
               </Card>
-            </>
+            </Grid>
           )
         }
       </QueryView>

@@ -2,13 +2,14 @@ import { formatMonth, getMonth, getNextMonth, getPreviousMonth } from '@watchrou
 import { day } from '@watchround/core/fields';
 import { admins } from '@watchround/core/roles';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
-import { router } from 'expo-router';
 import { useState } from 'react';
+import { FieldRow } from '@/components/office/FieldRow';
+import { StatisticsButton } from '@/components/office/StatisticsButton';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { HeaderButton, IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { StatusRow } from '@/components/ui/StatusRow';
@@ -100,24 +101,14 @@ export function EvaluationsScreen(props: { month?: string }) {
     <ListDetailScreen
       title={t('evaluations.title')}
       basePath="/evaluations"
-      actions={
-        <HeaderButton
-          icon="bar-chart"
-          label={t('common.statistics')}
-          onPress={() => router.push('/evaluations/statistics')}
-        />
-      }
+      actions={<StatisticsButton basePath="/evaluations" />}
       header={
         <>
           <MonthStepper month={month} onChange={setMonth} />
-          <Row>
-            <Column grow>
-              <SearchInput label={t('people.search')} onSearch={setSearch} />
-            </Column>
-            <Column grow>
-              <PostFilter value={postId} onChange={setPostId} />
-            </Column>
-          </Row>
+          <FieldRow>
+            <SearchInput label={t('people.search')} onSearch={setSearch} />
+            <PostFilter value={postId} onChange={setPostId} />
+          </FieldRow>
         </>
       }
       query={usePages(evaluationRoutes.list, { month, search, postId })}

@@ -1,8 +1,9 @@
-import { feedbackRoutes } from '@watchround/core/routes/feedback';
+import { feedbackRoutes, type Feedback } from '@watchround/core/routes/feedback';
 import { useState } from 'react';
 import { MemberPickerDialog } from '@/components/forms/MemberField';
 import { Button } from '@/components/ui/Button';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
+import { TopTabs } from '@/components/ui/TopTabs';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { usePages } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
@@ -39,11 +40,23 @@ function GiveFeedbackButton() {
 
 export function FeedbackListScreen() {
   const t = useText();
+  const [state, setState] = useState<Feedback['state']>();
   return (
     <ListDetailScreen
       title={t('feedback.title')}
       basePath="/feedback"
-      query={usePages(feedbackRoutes.list, {})}
+      tabs={
+        <TopTabs<typeof state>
+          label={t('common.state')}
+          value={state}
+          onChange={setState}
+          options={[
+            { value: undefined, label: t('common.all') },
+            { value: 'pending', label: t('feedback.state.pending') },
+          ]}
+        />
+      }
+      query={usePages(feedbackRoutes.list, { state })}
       empty={{ icon: 'rate-review', title: t('feedback.empty'), hint: t('feedback.emptyHint') }}
       renderItem={(feedback, selection) => <FeedbackCard feedback={feedback} {...selection} />}
       renderDetail={(id) => <FeedbackScreen feedbackId={id} />}

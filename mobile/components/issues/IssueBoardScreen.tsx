@@ -9,12 +9,13 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { FieldRow } from '@/components/office/FieldRow';
+import { StatisticsButton } from '@/components/office/StatisticsButton';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chips';
 import { FilterBar } from '@/components/ui/FilterBar';
-import { HeaderButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -36,26 +37,19 @@ function FilterFields({ filter, onChange }: { filter: Filter; onChange(filter: F
   const t = useText();
   return (
     <>
-      <Row>
-        <Column grow>
-          <PostFilter
-            value={filter.postId}
-            onChange={(postId) => onChange({ ...filter, postId })}
-          />
-        </Column>
-        <Column grow>
-          <Select
-            label={t('issues.priority')}
-            placeholder={t('issues.priority.any')}
-            options={issuePriorities.map((value) => ({
-              value,
-              label: t(`issues.priority.${value}`),
-            }))}
-            value={filter.priority}
-            onChange={(priority) => onChange({ ...filter, priority })}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <PostFilter value={filter.postId} onChange={(postId) => onChange({ ...filter, postId })} />
+        <Select
+          label={t('issues.priority')}
+          placeholder={t('issues.priority.any')}
+          options={issuePriorities.map((value) => ({
+            value,
+            label: t(`issues.priority.${value}`),
+          }))}
+          value={filter.priority}
+          onChange={(priority) => onChange({ ...filter, priority })}
+        />
+      </FieldRow>
       <Row wrap>
         {(['mine', 'overdue'] as const).map((flag) => (
           <Chip
@@ -71,6 +65,9 @@ function FilterFields({ filter, onChange }: { filter: Filter; onChange(filter: F
   );
 }
 
+const getIssuePath = ({ id, unreadCount }: Issue): string =>
+  unreadCount > 0 ? `/issues/${id}/discussion` : `/issues/${id}`;
+
 function IssueColumn({ input }: { input: Input<typeof issueRoutes.list> }) {
   const t = useText();
   return (
@@ -80,7 +77,7 @@ function IssueColumn({ input }: { input: Input<typeof issueRoutes.list> }) {
         header={useIsDesktop() && <SectionTitle title={t(`issues.state.${input.state}`)} />}
         empty={{ icon: 'forum', title: t('issues.empty'), hint: t('issues.emptyHint') }}
         renderItem={(issue) => (
-          <IssueCard issue={issue} onPress={() => router.push(`/issues/${issue.id}`)} />
+          <IssueCard issue={issue} onPress={() => router.push(getIssuePath(issue))} />
         )}
       />
     </Column>
@@ -97,15 +94,7 @@ export function IssueBoardScreen() {
     <Screen
       title={t('issues.title')}
       layout="fill"
-      actions={
-        useHasRole(overseers) && (
-          <HeaderButton
-            icon="bar-chart"
-            label={t('common.statistics')}
-            onPress={() => router.push('/issues/statistics')}
-          />
-        )
-      }
+      actions={useHasRole(overseers) && <StatisticsButton basePath="/issues" />}
       tabs={
         !isDesktop && (
           <TopTabs

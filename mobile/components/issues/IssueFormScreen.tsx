@@ -48,7 +48,12 @@ function IssueForm({ title, defaults, onSubmit }: FormProps) {
         label={t('issues.priority')}
         options={issuePriorities.map((value) => ({ value, label: t(`issues.priority.${value}`) }))}
       />
-      <PostField control={control} name="postId" label={t('posts.which')} />
+      <PostField
+        control={control}
+        name="postId"
+        label={t('posts.which')}
+        placeholder={t('issues.anyPost')}
+      />
       <MemberField control={control} name="ownerId" label={t('issues.ownerQuestion')} />
       <DateTimeField control={control} name="dueOn" mode="date" label={t('tasks.dueQuestion')} />
       <MembersField control={control} name="memberIds" label={t('issues.groupQuestion')} />

@@ -2,6 +2,7 @@ import { overseers } from '@watchround/core/roles';
 import type { FullIssue } from '@watchround/core/routes/issues';
 import { router } from 'expo-router';
 import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
+import { SourceButton } from '@/components/office/SourceButton';
 import { Button } from '@/components/ui/Button';
 import { useHasRole, useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
@@ -15,14 +16,12 @@ export function IssueLinks({ issue }: { issue: FullIssue }) {
   const rewardParams = { title, memberIds: ownerId, sourceId: id, sourceLink: `/issues/${id}` };
   return (
     <>
-      {!!sourceLink && canOpenSource && (
-        <Button
-          icon="link"
-          label={t('issues.openSource')}
-          onPress={() => router.push(sourceLink)}
-        />
-      )}
-      <StartMeetingButton title={title} memberIds={issue.members.map((member) => member.id)} />
+      {canOpenSource && <SourceButton link={sourceLink} />}
+      <StartMeetingButton
+        title={title}
+        memberIds={issue.members.map((member) => member.id)}
+        sourceLink={`/issues/${id}`}
+      />
       {isOverseer && (
         <Button
           icon="military-tech"

@@ -2,6 +2,7 @@ import { issueRoutes } from '@watchround/core/routes/issues';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
+import type { Option } from '@/components/ui/Chips';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -13,14 +14,22 @@ import { useText } from '@/lib/hooks/useText';
 import { IssueDetailsPane } from './IssueDetailsPane';
 import { ThreadPane } from './ThreadPane';
 
-export function IssueScreen({ issueId }: { issueId: string }) {
+type Tab = 'details' | 'thread';
+
+export function IssueScreen({
+  issueId,
+  initialTab = 'details',
+}: {
+  issueId: string;
+  initialTab?: Tab;
+}) {
   const t = useText();
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const query = useRead(issueRoutes.get, { issueId });
-  const [tab, setTab] = useState('details');
+  const [tab, setTab] = useState(initialTab);
   const count = query.data?.unreadCount ?? 0;
-  const tabOptions = [
+  const tabOptions: Option<Tab>[] = [
     { value: 'details', label: t('issues.details') },
     {
       value: 'thread',

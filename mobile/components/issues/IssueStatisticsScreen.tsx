@@ -79,8 +79,10 @@ export function IssueStatisticsScreen() {
                 ]}
               />
             </Card>
-            <GroupCountsCard title={t('issues.byPerson')} groups={owners} />
-            <GroupCountsCard title={t('office.byPost')} groups={posts} />
+            <Grid minColumnWidth={300}>
+              <GroupCountsCard title={t('issues.byPerson')} groups={owners} />
+              <GroupCountsCard title={t('office.byPost')} groups={posts} />
+            </Grid>
           </>
         )}
       </QueryView>

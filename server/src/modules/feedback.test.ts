@@ -82,3 +82,25 @@ test('feedback from an outside author reaches a reviewer', async ({
     canDecide: true,
   });
 });
+
+test('the list filters by state', async ({ company: { supervisor, guard, secondGuard } }) => {
+  await decideFeedback(supervisor, await submitFeedback(secondGuard, guard));
+  const id = await submitFeedback(secondGuard, guard);
+  expect((await supervisor.call(feedbackRoutes.list, { state: 'pending' })).items).toMatchObject([
+    { id },
+  ]);
+});
+
+test('the credit entry opens its complaint for a supervisor, and not for the guard', async ({
+  company: { supervisor, guard, secondGuard },
+}) => {
+  const feedbackId = await submitFeedback(secondGuard, guard);
+  await decideFeedback(supervisor, feedbackId);
+  const [{ id: creditEventId }] = await listLedger(guard);
+  const getLink = async (member) =>
+    (await member.call(creditRoutes.get, { creditEventId })).history[0].link;
+  expect([await getLink(supervisor), await getLink(guard)]).toEqual([
+    `/feedback/${feedbackId}`,
+    null,
+  ]);
+});

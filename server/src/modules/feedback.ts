@@ -1,10 +1,13 @@
 import type { FeedbackDetails, feedbackRoutes } from '@watchround/core/routes/feedback';
+import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { oversees, type Context, type MemberContext } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
 import { conflict, forbidden, found, invalid } from '../platform/refusal';
+import type { Tables } from '../platform/tables';
 import { issueCredit } from './credit';
+import { addHistoryEntry } from './history';
 import { notify } from './inbox';
 import { activeMember, memberById } from './members/directory';
 import { canReview, chooseReviewer } from './office/reviewers';
@@ -84,9 +87,29 @@ export async function reassignFeedback(ctx: Context, leaverId: string): Promise<
   }
 }
 
+async function scoreFeedback(
+  ctx: MemberContext,
+  { id, memberId, kind, summary }: Selectable<Tables['feedback']>,
+): Promise<void> {
+  const eventId = await issueCredit(ctx, {
+    memberId,
+    cause: `feedback:${id}`,
+    kind: kind === 'praise' ? 'reward' : 'complaint',
+    delta: (await getScoringRules(ctx)).deltas[kind],
+    text: `scoring.delta.${kind}`,
+    params: {},
+    note: summary,
+  });
+  await addHistoryEntry(ctx, eventId!, { text: 'feedback.state.upheld', link: `/feedback/${id}` });
+}
+
 export const feedbackHandlers: Handlers<typeof feedbackRoutes> = {
   create: (ctx, input) => createFeedback(ctx, { ...input, author: ctx.me }),
-  list: (ctx, input) => page(selectVisibleFeedback(ctx), ['feedback.createdAt', 'desc'], input),
+  list(ctx, filter) {
+    let query = selectVisibleFeedback(ctx);
+    if (filter.state) query = query.where('state', '=', filter.state);
+    return page(query, ['feedback.createdAt', 'desc'], filter);
+  },
 
   async get(ctx, { feedbackId }) {
     const feedback = await found(selectVisibleFeedback(ctx).where('feedback.id', '=', feedbackId));
@@ -124,15 +147,6 @@ export const feedbackHandlers: Handlers<typeof feedbackRoutes> = {
         params: { name: feedback.memberName },
         link: `/feedback/${feedbackId}`,
       });
-    if (decision === 'upheld')
-      await issueCredit(ctx, {
-        memberId: feedback.memberId,
-        cause: `feedback:${feedbackId}`,
-        kind: feedback.kind === 'praise' ? 'reward' : 'complaint',
-        delta: (await getScoringRules(ctx)).deltas[feedback.kind],
-        text: `scoring.delta.${feedback.kind}`,
-        params: {},
-        note: summary,
-      });
+    if (decision === 'upheld') await scoreFeedback(ctx, { ...feedback, summary });
   },
 };

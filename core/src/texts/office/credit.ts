@@ -53,6 +53,7 @@ export const credit = {
   reversed: ['These points have been returned.', '该项扣分已返还。'],
   scale: ['Starts at {{base}}, between 0 and {{max}}', '初始 {{base}} 分，范围 0 至 {{max}} 分'],
   score: ['Credit score', '信用分'],
+  'step.issued': ['Recorded for {{name}}: {{title}}', '已为{{name}}登记：{{title}}'],
   submit: ['Record', '登记'],
   title: ['Rewards and penalties', '奖惩记录'],
   trend: ['Last 90 days', '近 90 天'],

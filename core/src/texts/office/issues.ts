@@ -1,6 +1,7 @@
 import type { TextTable } from '../textTable';
 
 export const issues = {
+  anyPost: ['No particular post', '不限岗点'],
   attach: ['Attach or mention', '添加附件或提及'],
   byPerson: ['By person', '按负责人'],
   cancelReply: ['Cancel reply', '取消回复'],

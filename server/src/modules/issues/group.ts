@@ -68,9 +68,10 @@ export const notifyOfIssue = (
   issue: IssueRow,
   memberIds: string[],
   text: TextKey,
+  link = `/issues/${issue.id}`,
 ): Promise<void> =>
   notify(
     ctx,
     memberIds.filter((id) => id !== ctx.me.id),
-    { text, params: { title: issue.title, name: ctx.me.name }, link: `/issues/${issue.id}` },
+    { text, params: { title: issue.title, name: ctx.me.name }, link },
   );

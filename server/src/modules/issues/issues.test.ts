@@ -4,7 +4,7 @@ import { issueRoutes } from '@watchround/core/routes/issues';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { DAY, HOUR } from '@watchround/core/time';
 import { expect } from 'vitest';
-import { openIssue } from '../../../../dev/actions/issues';
+import { openIssue, writePost } from '../../../../dev/actions/issues';
 import { reportIncident } from '../../../../dev/actions/patrol';
 import { test as serverTest } from '../../../../test/support/serverTest';
 
@@ -87,6 +87,25 @@ test('an overdue issue reminds daily until it is resolved', async ({
   expect(await countReminders(guard)).toBe(2);
 });
 
+test('the creator is told again when a reopened issue is overdue', async ({
+  server,
+  company: { supervisor, guard },
+  issueId,
+}) => {
+  await server.advanceTime(36 * HOUR);
+  await guard.call(issueRoutes.resolve, { issueId, result: 'Patched' });
+  await guard.call(issueRoutes.reopen, { issueId, reason: 'Torn again' });
+  await server.advanceTime(DAY);
+  expect(await countReminders(supervisor)).toBe(2);
+});
+
+test('a mention opens the discussion', async ({ company: { supervisor, guard }, issueId }) => {
+  await writePost(guard, issueId, { mentionIds: [supervisor.id] });
+  expect((await supervisor.call(inboxRoutes.list, {})).items).toMatchObject([
+    { link: `/issues/${issueId}/discussion` },
+  ]);
+});
+
 test("a leaver's issue passes to a supervisor", async ({
   company: { admin, supervisor, guard },
   issueId,
@@ -125,6 +144,20 @@ test("an issue opened from an incident is linked in the incident's history", asy
   expect((await supervisor.call(incidentRoutes.get, { incidentId })).history.at(-1).link).toBe(
     `/issues/${issueId}`,
   );
+});
+
+test('the link to the source reaches only those who may open it', async ({
+  company: { supervisor, guard, secondGuard },
+}) => {
+  const sourceId = await reportIncident(guard);
+  const sourceLink = `/incidents/${sourceId}`;
+  const issueId = await openIssue(supervisor, guard, {
+    memberIds: [secondGuard.id],
+    sourceId,
+    sourceLink,
+  });
+  expect((await guard.call(issueRoutes.get, { issueId })).sourceLink).toBe(sourceLink);
+  expect((await secondGuard.call(issueRoutes.get, { issueId })).sourceLink).toBeNull();
 });
 
 test("a guard cannot add to a record's history by naming it as a source", async ({

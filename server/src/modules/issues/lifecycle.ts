@@ -98,7 +98,7 @@ export async function changeDueDate(
   await changeIssue(
     ctx,
     issue.id,
-    { dueOn },
+    { dueOn, remindedOn: null },
     { text: 'issues.step.dueChanged', params: { days: between(issue.dueOn, dueOn) / DAY } },
   );
   await scheduleReminder(ctx, issue.id, dueOn);
@@ -126,7 +126,7 @@ export async function reopenIssue(
   const groupIds = await changeIssue(
     ctx,
     issue.id,
-    { state: 'open', progress: 0, result: '', resolvedAt: null },
+    { state: 'open', progress: 0, result: '', resolvedAt: null, remindedOn: null },
     { text: 'issues.step.reopened', note: reason },
   );
   await notifyOfIssue(ctx, issue, groupIds, 'issues.notice.reopened');

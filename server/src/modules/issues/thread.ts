@@ -72,7 +72,13 @@ export async function addIssuePost(
   const recipientIds = groupIds.filter(
     (memberId) => mentionIds.includes(memberId) || memberId === parent?.authorId,
   );
-  await notifyOfIssue(ctx, issue, recipientIds, 'issues.notice.mentioned');
+  await notifyOfIssue(
+    ctx,
+    issue,
+    recipientIds,
+    'issues.notice.mentioned',
+    `/issues/${issueId}/discussion`,
+  );
 }
 
 async function listPostMedia(ctx: Context, postIds: string[]) {

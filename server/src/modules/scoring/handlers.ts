@@ -49,6 +49,14 @@ async function issueFromCatalogue(
     });
     if (!eventId) throw invalid('memberIds', 'credit.alreadyIssued', { name });
     await addHistoryEntry(ctx, eventId, { text: 'credit.issued', link: input.sourceLink });
+    if (input.sourceId) {
+      await addHistoryEntry(ctx, input.sourceId, {
+        text: 'credit.step.issued',
+        params: { name, title: entry.title },
+        link: `/rewards/${eventId}`,
+      });
+      ctx.live.changed('issues', 'emergencies');
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import { creditRoutes } from '@watchround/core/routes/credit';
 import { inboxRoutes } from '@watchround/core/routes/inbox';
+import { issueRoutes } from '@watchround/core/routes/issues';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { runRoutes } from '@watchround/core/routes/runs';
 import { waitingRoutes } from '@watchround/core/routes/waiting';
@@ -9,6 +10,7 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createCompany, inviteMember } from '../../../../dev/actions/accounts';
 import { getScore, givePoints, listLedger } from '../../../../dev/actions/credit';
+import { openIssue } from '../../../../dev/actions/issues';
 import { scanCheckpoint } from '../../../../dev/actions/patrol';
 import { startPatrol } from '../../../../test/support/patrolFixtures';
 import { interleaveTransactions } from '../../../../test/support/races';
@@ -206,6 +208,19 @@ test('a commendation links each responder to its source', async ({ company }) =>
       history: [{ link: sourceLink }],
     });
   }
+});
+
+test("a reward shows in its issue's history to supervisors, and not to the group", async ({
+  company,
+}) => {
+  const { supervisor, guard } = company;
+  const issueId = await openIssue(supervisor, guard);
+  await commendGuards(company, { sourceId: issueId, memberIds: [company.secondGuard.id] });
+  const [event] = await listLedger(company.secondGuard);
+  const getLastEntry = async (member) =>
+    (await member.call(issueRoutes.get, { issueId })).history.at(-1);
+  expect((await getLastEntry(supervisor)).link).toBe(`/rewards/${event.id}`);
+  expect((await getLastEntry(guard)).text).toBe('issues.step.assigned');
 });
 
 test('one source earns the same reward once', async ({ company }) => {

@@ -1,0 +1,61 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { approvalRoutes } from '@watchround/core/routes/approvals';
+import { articleRoutes } from '@watchround/core/routes/articles';
+import { issueRoutes } from '@watchround/core/routes/issues';
+import { postRoutes } from '@watchround/core/routes/posts';
+import { createExampleOutput } from '../support/app/memoryServer';
+import { flushUpdates, renderApp } from '../support/app/renderApp';
+
+const article = { ...createExampleOutput(articleRoutes.get), state: 'draft', canEdit: true };
+const editorOptions = { role: 'editor', outputs: [[articleRoutes.get, article]] };
+
+async function pressControl(role, name) {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await flushUpdates();
+}
+
+test('editing an article keeps its file', async () => {
+  const { server } = await renderApp(`/culture/${article.id}/edit`, editorOptions);
+  await pressControl('button', 'Save');
+  expect(server.listInputs(articleRoutes.update)).toMatchObject([{ fileId: article.file.id }]);
+});
+
+test('an editor deletes a draft after confirming', async () => {
+  const { server } = await renderApp(`/culture/${article.id}`, editorOptions);
+  await pressControl('button', 'Delete');
+  await pressControl('button', 'Delete');
+  expect(server.listInputs(articleRoutes.remove)).toEqual([{ articleId: article.id }]);
+});
+
+test('a new article starts in the section of the open tab', async () => {
+  await renderApp('/culture', editorOptions);
+  await pressControl('tab', 'Library');
+  await pressControl('button', 'Write an article');
+  expect(screen.getByRole('radio', { name: 'Library' })).toBeChecked();
+});
+
+test.each(['/inspections/new', '/inspections/draws/new'])(
+  '%s offers to add a post in a company without one',
+  async (path) => {
+    await renderApp(path, { role: 'admin', outputs: [[postRoutes.list, []]] });
+    await pressControl('button', 'New post');
+    expect(screen.getPathname()).toBe('/posts/new');
+  },
+);
+
+test('an issue with unread posts opens on its discussion', async () => {
+  const items = [{ ...createExampleOutput(issueRoutes.get), unreadCount: 2 }];
+  await renderApp('/issues', { outputs: [[issueRoutes.list, { items, next: null }]] });
+  await pressControl('button', /2 unread/);
+  expect(screen.getByLabelText('Message')).toBeOnTheScreen();
+});
+
+test("a colleague's request has no edit form", async () => {
+  const approval = { ...createExampleOutput(approvalRoutes.get), state: 'returned' };
+  await renderApp(`/requests/${approval.id}/edit`, {
+    role: 'supervisor',
+    outputs: [[approvalRoutes.get, approval]],
+  });
+  expect(screen.getByText('Sent back')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Submit request' })).toBeNull();
+});
