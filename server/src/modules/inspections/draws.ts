@@ -7,12 +7,13 @@ import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, found, invalid, notFound } from '../../platform/refusal';
 import { addHistoryEntry, listHistory } from '../history';
+import { selectStaffedShifts } from '../office/postStaff';
 import {
   assertInspector,
   cancelInspections,
+  getOwnPostBounds,
   planInspection,
   resolvePlan,
-  selectOwnPostShifts,
 } from './planning';
 import { selectVisibleInspections } from './queries';
 
@@ -65,7 +66,7 @@ export const drawHandlers: Handlers<typeof drawRoutes> = {
     const input: DrawInput = {
       inspectorIds,
       postIds: [...new Set(request.postIds)],
-      exclusions: await selectOwnPostShifts(ctx, plan.plannedOn)
+      exclusions: await selectStaffedShifts(ctx, getOwnPostBounds(ctx, plan.plannedOn))
         .select(['memberId as inspectorId', 'postId'])
         .where('memberId', 'in', inspectorIds)
         .where('postId', 'in', request.postIds)

@@ -2,11 +2,12 @@ import type { inspectionRoutes } from '@watchround/core/routes/inspections';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, invalid } from '../../platform/refusal';
+import { listPostStaffIds } from '../office/postStaff';
 import { postById } from '../posts';
 import {
   assertInspector,
   cancelInspections,
-  listPostStaffIds,
+  getOwnPostBounds,
   planInspection,
   resolvePlan,
 } from './planning';
@@ -40,8 +41,8 @@ export const inspectionHandlers: Handlers<typeof inspectionRoutes> = {
     const { inspectorId, postId } = input;
     await assertInspector(ctx, inspectorId, 'inspectorId');
     await postById(ctx, postId);
-    if ((await listPostStaffIds(ctx, input)).includes(inspectorId))
-      throw invalid('inspectorId', 'inspections.ownPost');
+    const staffIds = await listPostStaffIds(ctx, postId, getOwnPostBounds(ctx, input.plannedOn));
+    if (staffIds.includes(inspectorId)) throw invalid('inspectorId', 'inspections.ownPost');
     return planInspection(ctx, { ...(await resolvePlan(ctx, input)), inspectorId, postId });
   },
 

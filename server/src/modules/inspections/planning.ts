@@ -14,6 +14,7 @@ import type { Tables } from '../../platform/tables';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { activeMember, idsInRole, memberById } from '../members/directory';
+import { listPostStaffIds } from '../office/postStaff';
 import { chooseReviewer } from '../office/reviewers';
 import { postById } from '../posts';
 import { getChecklist } from './checklists';
@@ -31,29 +32,11 @@ interface NewInspection extends DrawPair {
 }
 
 /** A post is a member's own if they have a shift there within OWN_POST_DAY_COUNT days of `day`. */
-export function selectOwnPostShifts(ctx: Context, day: string) {
-  const { from, to } = getPeriodBounds(ctx, {
+export const getOwnPostBounds = (ctx: Context, day: string) =>
+  getPeriodBounds(ctx, {
     from: plusDays(day, -OWN_POST_DAY_COUNT),
     to: plusDays(day, OWN_POST_DAY_COUNT),
   });
-  return ctx.db
-    .selectFrom('shifts')
-    .distinct()
-    .where('cancelledAt', 'is', null)
-    .where('startsAt', '>=', from)
-    .where('startsAt', '<', to);
-}
-
-export async function listPostStaffIds(
-  ctx: Context,
-  { postId, plannedOn }: Pick<InspectionRow, 'postId' | 'plannedOn'>,
-): Promise<string[]> {
-  const rows = await selectOwnPostShifts(ctx, plannedOn)
-    .select('memberId')
-    .where('postId', '=', postId)
-    .execute();
-  return rows.map(({ memberId }) => memberId);
-}
 
 export async function assertInspector(
   ctx: Context,
@@ -156,7 +139,11 @@ export async function reassignInspections(ctx: MemberContext, leaverId: string):
     name: (await memberById(ctx, leaverId)).name,
   });
   for (const inspection of inspections) {
-    const partyIds = await listPostStaffIds(ctx, inspection);
+    const partyIds = await listPostStaffIds(
+      ctx,
+      inspection.postId,
+      getOwnPostBounds(ctx, inspection.plannedOn),
+    );
     const { id: inspectorId, name } = await chooseReviewer(ctx, { partyIds });
     if (partyIds.includes(inspectorId)) {
       await cancelInspections(ctx, 'id', inspection.id, reason);

@@ -7,9 +7,10 @@ import { type Context, type MemberContext } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { listHistory } from '../history';
 import { attachmentsOf } from '../media/attachments';
+import { selectStaffedShifts } from '../office/postStaff';
 import { postById } from '../posts';
 import { isInspectionVisible } from '../recordAccess';
-import { selectOwnPostShifts, type InspectionRow } from './planning';
+import { getOwnPostBounds, type InspectionRow } from './planning';
 
 const MAX_RECURRING_FAILURES = 50;
 
@@ -65,7 +66,9 @@ const listOwnerOptions = (ctx: Context, { postId, plannedOn, inspectorId }: Insp
       eb('role', 'in', overseers).or(
         'id',
         'in',
-        selectOwnPostShifts(ctx, plannedOn).select('memberId').where('postId', '=', postId),
+        selectStaffedShifts(ctx, getOwnPostBounds(ctx, plannedOn))
+          .select('memberId')
+          .where('postId', '=', postId),
       ),
     )
     .orderBy('name')

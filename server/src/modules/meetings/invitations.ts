@@ -5,6 +5,7 @@ import { sql } from 'kysely';
 import type { Context, MemberContext } from '../../platform/context';
 import { invalid, notFound } from '../../platform/refusal';
 import { notify } from '../inbox';
+import { listPostStaffIds } from '../office/postStaff';
 import { postById } from '../posts';
 import { updateRoomAccess } from '../rooms/rooms';
 import { involveInvitees, type MeetingRow } from './queries';
@@ -12,19 +13,18 @@ import { involveInvitees, type MeetingRow } from './queries';
 /** A post's staff are those with a shift there this close to the meeting. */
 const POST_STAFF_WINDOW_MS = 7 * DAY;
 
-async function listPostStaffIds(ctx: Context, postId: string, startsAt: string): Promise<string[]> {
+async function listPostInviteeIds(
+  ctx: Context,
+  postId: string,
+  startsAt: string,
+): Promise<string[]> {
   const { name } = await postById(ctx, postId);
-  const shifts = await ctx.db
-    .selectFrom('shifts')
-    .select('memberId')
-    .distinct()
-    .where('postId', '=', postId)
-    .where('cancelledAt', 'is', null)
-    .where('startsAt', '>=', plus(startsAt, -POST_STAFF_WINDOW_MS))
-    .where('startsAt', '<=', plus(startsAt, POST_STAFF_WINDOW_MS))
-    .execute();
-  if (shifts.length === 0) throw invalid('postIds', 'meetings.postHasNoStaff', { name });
-  return shifts.map(({ memberId }) => memberId);
+  const staffIds = await listPostStaffIds(ctx, postId, {
+    from: plus(startsAt, -POST_STAFF_WINDOW_MS),
+    to: plus(startsAt, POST_STAFF_WINDOW_MS),
+  });
+  if (staffIds.length === 0) throw invalid('postIds', 'meetings.postHasNoStaff', { name });
+  return staffIds;
 }
 
 /** Expands persons, roles and posts to the ids of active members, the caller included. */
@@ -34,7 +34,7 @@ export async function resolveInviteeIds(
 ): Promise<string[]> {
   const namedIds = [ctx.me.id, ...details.memberIds];
   for (const postId of details.postIds)
-    namedIds.push(...(await listPostStaffIds(ctx, postId, details.startsAt)));
+    namedIds.push(...(await listPostInviteeIds(ctx, postId, details.startsAt)));
   const members = await ctx.db
     .selectFrom('members')
     .select(['id', 'status'])
