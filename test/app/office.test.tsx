@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { approvalRoutes } from '@watchround/core/routes/approvals';
 import { articleRoutes } from '@watchround/core/routes/articles';
+import { contractRoutes } from '@watchround/core/routes/contracts';
 import { issueRoutes } from '@watchround/core/routes/issues';
 import { postRoutes } from '@watchround/core/routes/posts';
 import { createExampleOutput } from '../support/app/memoryServer';
@@ -58,4 +59,30 @@ test("a colleague's request has no edit form", async () => {
   });
   expect(screen.getByText('Sent back')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Submit request' })).toBeNull();
+});
+
+test('the only reviewer cannot remind themselves', async () => {
+  const approval = {
+    ...createExampleOutput(approvalRoutes.get),
+    state: 'pending',
+    canDecide: true,
+    canWithdraw: true,
+  };
+  await renderApp(`/requests/${approval.id}`, {
+    role: 'admin',
+    outputs: [[approvalRoutes.get, approval]],
+  });
+  expect(screen.getByRole('button', { name: 'Withdraw' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remind' })).toBeNull();
+});
+
+test('a member who is still signing leads to their contracts, not to a new one', async () => {
+  const [example] = createExampleOutput(contractRoutes.listUncoveredMembers).items;
+  const items = [{ ...example, isSigning: true }];
+  const { server } = await renderApp('/contracts/uncovered', {
+    role: 'admin',
+    outputs: [[contractRoutes.listUncoveredMembers, { items, next: null }]],
+  });
+  await pressControl('button', /Signing/);
+  expect(server.listInputs(contractRoutes.list)).toMatchObject([{ memberId: example.id }]);
 });

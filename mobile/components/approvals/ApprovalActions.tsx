@@ -16,20 +16,22 @@ export function DecisionButtons({ approval }: { approval: FullApproval }) {
   const isColleagueStep = approval.steps[approval.stepIndex]?.role === 'colleague';
   return (
     <>
-      <Row>
-        <ReasonButton
-          grow
-          icon="undo"
-          label={t('approvals.sendBack')}
-          onSubmit={(comment) => decideApproval({ ...key, decision: 'returned', comment })}
-        />
-        <ReasonButton
-          grow
-          icon="close"
-          label={t('approvals.reject')}
-          onSubmit={(comment) => decideApproval({ ...key, decision: 'rejected', comment })}
-        />
-      </Row>
+      {!isOwn && (
+        <Row>
+          <ReasonButton
+            grow
+            icon="undo"
+            label={t('approvals.sendBack')}
+            onSubmit={(comment) => decideApproval({ ...key, decision: 'returned', comment })}
+          />
+          <ReasonButton
+            grow
+            icon="close"
+            label={t('approvals.reject')}
+            onSubmit={(comment) => decideApproval({ ...key, decision: 'rejected', comment })}
+          />
+        </Row>
+      )}
       <ReasonButton
         kind="main"
         icon="check"
@@ -43,7 +45,7 @@ export function DecisionButtons({ approval }: { approval: FullApproval }) {
 }
 
 export function RequesterButtons({
-  approval: { id: approvalId, state },
+  approval: { id: approvalId, state, canDecide },
 }: {
   approval: FullApproval;
 }) {
@@ -61,7 +63,7 @@ export function RequesterButtons({
           question={{ text: t('approvals.withdrawText') }}
           onConfirm={() => withdrawApproval({ approvalId })}
         />
-        {state === 'pending' && (
+        {state === 'pending' && !canDecide && (
           <Button
             grow
             icon="notifications"

@@ -4,6 +4,7 @@ import {
   contractViews,
   type ContractView,
 } from '@watchround/core/routes/contracts';
+import { memberRoutes } from '@watchround/core/routes/members';
 import type { TextKey } from '@watchround/core/translate';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -17,12 +18,10 @@ import { SearchInput } from '@/components/ui/SearchInput';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useHasRole } from '@/lib/hooks/useMe';
-import { usePages } from '@/lib/hooks/useRead';
+import { usePages, useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { ContractCard } from './ContractCard';
 import { ContractScreen } from './ContractScreen';
-
-type SelectedSigner = { id: string; name: string } | undefined;
 
 function getViewText(view: ContractView): TextKey {
   if (view === 'all') return 'common.all';
@@ -30,14 +29,15 @@ function getViewText(view: ContractView): TextKey {
 }
 
 function SignerFilter({
-  signer,
+  memberId,
   onChange,
 }: {
-  signer: SelectedSigner;
-  onChange(signer: SelectedSigner): void;
+  memberId: string | undefined;
+  onChange(memberId: string | undefined): void;
 }) {
   const t = useText();
   const dialog = useDialog();
+  const signer = useRead(memberRoutes.colleague, memberId ? { memberId } : null).data;
   return (
     <Row>
       <Column grow>
@@ -49,7 +49,7 @@ function SignerFilter({
           onPress={dialog.open}
         />
       </Column>
-      {signer && (
+      {!!memberId && (
         <IconButton
           icon="close"
           label={t('contracts.allSigners')}
@@ -59,7 +59,7 @@ function SignerFilter({
       {dialog.isOpen && (
         <MemberPickerDialog
           title={t('contracts.signer')}
-          onSelect={onChange}
+          onSelect={({ id }) => onChange(id)}
           onClose={dialog.close}
         />
       )}
@@ -67,12 +67,13 @@ function SignerFilter({
   );
 }
 
-export function ContractsScreen() {
+/** `memberId` is the initial signer filter. */
+export function ContractsScreen(props: { memberId?: string }) {
   const t = useText();
   const isAdmin = useHasRole(admins);
   const [view, setView] = useState<ContractView>('all');
   const [search, setSearch] = useState('');
-  const [signer, setSigner] = useState<SelectedSigner>();
+  const [memberId, setMemberId] = useState(props.memberId);
   return (
     <ListDetailScreen
       title={t('contracts.title')}
@@ -98,7 +99,7 @@ export function ContractsScreen() {
         isAdmin && (
           <Column gap="small">
             <SearchInput label={t('contracts.titleSearch')} onSearch={setSearch} />
-            <SignerFilter signer={signer} onChange={setSigner} />
+            <SignerFilter memberId={memberId} onChange={setMemberId} />
             <Button
               kind="plain"
               icon="person-off"
@@ -108,7 +109,7 @@ export function ContractsScreen() {
           </Column>
         )
       }
-      query={usePages(contractRoutes.list, { view, search, memberId: signer?.id })}
+      query={usePages(contractRoutes.list, { view, search, memberId })}
       empty={{
         icon: 'draw',
         title: t('contracts.empty'),

@@ -31,7 +31,12 @@ function UncoveredMemberList() {
                 <Pill icon="add" tone="outline" label={t('contracts.new')} />
               )
             }
-            onPress={() => router.push(`/contracts/new?memberId=${id}`)}
+            onPress={() =>
+              router.push({
+                pathname: isSigning ? '/contracts' : '/contracts/new',
+                params: { memberId: id },
+              })
+            }
           />
         )}
       />

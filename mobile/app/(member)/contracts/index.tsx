@@ -1,1 +1,6 @@
-export { ContractsScreen as default } from '@/components/contracts/ContractsScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { ContractsScreen } from '@/components/contracts/ContractsScreen';
+
+export default function ContractsRoute() {
+  return <ContractsScreen {...useLocalSearchParams<{ memberId?: string }>()} />;
+}
