@@ -100,7 +100,8 @@ test('a Word upload becomes a signed PDF that poppler verifies', async ({
     },
   ]);
   await clickButton(adminPage, 'Add a person');
-  await clickButton(adminPage, /^买买提·艾力/);
+  await adminPage.getByRole('checkbox', { name: '买买提·艾力' }).check();
+  await clickButton(adminPage, 'Done');
   await clickButton(adminPage, 'Save draft');
   await clickButton(adminPage, 'Add ID number');
   await fillField(adminPage, 'ID number', '11010519491231002X');

@@ -32,8 +32,10 @@ test('a random draw leads through a failed item, its issue and the penalty to an
     path: '/inspections/draws',
   });
   await clickButton(adminPage, 'New draw');
-  await chooseMember(adminPage, 'Add a person', 'Gia Guard');
-  await chooseMember(adminPage, 'Add a person', 'Sam Supervisor');
+  await clickButton(adminPage, 'Add a person');
+  for (const name of ['Gia Guard', 'Sam Supervisor'])
+    await adminPage.getByRole('checkbox', { name }).check();
+  await clickButton(adminPage, 'Done');
   await clickButton(adminPage, 'Draw now');
   await clickButton(adminPage, 'Replay the draw');
   await expect(getText(adminPage, 'Sam Supervisor → North Gate')).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Role } from '@watchround/core/roles';
 import { memberRoutes } from '@watchround/core/routes/members';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { FullScreenDialog } from '@/components/ui/Dialog';
 import { PickerButton } from '@/components/ui/Input';
@@ -19,15 +19,30 @@ interface DialogProps {
   onClose(): void;
 }
 
-export function MemberPickerDialog({ title, memberRole, onSelect, onClose }: DialogProps) {
+interface ListProps {
+  memberRole?: Role;
+  renderItem(member: { id: string; name: string; role: Role }): ReactNode;
+}
+
+export function MemberSearchList({ memberRole, renderItem }: ListProps) {
   const t = useText();
   const [search, setSearch] = useState('');
   return (
+    <List
+      query={usePages(memberRoutes.colleagues, { search, role: memberRole })}
+      header={<SearchInput label={t('people.search')} onSearch={setSearch} />}
+      empty={{ icon: 'person-search', title: t('people.empty') }}
+      renderItem={renderItem}
+    />
+  );
+}
+
+export function MemberPickerDialog({ title, memberRole, onSelect, onClose }: DialogProps) {
+  const t = useText();
+  return (
     <FullScreenDialog title={title} onClose={onClose}>
-      <List
-        query={usePages(memberRoutes.colleagues, { search, role: memberRole })}
-        header={<SearchInput label={t('people.search')} onSearch={setSearch} />}
-        empty={{ icon: 'person-search', title: t('people.empty') }}
+      <MemberSearchList
+        memberRole={memberRole}
         renderItem={(member) => (
           <ListCard
             title={member.name}

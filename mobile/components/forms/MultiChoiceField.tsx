@@ -1,14 +1,20 @@
 import { memberRoutes } from '@watchround/core/routes/members';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
+import { CheckboxRow } from '@/components/ui/CheckboxRow';
 import { Chip, type Option } from '@/components/ui/Chips';
+import { FullScreenDialog } from '@/components/ui/Dialog';
 import { Column, Row } from '@/components/ui/Layout';
 import { RemovableRow } from '@/components/ui/RemovableRow';
+import { ActionBar } from '@/components/ui/Screen';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { Field, type FieldProps } from './Field';
-import { MemberPickerDialog } from './MemberField';
+import { MemberSearchList } from './MemberField';
+
+const toggleValue = <Value,>(values: Value[], value: Value): Value[] =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 /** Holds an array of the selected options' values. */
 export function MultiChipsField<Values extends FieldValues, Parsed>({
@@ -17,12 +23,6 @@ export function MultiChipsField<Values extends FieldValues, Parsed>({
 }: FieldProps<Values, Parsed> & { options: Option<unknown>[] }) {
   const { field } = useController(props);
   const selectedValues: unknown[] = field.value ?? [];
-  const toggleValue = (value: unknown) =>
-    field.onChange(
-      selectedValues.includes(value)
-        ? selectedValues.filter((other) => other !== value)
-        : [...selectedValues, value],
-    );
   return (
     <Field {...props}>
       {() => (
@@ -33,7 +33,7 @@ export function MultiChipsField<Values extends FieldValues, Parsed>({
               role="checkbox"
               label={label}
               isSelected={selectedValues.includes(value)}
-              onPress={() => toggleValue(value)}
+              onPress={() => field.onChange(toggleValue(selectedValues, value))}
             />
           ))}
         </Row>
@@ -55,24 +55,31 @@ export function MembersField<Values extends FieldValues, Parsed>(
   const dialog = useDialog();
   const { field } = useController(props);
   const memberIds: string[] = field.value ?? [];
+  const toggleMember = (id: string) => field.onChange(toggleValue(memberIds, id));
   return (
     <Field {...props}>
       {() => (
         <Column gap="small">
           {memberIds.map((id) => (
-            <SelectedMemberRow
-              key={id}
-              memberId={id}
-              onRemove={() => field.onChange(memberIds.filter((other) => other !== id))}
-            />
+            <SelectedMemberRow key={id} memberId={id} onRemove={() => toggleMember(id)} />
           ))}
           <Button icon="person-add" label={t('common.addPerson')} onPress={dialog.open} />
           {dialog.isOpen && (
-            <MemberPickerDialog
-              title={props.label}
-              onSelect={({ id }) => field.onChange([...new Set([...memberIds, id])])}
-              onClose={dialog.close}
-            />
+            <FullScreenDialog title={props.label} onClose={dialog.close}>
+              <MemberSearchList
+                renderItem={({ id, name, role }) => (
+                  <CheckboxRow
+                    label={name}
+                    hint={t(`people.role.${role}`)}
+                    isChecked={memberIds.includes(id)}
+                    onChange={() => toggleMember(id)}
+                  />
+                )}
+              />
+              <ActionBar>
+                <Button kind="main" icon="check" label={t('common.done')} onPress={dialog.close} />
+              </ActionBar>
+            </FullScreenDialog>
           )}
         </Column>
       )}
