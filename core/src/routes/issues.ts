@@ -42,7 +42,7 @@ export type Issue = z.infer<typeof issue>;
 const fullIssue = issue.extend({
   description: z.string(),
   result: z.string(),
-  creatorId: id,
+  /** Null unless the reader may open it. */
   sourceLink: z.string().nullable(),
   members: z.array(z.object({ id, name: z.string() })),
   history: z.array(historyEntry),

@@ -4,19 +4,17 @@ import { router } from 'expo-router';
 import { StartMeetingButton } from '@/components/meetings/StartMeetingButton';
 import { SourceButton } from '@/components/office/SourceButton';
 import { Button } from '@/components/ui/Button';
-import { useHasRole, useMe } from '@/lib/hooks/useMe';
+import { useHasRole } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 
 export function IssueLinks({ issue }: { issue: FullIssue }) {
   const t = useText();
   const isOverseer = useHasRole(overseers);
-  // Membership of the issue's group gives no access to its source record.
-  const canOpenSource = useMe().id === issue.creatorId || isOverseer;
   const { id, title, ownerId, sourceLink } = issue;
   const rewardParams = { title, memberIds: ownerId, sourceId: id, sourceLink: `/issues/${id}` };
   return (
     <>
-      {canOpenSource && <SourceButton link={sourceLink} />}
+      <SourceButton link={sourceLink} />
       <StartMeetingButton
         title={title}
         memberIds={issue.members.map((member) => member.id)}
