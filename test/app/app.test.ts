@@ -5,6 +5,7 @@ import './suites/calls';
 import './suites/dialogs';
 import './suites/fileField';
 import './suites/media';
+import './suites/office';
 import './suites/patrol';
 import './suites/permissions';
 import './suites/recordLinks';

@@ -4,8 +4,8 @@ import { articleRoutes } from '@watchround/core/routes/articles';
 import { contractRoutes } from '@watchround/core/routes/contracts';
 import { issueRoutes } from '@watchround/core/routes/issues';
 import { postRoutes } from '@watchround/core/routes/posts';
-import { createExampleOutput } from '../support/app/memoryServer';
-import { flushUpdates, renderApp } from '../support/app/renderApp';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { flushUpdates, renderApp } from '../../support/app/renderApp';
 
 const article = { ...createExampleOutput(articleRoutes.get), state: 'draft', canEdit: true };
 const editorOptions = { role: 'editor', outputs: [[articleRoutes.get, article]] };

@@ -1,4 +1,22 @@
-import { parseMarkdown } from '@/lib/utils/markdown';
+import { transformFileSync } from '@babel/core';
+import { createRequire } from 'node:module';
+import { compileFunction } from 'node:vm';
+import { expect, test, vi } from 'vitest';
+
+/** Compiles marked as the phone bundles do, which rewrites its regular expressions. */
+function loadMarkedForHermes() {
+  const requireModule = createRequire(import.meta.url);
+  const { code } = transformFileSync(requireModule.resolve('marked'), {
+    configFile: './mobile/babel.config.js',
+    caller: { name: 'metro', bundler: 'metro', platform: 'android', engine: 'hermes' },
+  });
+  const exports = {};
+  compileFunction(code, ['exports', 'require'])(exports, requireModule);
+  return exports;
+}
+
+vi.doMock('marked', loadMarkedForHermes);
+const { parseMarkdown } = await import('../../mobile/lib/utils/markdown');
 
 const listEmphases = (source) =>
   parseMarkdown(source)[0]
