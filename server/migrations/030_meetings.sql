@@ -62,8 +62,6 @@ create table meetings (
   -- The iCalendar SEQUENCE.
   revision int not null default 0,
   minutes text not null default '',
-  -- The screen of the issue or emergency from which the meeting was started.
-  source_link text,
   camera_id uuid,
   primary key (company_id, id),
   unique (company_id, series_id, series_index),

@@ -17,7 +17,7 @@ create table tenders (
 create index on tenders (id);
 create index on tenders (published_at, id) where state = 'published';
 create index on tenders (company_id, created_at, id) where state <> 'published';
-call company_table('tenders', 'select, insert, update, delete');
+call company_table('tenders', 'select, insert, update');
 -- For select only: the policy "company" still confines every write to the publisher.
 create policy published on tenders for select
   using (state = 'published' and (select current_company()) is not null);
@@ -65,7 +65,7 @@ create table articles (
 create index on articles (id);
 create index on articles (section, published_at, id) where state = 'published';
 create index on articles (company_id, created_at, id) where state <> 'published';
-call company_table('articles', 'select, insert, update, delete');
+call company_table('articles', 'select, insert, update');
 create policy published on articles for select
   using (state = 'published' and (select current_company()) is not null);
 
