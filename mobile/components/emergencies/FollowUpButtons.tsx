@@ -30,7 +30,11 @@ export function FollowUpButtons({ emergency }: { emergency: Emergency }) {
           }
         />
       )}
-      <StartMeetingButton title={title} memberIds={[commanderId, ...responderIds]} />
+      <StartMeetingButton
+        title={title}
+        memberIds={[commanderId, ...responderIds]}
+        sourceLink={source.sourceLink}
+      />
       <OpenIssueButton postId={postId} {...source} />
     </>
   );
