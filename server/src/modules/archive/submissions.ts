@@ -12,7 +12,7 @@ import { lockStaffRecords, saveStaffDetails } from './staffDetails';
 const findSubmission = ({ db }: Context, memberId: string) =>
   db.selectFrom('staffSubmissions').selectAll().where('memberId', '=', memberId).executeTakeFirst();
 
-const listOtherAdminIds = async (ctx: MemberContext): Promise<string[]> =>
+export const listOtherAdminIds = async (ctx: MemberContext): Promise<string[]> =>
   (await idsInRole(ctx, 'admin')).filter((id) => id !== ctx.me.id);
 
 async function decideSubmission(
