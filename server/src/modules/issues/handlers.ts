@@ -7,7 +7,7 @@ import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, forbidden, found } from '../../platform/refusal';
 import { listHistory } from '../history';
-import { canOpenLink } from '../recordAccess';
+import { redactSourceLink } from '../office/sources';
 import { canManageIssue, listGroup, selectVisibleIssues, type IssueRow } from './group';
 import { changeIssue, createIssue, editIssue, reopenIssue, resolveIssue } from './lifecycle';
 import { getIssueStatistics } from './statistics';
@@ -52,10 +52,10 @@ export const issueHandlers: Handlers<typeof issueRoutes> = {
 
   async get(ctx, { issueId }) {
     const issue = await found(selectNamedIssues(ctx).where('issues.id', '=', issueId));
-    const canOpenSource = issue.sourceLink && (await canOpenLink(ctx, issue.sourceLink));
+
     return {
       ...issue,
-      sourceLink: canOpenSource ? issue.sourceLink : null,
+      sourceLink: await redactSourceLink(ctx, issue.sourceLink),
       members: await listGroup(ctx, issueId),
       history: await listHistory(ctx, issueId),
       canManage: canManageIssue(ctx, issue),

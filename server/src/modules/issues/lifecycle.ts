@@ -7,6 +7,7 @@ import type { Tables } from '../../platform/tables';
 import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { activeMember, memberById } from '../members/directory';
 import { chooseReviewer } from '../office/reviewers';
+import { addSourceEntry } from '../office/sources';
 import { postById } from '../posts';
 import { addToGroup, announceToGroup, notifyOfIssue, type IssueRow } from './group';
 import { scheduleReminder } from './reminders';
@@ -64,14 +65,13 @@ export async function createIssue(ctx: MemberContext, details: NewIssue): Promis
   await assignOwner(ctx, issue, issue.ownerId);
   await setGroup(ctx, issue, memberIds);
   await scheduleReminder(ctx, issue.id, issue.dueOn);
-  if (issue.sourceId) {
-    await addHistoryEntry(ctx, issue.sourceId, {
+  if (issue.sourceId)
+    await addSourceEntry(ctx, issue.sourceId, {
       text: 'issues.step.linked',
       params: { title: issue.title },
       link: `/issues/${issue.id}`,
     });
-    ctx.live.changed('incidents', 'emergencies');
-  }
+
   return issue;
 }
 

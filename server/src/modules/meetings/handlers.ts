@@ -4,6 +4,7 @@ import { page } from '../../platform/paging';
 import { notify } from '../inbox';
 import { createTask } from '../tasks';
 import { createCalendarFile } from './calendar';
+import { startInstantMeeting } from './instant';
 import { notifyGuests } from './invitations';
 import {
   assertScheduled,
@@ -13,7 +14,7 @@ import {
   lockHostedMeeting,
   selectMeetingsOfMember,
 } from './queries';
-import { cancelMeeting, scheduleMeeting, startInstantMeeting, updateMeeting } from './scheduling';
+import { cancelMeeting, scheduleMeeting, updateMeeting } from './scheduling';
 
 export const meetingHandlers: Handlers<typeof meetingRoutes> = {
   list: (ctx, input) =>

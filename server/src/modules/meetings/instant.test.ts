@@ -34,3 +34,11 @@ test('a meeting cannot be linked to an issue that its host may not open', async 
   const sourceLink = `/issues/${await openIssue(supervisor, guard)}`;
   await expect(startMeeting(secondGuard, { sourceLink })).rejects.toThrow('404');
 });
+
+test("an invitee outside the issue's group gets no link to it", async ({
+  company: { supervisor, guard, secondGuard },
+}) => {
+  const sourceLink = `/issues/${await openIssue(supervisor, guard)}`;
+  const meetingId = await startMeeting(supervisor, { sourceLink, memberIds: [secondGuard.id] });
+  expect((await secondGuard.call(meetingRoutes.get, { meetingId })).sourceLink).toBeNull();
+});

@@ -4,6 +4,7 @@ import type { Context, MemberContext } from '../../platform/context';
 import { conflict, forbidden, found } from '../../platform/refusal';
 import type { Tables } from '../../platform/tables';
 import { attachmentsOf } from '../media/attachments';
+import { redactSourceLink } from '../office/sources';
 import { listAttendance } from '../rooms/rooms';
 import { listTasksOfSources } from '../tasks';
 
@@ -93,6 +94,7 @@ export async function getMeetingDetails(ctx: MemberContext, meetingId: string): 
   const attachments = await attachmentsOf(ctx, [...fileNames.keys()]);
   return {
     ...meeting,
+    sourceLink: await redactSourceLink(ctx, meeting.sourceLink),
     files: attachments.map((file) => ({ ...file, name: fileNames.get(file.id)! })),
     invitees: await listInvitees(ctx, meetingId),
     attendance: await listAttendance(ctx, meetingId),

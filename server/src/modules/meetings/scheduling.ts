@@ -1,21 +1,16 @@
 import type { Parsed } from '@watchround/core/route';
-import { meetingRoutes, type MeetingDetails } from '@watchround/core/routes/meetings';
+import type { MeetingDetails, meetingRoutes } from '@watchround/core/routes/meetings';
 import { dayOf, instantAt, plusDays, timeOf } from '@watchround/core/time';
 import type { TextKey } from '@watchround/core/translate';
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import type { Context, MemberContext } from '../../platform/context';
 import { asJson } from '../../platform/database';
-import { found, invalid, notFound } from '../../platform/refusal';
-import { addHistoryEntry } from '../history';
+import { found, invalid } from '../../platform/refusal';
 import { claimMedia } from '../media/attachments';
-import { canOpenLink } from '../recordAccess';
 import { createRoom } from '../rooms/rooms';
 import { notifyGuests, resetResponses, resolveInviteeIds, setInvitees } from './invitations';
 import { closeMeeting, enqueueMeetingJobs, getEndTime } from './lifecycle';
 import { assertScheduled, lockHostedMeeting, selectSeries, type MeetingRow } from './queries';
-
-const INSTANT_MEETING_MINUTES = 30;
 
 type SeriesReference = Parsed<typeof meetingRoutes.cancel>;
 
@@ -70,35 +65,6 @@ export async function scheduleMeeting(
   const firstMeeting = meetings[0]!;
   await notifyGuests(ctx, firstMeeting, inviteeIds, noticeText);
   return firstMeeting;
-}
-
-async function linkToSource(
-  ctx: MemberContext,
-  meetingId: string,
-  sourceLink: string,
-): Promise<void> {
-  const { data: sourceId } = z.uuid().safeParse(sourceLink.split('/')[2]);
-  if (!sourceId || !(await canOpenLink(ctx, sourceLink))) throw notFound();
-  await ctx.db.updateTable('meetings').set({ sourceLink }).where('id', '=', meetingId).execute();
-  await addHistoryEntry(ctx, sourceId, {
-    text: 'meetings.step.started',
-    link: `/meetings/${meetingId}`,
-  });
-  ctx.live.changed('issues', 'emergencies');
-}
-
-export async function startInstantMeeting(
-  ctx: MemberContext,
-  { sourceLink, ...input }: Parsed<typeof meetingRoutes.startNow>,
-): Promise<MeetingRow> {
-  const details = meetingRoutes.schedule.input.parse({
-    ...input,
-    startsAt: ctx.now,
-    durationMinutes: INSTANT_MEETING_MINUTES,
-  });
-  const meeting = await scheduleMeeting(ctx, details, 'meetings.notice.started');
-  if (sourceLink) await linkToSource(ctx, meeting.id, sourceLink);
-  return meeting;
 }
 
 async function lockOccurrences(ctx: MemberContext, { meetingId, includesLater }: SeriesReference) {

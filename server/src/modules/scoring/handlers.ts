@@ -12,6 +12,7 @@ import { addHistoryEntry, listHistory } from '../history';
 import { attachmentsOf, claimMedia } from '../media/attachments';
 import { activeMember, memberById } from '../members/directory';
 import { getScoringRules, saveOfficeSettings } from '../office/settings';
+import { addSourceEntry } from '../office/sources';
 import {
   acknowledgeEvent,
   canAppeal,
@@ -49,14 +50,12 @@ async function issueFromCatalogue(
     });
     if (!eventId) throw invalid('memberIds', 'credit.alreadyIssued', { name });
     await addHistoryEntry(ctx, eventId, { text: 'credit.issued', link: input.sourceLink });
-    if (input.sourceId) {
-      await addHistoryEntry(ctx, input.sourceId, {
+    if (input.sourceId)
+      await addSourceEntry(ctx, input.sourceId, {
         text: 'credit.step.issued',
         params: { name, title: entry.title },
         link: `/rewards/${eventId}`,
       });
-      ctx.live.changed('issues', 'emergencies');
-    }
   }
 }
 
