@@ -36,6 +36,16 @@ export const dispatchRoutes = {
     output: z.array(trackPoint),
     reads: ['duty'],
   },
+  getDutyDay: {
+    summary:
+      'Read the day on which most of the shifts under way started, or today if there are none',
+    method: 'GET',
+    path: '/duty-day',
+    audience: overseers,
+    input: nothing,
+    output: z.object({ day }),
+    reads: ['shifts'],
+  },
   dashboard: {
     summary: "Count a day's attendance and patrols, and what is open now",
     method: 'GET',

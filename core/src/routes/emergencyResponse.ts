@@ -9,7 +9,7 @@ import {
   emergencySummary,
   responderState,
 } from './emergencies';
-import { MAX_CLIPS, MAX_PHOTOS } from './incidents';
+import { attachmentFields } from './incidents';
 
 const assignment = emergencySummary.extend({
   state: responderState,
@@ -24,8 +24,7 @@ export const timelineNote = z.object({
   note: optionalText(2000),
   /** Set for a call to an outside service. */
   serviceName: optionalText(80),
-  photoIds: z.array(id).max(MAX_PHOTOS).default([]),
-  clipIds: z.array(id).max(MAX_CLIPS).default([]),
+  ...attachmentFields,
 });
 
 /** A responder's writes are queued offline, so each ignores a repeat and is accepted after resolution. */

@@ -51,7 +51,8 @@ const incidentRecord = incident.extend({
   closedAt: z.string().nullable(),
   outcome: z.string().nullable(),
   postId: id.nullable(),
-  runId: id.nullable(),
+  /** This and the next two are empty for a reader who may not open them. */
+  run: z.object({ id, routeName: z.string() }).nullable(),
   original: incidentReference.nullable(),
   duplicates: z.array(incidentReference),
   media: z.array(attachment),
@@ -60,11 +61,12 @@ const incidentRecord = incident.extend({
 });
 export type IncidentRecord = z.infer<typeof incidentRecord>;
 
-const noteWithMedia = z.object({
-  note: optionalText(5000),
+export const attachmentFields = {
   photoIds: z.array(id).max(MAX_PHOTOS).default([]),
   clipIds: z.array(id).max(MAX_CLIPS).default([]),
-});
+};
+
+const noteWithMedia = z.object({ note: optionalText(5000), ...attachmentFields });
 
 export const incidentDetails = noteWithMedia.extend({
   /** Null means the built-in "other", for a phone that has no cached categories. */
@@ -86,6 +88,7 @@ const incidentFilter = z.object({
   severity: z.enum(severities).optional(),
   categoryId: id.optional(),
   postId: id.optional(),
+  runId: id.optional(),
   from: day.optional(),
   to: day.optional(),
 });

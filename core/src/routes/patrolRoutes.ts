@@ -89,7 +89,7 @@ export const patrolRouteRoutes = {
     method: 'GET',
     path: '/routes',
     audience: patrollers,
-    input: z.object({ ...paging, ...searching }),
+    input: z.object({ ...paging, ...searching, postId: id.optional() }),
     output: pageOf(patrolRoute),
     reads: ['routes', 'posts'],
   },

@@ -73,7 +73,11 @@ export function shiftFor<S extends { startsAt: string; endsAt: string }>(
     .sort((a, b) => fromStart(a) - fromStart(b))[0];
 }
 
-export function validityOf({ valid }: { valid: boolean | null }): 'valid' | 'invalid' | 'checking' {
+export function getValidity({
+  valid,
+}: {
+  valid: boolean | null;
+}): 'valid' | 'invalid' | 'checking' {
   if (valid === null) return 'checking';
   return valid ? 'valid' : 'invalid';
 }

@@ -82,7 +82,7 @@ async function seedResolvedSos({
   await supervisor.call(commandRoutes.resolve, { emergencyId, summary });
   await supervisor.call(incidentRoutes.move, {
     incidentId,
-    from: 'open',
+    from: 'handling',
     to: 'closed',
     note: summary,
   });

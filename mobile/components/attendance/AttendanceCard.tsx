@@ -1,5 +1,5 @@
 import type { Attendance } from '@watchround/core/routes/attendance';
-import { validityOf } from '@watchround/core/rules/attendance';
+import { getValidity } from '@watchround/core/rules/attendance';
 import { Row } from '@/components/ui/Layout';
 import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
 import { Pill, StatePill } from '@/components/ui/Pill';
@@ -8,7 +8,7 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useMe } from '@/lib/hooks/useMe';
 import { useText } from '@/lib/hooks/useText';
 
-const validityStates: Record<ReturnType<typeof validityOf>, StateLook> = {
+const validityStates: Record<ReturnType<typeof getValidity>, StateLook> = {
   valid: { text: 'attendance.validity.valid', icon: 'check', tone: 'solid' },
   invalid: { text: 'attendance.validity.invalid', icon: 'close', tone: 'danger' },
   checking: { text: 'attendance.validity.checking', icon: 'hourglass-empty', tone: 'quiet' },
@@ -29,7 +29,7 @@ export function AttendanceCard({ record, ...selection }: SelectionProps & { reco
         record.source === 'card' && t('attendance.byFingerprint'),
         record.workedMs !== null && formats.duration(record.workedMs),
       ]}
-      accessory={<StatePill state={validityStates[validityOf(record)]} />}
+      accessory={<StatePill state={validityStates[getValidity(record)]} />}
       {...selection}
     >
       {record.correction && (

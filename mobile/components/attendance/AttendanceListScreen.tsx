@@ -1,10 +1,10 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { useState } from 'react';
+import { useDutyDay } from '@/components/dispatch/useDutyDay';
 import { DayStepper } from '@/components/ui/DayStepper';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { TopTabs } from '@/components/ui/TopTabs';
-import { useToday } from '@/lib/hooks/useNow';
 import { usePages } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
@@ -13,8 +13,7 @@ import { AttendanceScreen } from './AttendanceScreen';
 
 export function AttendanceListScreen(initialFilter: { day?: string; flagged?: string }) {
   const t = useText();
-  const today = useToday();
-  const [day, setDay] = useState(initialFilter.day ?? today);
+  const [day, setDay] = useDutyDay(initialFilter.day);
   const [flagged, setFlagged] = useState(initialFilter.flagged === 'true');
   return (
     <ListDetailScreen

@@ -1,122 +1,120 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { dispatchRoutes } from '@watchround/core/routes/dispatch';
-import { MINUTE } from '@watchround/core/time';
+import { runRoutes } from '@watchround/core/routes/runs';
+import { taskRoutes } from '@watchround/core/routes/tasks';
+import { SECOND } from '@watchround/core/time';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { AttendanceCard } from '@/components/attendance/AttendanceCard';
 import { DashboardCameras } from '@/components/cameras/DashboardCameras';
 import { IncidentCard } from '@/components/incidents/IncidentCard';
+import { RunCard } from '@/components/patrol/RunCard';
+import { TaskCard } from '@/components/tasks/TaskCard';
 import { SectionTitle } from '@/components/ui/Card';
 import { DayStepper } from '@/components/ui/DayStepper';
 import { Column, Grid } from '@/components/ui/Layout';
-import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { StatTile } from '@/components/ui/StatTile';
-import { StatusRow } from '@/components/ui/StatusRow';
+import { Text } from '@/components/ui/Text';
 import { useFormats } from '@/lib/hooks/useFormats';
-import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
-import { useToday } from '@/lib/hooks/useNow';
-import { usePolling } from '@/lib/hooks/usePolling';
+import { useLiveGuards } from '@/lib/hooks/useLiveGuards';
+import { useNow } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { DashboardCounts } from './DashboardCounts';
+import { DispatchMap } from './DispatchMap';
+import { useDutyDay } from './useDutyDay';
 
-const PREVIEW_COUNT = 6;
+const PREVIEW_COUNT = 3;
 
-function DashboardCounts({ day }: { day: string }) {
-  const t = useText();
-  const formats = useFormats();
-  const isDesktop = useIsDesktop();
-  const query = useRead(dispatchRoutes.dashboard, { day });
-  usePolling(query, MINUTE);
+interface PreviewProps<Item> {
+  title: string;
+  emptyText: string;
+  /** An item's own route is `${basePath}/${id}`. */
+  basePath: string;
+  items: Item[] | undefined;
+  renderItem(item: Item, onPress: () => void): ReactNode;
+}
+
+function ListPreview<Item extends { id: string }>({
+  title,
+  emptyText,
+  basePath,
+  items,
+  renderItem,
+}: PreviewProps<Item>) {
   return (
-    <QueryView query={query}>
-      {(counts) => (
-        <Grid minColumnWidth={isDesktop ? 170 : 140}>
-          <StatTile
-            icon="how-to-reg"
-            value={`${counts.clockedIn} / ${counts.shifts}`}
-            label={t('dashboard.clockedIn')}
-            onPress={() => router.push(`/attendance?day=${day}`)}
-          />
-          <StatTile
-            icon="person-off"
-            value={counts.lateOrAbsent}
-            label={t('roster.tab.late')}
-            onPress={() => router.push(`/shifts?tab=late&day=${day}`)}
-          />
-          <StatTile
-            icon="flag"
-            value={counts.flagged}
-            label={t('dashboard.flagged')}
-            onPress={() => router.push(`/attendance?day=${day}&flagged=true`)}
-          />
-          <StatTile
-            icon="directions-walk"
-            value={formats.percent(counts.pointsHit, counts.pointsDue)}
-            label={t('dashboard.patrolCompletion')}
-            onPress={() =>
-              router.push({
-                pathname: '/runs',
-                params: { from: day, to: day, label: t('dashboard.patrolCompletion') },
-              })
-            }
-          />
-          <StatTile
-            icon="report"
-            value={counts.openIncidents}
-            label={t('dashboard.openIncidents')}
-            onPress={() => router.push('/incidents/open')}
-          />
-          <StatTile
-            icon="task-alt"
-            value={counts.openTasks}
-            label={t('tasks.openCount')}
-            onPress={() => router.push('/tasks')}
-          />
-        </Grid>
-      )}
-    </QueryView>
+    <Column>
+      <SectionTitle title={title} />
+      {items?.length === 0 && <Text colour="muted">{emptyText}</Text>}
+      {items?.slice(0, PREVIEW_COUNT).map((item) => (
+        <Fragment key={item.id}>
+          {renderItem(item, () => router.push(`${basePath}/${item.id}`))}
+        </Fragment>
+      ))}
+    </Column>
+  );
+}
+
+function StaffPositions() {
+  const t = useText();
+  const guards = useLiveGuards().data;
+  return (
+    <Column>
+      <SectionTitle title={t('dispatch.guardsTab', { count: guards?.length ?? 0 })} />
+      <DispatchMap
+        height={390}
+        guards={guards}
+        incidents={useRead(dispatchRoutes.incidents, {}).data}
+        now={useNow(5 * SECOND)}
+        onSelectGuard={(id) => id && router.navigate(`/dispatch?selected=${id}`)}
+      />
+    </Column>
   );
 }
 
 export function DashboardScreen() {
   const t = useText();
   const formats = useFormats();
-  const [day, setDay] = useState(useToday());
-  const records = useRead(attendanceRoutes.list, { day }).data?.items;
-  const incidents = useRead(dispatchRoutes.incidents, {}).data;
+  const [day, setDay] = useDutyDay();
   return (
     <Screen title={t('dashboard.title')} subtitle={formats.longDay(day)} layout="wide">
       <Grid minColumnWidth={320}>
         <DayStepper day={day} onChange={setDay} />
       </Grid>
       <DashboardCounts day={day} />
-      <DashboardCameras />
       <Grid minColumnWidth={400}>
-        <Column>
-          <SectionTitle title={t('attendance.title')} />
-          {records?.length === 0 && <StatusRow icon="how-to-reg" text={t('attendance.empty')} />}
-          {records?.slice(0, PREVIEW_COUNT).map((record) => (
-            <AttendanceCard
-              key={record.id}
-              record={record}
-              onPress={() => router.push(`/attendance/${record.id}`)}
-            />
-          ))}
-        </Column>
-        <Column>
-          <SectionTitle title={t('dashboard.openIncidents')} />
-          {incidents?.length === 0 && (
-            <StatusRow icon="verified-user" text={t('incidents.empty')} />
-          )}
-          {incidents?.slice(0, PREVIEW_COUNT).map((incident) => (
-            <IncidentCard
-              key={incident.id}
-              incident={incident}
-              onPress={() => router.push(`/incidents/${incident.id}`)}
-            />
-          ))}
-        </Column>
+        <ListPreview
+          title={t('dashboard.openIncidents')}
+          emptyText={t('incidents.empty')}
+          basePath="/incidents"
+          items={useRead(dispatchRoutes.incidents, {}).data}
+          renderItem={(incident, onPress) => <IncidentCard incident={incident} onPress={onPress} />}
+        />
+        <StaffPositions />
+      </Grid>
+      <DashboardCameras />
+      <Grid minColumnWidth={340}>
+        <ListPreview
+          title={t('attendance.title')}
+          emptyText={t('attendance.empty')}
+          basePath="/attendance"
+          items={useRead(attendanceRoutes.list, { day }).data?.items}
+          renderItem={(record, onPress) => <AttendanceCard record={record} onPress={onPress} />}
+        />
+        <ListPreview
+          title={t('patrol.runs')}
+          emptyText={t('dashboard.noRuns')}
+          basePath="/runs"
+          items={useRead(runRoutes.list, { from: day, to: day }).data?.items}
+          renderItem={(run, onPress) => <RunCard run={run} onPress={onPress} />}
+        />
+        <ListPreview
+          title={t('tasks.openCount')}
+          emptyText={t('tasks.empty')}
+          basePath="/tasks"
+          items={useRead(taskRoutes.list, {}).data?.items}
+          renderItem={(task, onPress) => <TaskCard task={task} onPress={onPress} />}
+        />
       </Grid>
     </Screen>
   );

@@ -8,42 +8,34 @@ import { MapView } from '@/components/map/MapView';
 import { listShapeLocations, type MapMarker } from '@/components/map/shapes';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { hasRecentFix } from './GuardCard';
+import { createGuardMarkers } from './guardMarkers';
 
 interface Props {
   guards: GuardOnDuty[] | undefined;
   incidents: Incident[] | undefined;
   now: string;
-  selectedGuardId: string | undefined;
+  /** Fills its parent if absent. */
+  height?: number;
+  selectedGuardId?: string;
   onSelectGuard(id: string | undefined): void;
 }
 
-const getInitials = (name: string): string =>
-  name
-    .split(/\s+/)
-    .slice(0, 2)
-    .map(([letter]) => letter)
-    .join('');
-
-export function DispatchMap({ guards, incidents, now, selectedGuardId, onSelectGuard }: Props) {
+export function DispatchMap({
+  guards,
+  incidents,
+  now,
+  height,
+  selectedGuardId,
+  onSelectGuard,
+}: Props) {
   const t = useText();
   const fences = useRead(postRoutes.list, {}).data;
   const markers = useMemo(() => {
-    const guardMarkers = (guards ?? []).flatMap((guard): MapMarker[] =>
-      guard.fix
-        ? [
-            {
-              id: guard.id,
-              location: guard.fix,
-              kind: hasRecentFix(guard, now) ? 'person' : 'stale',
-              symbol: getInitials(guard.name),
-              label: guard.name,
-              isSelected: guard.id === selectedGuardId,
-              onPress: () => onSelectGuard(guard.id),
-            },
-          ]
-        : [],
-    );
+    const guardMarkers = createGuardMarkers(guards ?? [], now).map((marker) => ({
+      ...marker,
+      isSelected: marker.id === selectedGuardId,
+      onPress: () => onSelectGuard(marker.id),
+    }));
     const incidentMarkers = (incidents ?? []).flatMap(
       ({ id, place, category, reporterName }): MapMarker[] =>
         place
@@ -73,6 +65,7 @@ export function DispatchMap({ guards, incidents, now, selectedGuardId, onSelectG
   const overviewLocations = fixedLocations.length > 0 ? fixedLocations : undefined;
   return (
     <MapView
+      height={height}
       fences={fences}
       markers={markers}
       fitKey={selectedGuardId}

@@ -1,6 +1,6 @@
-import { dispatchRoutes } from '@watchround/core/routes/dispatch';
+import { dispatchRoutes, type GuardOnDuty } from '@watchround/core/routes/dispatch';
 import { SECOND } from '@watchround/core/time';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { MemberPickerDialog } from '@/components/forms/MemberField';
@@ -8,18 +8,44 @@ import { IncidentCard } from '@/components/incidents/IncidentCard';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { SearchInput } from '@/components/ui/SearchInput';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { themed, widths } from '@/constants/theme';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useLiveGuards } from '@/lib/hooks/useLiveGuards';
 import { useNow } from '@/lib/hooks/useNow';
-import { useRead } from '@/lib/hooks/useRead';
+import { useRead, type ReadResult } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { filterByName } from '@/lib/utils/filterByName';
 import { DispatchMap } from './DispatchMap';
 import { GuardCard } from './GuardCard';
 import { GuardPanel } from './GuardPanel';
 import { TrackDialog, type TrackedMember } from './TrackDialog';
+
+const SEARCH_THRESHOLD = 10;
+
+const setSelectedGuardId = (selected: string | undefined) => router.setParams({ selected });
+
+function GuardList({ query, now }: { query: ReadResult<GuardOnDuty[]>; now: string }) {
+  const t = useText();
+  const [search, setSearch] = useState('');
+  const isSearchable = search !== '' || (query.data?.length ?? 0) > SEARCH_THRESHOLD;
+  return (
+    <List
+      query={filterByName(query, search)}
+      header={isSearchable && <SearchInput label={t('people.search')} onSearch={setSearch} />}
+      empty={
+        search
+          ? { icon: 'person-search', title: t('people.empty') }
+          : { icon: 'person-off', title: t('dispatch.nobody'), hint: t('dispatch.nobodyHint') }
+      }
+      renderItem={(guard) => (
+        <GuardCard guard={guard} now={now} onPress={() => setSelectedGuardId(guard.id)} />
+      )}
+    />
+  );
+}
 
 export function DispatchScreen() {
   const t = useText();
@@ -29,7 +55,7 @@ export function DispatchScreen() {
   const guards = useLiveGuards();
   const incidents = useRead(dispatchRoutes.incidents, {});
   const [tab, setTab] = useState('guards');
-  const [selectedGuardId, setSelectedGuardId] = useState<string>();
+  const { selected: selectedGuardId } = useLocalSearchParams<{ selected?: string }>();
   const [trackedMember, setTrackedMember] = useState<TrackedMember>();
   const memberPicker = useDialog();
   const selectedGuard = guards.data?.find(({ id }) => id === selectedGuardId);
@@ -79,21 +105,9 @@ export function DispatchScreen() {
               onClose={() => setSelectedGuardId(undefined)}
             />
           ) : tab === 'guards' ? (
-            <List
-              key="guards"
-              query={guards}
-              empty={{
-                icon: 'person-off',
-                title: t('dispatch.nobody'),
-                hint: t('dispatch.nobodyHint'),
-              }}
-              renderItem={(guard) => (
-                <GuardCard guard={guard} now={now} onPress={() => setSelectedGuardId(guard.id)} />
-              )}
-            />
+            <GuardList query={guards} now={now} />
           ) : (
             <List
-              key="incidents"
               query={incidents}
               empty={{ icon: 'verified-user', title: t('incidents.empty') }}
               renderItem={(incident) => (

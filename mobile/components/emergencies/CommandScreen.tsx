@@ -1,9 +1,8 @@
 import { emergencyRoutes, type Emergency } from '@watchround/core/routes/emergencies';
 import { AlertAttemptsCard } from '@/components/alarms/AlertAttemptsCard';
-import { hasRecentFix } from '@/components/dispatch/GuardCard';
+import { createGuardMarkers } from '@/components/dispatch/guardMarkers';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
-import type { MapMarker } from '@/components/map/shapes';
 import { Button } from '@/components/ui/Button';
 import { Column, Grid } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -29,19 +28,7 @@ import { StepsCard } from './StepsCard';
 
 function CommandMap({ emergency: { id, location, responders } }: { emergency: Emergency }) {
   const now = useNow();
-  const markers = (useLivePositions(responders) ?? []).flatMap((responder): MapMarker[] =>
-    responder.fix
-      ? [
-          {
-            id: responder.id,
-            location: responder.fix,
-            kind: hasRecentFix(responder, now) ? 'person' : 'stale',
-            symbol: [...responder.name][0],
-            label: responder.name,
-          },
-        ]
-      : [],
-  );
+  const markers = createGuardMarkers(useLivePositions(responders) ?? [], now);
   if (location) markers.push({ id, location, kind: 'alert', symbol: '!' });
   return markers.length > 0 && <MapView height={300} markers={markers} />;
 }

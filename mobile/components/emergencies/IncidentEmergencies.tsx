@@ -1,4 +1,5 @@
 import { emergencyRoutes } from '@watchround/core/routes/emergencies';
+import type { Incident } from '@watchround/core/routes/incidents';
 import { planRoutes, type Plan } from '@watchround/core/routes/plans';
 import { router } from 'expo-router';
 import { CheckboxField, ChipsField } from '@/components/forms/ChoiceField';
@@ -14,19 +15,18 @@ import { EmergencyCard, levelOptions } from './EmergencyCard';
 const DEFAULT_LEVEL = 3;
 
 interface Props {
-  incidentId: string;
-  categoryId: string;
+  incident: Incident;
 }
 
-function StartEmergencyDialog({ incidentId, categoryId, onClose }: Props & { onClose(): void }) {
+function StartEmergencyDialog({ incident, onClose }: Props & { onClose(): void }) {
   const t = useText();
   const startEmergency = useWrite(emergencyRoutes.start);
-  const isSuitable = (plan: Plan) => plan.categoryIds.includes(categoryId);
+  const isSuitable = (plan: Plan) => plan.categoryIds.includes(incident.category.id);
   const plans = [...(useRead(planRoutes.list, {}).data ?? [])].sort(
     (a, b) => Number(isSuitable(b)) - Number(isSuitable(a)),
   );
   const form = useSchemaForm(emergencyRoutes.start.input, {
-    incidentId,
+    incidentId: incident.id,
     planId: plans.find(isSuitable)?.id ?? null,
     level: DEFAULT_LEVEL,
     isDrill: false,
@@ -67,11 +67,14 @@ function StartEmergencyDialog({ incidentId, categoryId, onClose }: Props & { onC
 }
 
 /** An incident's emergencies, and the button that starts one. For supervisors and admins. */
-export function IncidentEmergencies(props: Props) {
+export function IncidentEmergencies({ incident }: Props) {
   const t = useText();
   const dialog = useDialog();
   const emergencies =
-    useRead(emergencyRoutes.listOfIncident, { incidentId: props.incidentId }).data ?? [];
+    useRead(emergencyRoutes.listOfIncident, { incidentId: incident.id }).data ?? [];
+  const canStart =
+    incident.state !== 'closed' &&
+    emergencies.every(({ resolvedAt, isDrill }) => resolvedAt || isDrill);
   return (
     <>
       {emergencies.map((emergency) => (
@@ -81,7 +84,7 @@ export function IncidentEmergencies(props: Props) {
           onPress={() => router.push(`/emergencies/${emergency.id}`)}
         />
       ))}
-      {emergencies.every(({ resolvedAt, isDrill }) => resolvedAt || isDrill) && (
+      {canStart && (
         <Button
           kind="danger"
           icon="emergency"
@@ -89,7 +92,7 @@ export function IncidentEmergencies(props: Props) {
           onPress={dialog.open}
         />
       )}
-      {dialog.isOpen && <StartEmergencyDialog {...props} onClose={dialog.close} />}
+      {dialog.isOpen && <StartEmergencyDialog incident={incident} onClose={dialog.close} />}
     </>
   );
 }

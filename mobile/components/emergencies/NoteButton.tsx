@@ -1,10 +1,8 @@
 import { because } from '@watchround/core/fields';
 import { timelineNote } from '@watchround/core/routes/emergencyResponse';
-import { MAX_CLIPS, MAX_PHOTOS } from '@watchround/core/routes/incidents';
-import { ClipsField } from '@/components/forms/ClipsField';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { PhotosField } from '@/components/forms/PhotosField';
 import { TextField } from '@/components/forms/TextField';
+import { AttachmentFields } from '@/components/incidents/AttachmentFields';
 import { PendingItems } from '@/components/sync/OutboxItemCard';
 import { Button } from '@/components/ui/Button';
 import { useDialog } from '@/lib/hooks/useDialog';
@@ -35,13 +33,7 @@ function NoteDialog({ emergencyId, onClose }: { emergencyId: string; onClose(): 
         label={t('emergencies.serviceQuestion')}
         hint={t('emergencies.serviceHint')}
       />
-      <PhotosField
-        control={control}
-        name="photoIds"
-        label={t('media.photos')}
-        maxCount={MAX_PHOTOS}
-      />
-      <ClipsField control={control} name="clipIds" label={t('media.clips')} maxCount={MAX_CLIPS} />
+      <AttachmentFields control={control} />
     </FormDialog>
   );
 }

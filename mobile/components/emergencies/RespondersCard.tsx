@@ -90,10 +90,10 @@ export function RespondersCard({ emergency, canCommand }: CommandCardProps) {
       {emergency.responders.map(({ id, name, state }) => (
         <Column key={id} gap="tight">
           <Row gap="tight" testID="responder">
-            <Text variant="strong" grow>
-              {name}
-            </Text>
-            <StatePill state={responderStateStyles[state]} />
+            <Row wrap grow>
+              <Text variant="strong">{name}</Text>
+              <StatePill state={responderStateStyles[state]} />
+            </Row>
             <IconButton
               icon="call"
               label={t('emergencies.talkTo', { name })}

@@ -8,7 +8,7 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 
 export function RollCallCard({
-  emergency: { id: emergencyId, rollCall },
+  emergency: { id: emergencyId, rollCall, resolvedAt },
 }: {
   emergency: Emergency;
 }) {
@@ -20,15 +20,17 @@ export function RollCallCard({
       title={t('emergencies.rollCall')}
       accessory={<Pill tone="solid" label={`${accountedCount} / ${rollCall.length}`} />}
     >
-      <Text colour="muted">
-        {t(rollCall.length > 0 ? 'emergencies.rollCallHint' : 'emergencies.rollCallEmpty')}
-      </Text>
+      {rollCall.length === 0 && <Text colour="muted">{t('emergencies.rollCallEmpty')}</Text>}
+      {rollCall.length > 0 && !resolvedAt && (
+        <Text colour="muted">{t('emergencies.rollCallHint')}</Text>
+      )}
       {rollCall.map(({ id, name, isVisitor, isAccounted }) => (
         <CheckboxRow
           key={id}
           label={name}
           hint={isVisitor ? t('emergencies.visitor') : undefined}
           isChecked={isAccounted}
+          disabled={resolvedAt !== null}
           onChange={(isChecked) =>
             markPerson({ emergencyId, personId: id, isAccounted: isChecked })
           }

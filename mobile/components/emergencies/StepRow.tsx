@@ -33,6 +33,7 @@ export function StepRow({
           label={step.text}
           hint={hintParts.filter(Boolean).join(' · ')}
           isChecked={isDone}
+          disabled={!isActive}
           onChange={() => !isDone && completeStep(step)}
         />
         {isOverdue && (

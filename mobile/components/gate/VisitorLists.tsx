@@ -2,7 +2,8 @@ import type { Output } from '@watchround/core/route';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Grid } from '@/components/ui/Layout';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Grid, Row } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { StatTile } from '@/components/ui/StatTile';
@@ -12,7 +13,7 @@ import { CheckOutButton, VisitorCard } from './VisitorCard';
 
 interface Props {
   postId: string;
-  header: ReactNode;
+  header?: ReactNode;
 }
 
 export function InsideList({
@@ -28,7 +29,7 @@ export function InsideList({
         <>
           {header}
           {counts && (
-            <Grid minColumnWidth={140}>
+            <Grid minColumnWidth={120}>
               <StatTile icon="login" value={counts.checkedIn} label={t('gate.checkedInToday')} />
               <StatTile icon="logout" value={counts.checkedOut} label={t('gate.checkedOutToday')} />
               <StatTile icon="person-pin" value={counts.inside} label={t('gate.inside')} />
@@ -40,7 +41,16 @@ export function InsideList({
       empty={{ icon: 'door-front', title: t('gate.insideEmpty'), hint: t('gate.insideEmptyHint') }}
       renderItem={(visitor) => (
         <VisitorCard key={visitor.id} visitor={visitor}>
-          <CheckOutButton visitorId={visitor.id} kind="filled" />
+          <Row>
+            <Column grow>
+              <CheckOutButton visitorId={visitor.id} kind="filled" />
+            </Column>
+            <IconButton
+              icon="chevron-right"
+              label={t('gate.openVisit', { name: visitor.name })}
+              onPress={() => router.push(`/gate/${visitor.id}`)}
+            />
+          </Row>
         </VisitorCard>
       )}
     />

@@ -69,7 +69,7 @@ export function AssignTaskButton({ incidentId }: { incidentId: string }) {
 
   return (
     <>
-      <Button grow icon="add-task" label={t('tasks.assign')} onPress={picker.open} />
+      <Button icon="add-task" label={t('tasks.assign')} onPress={picker.open} />
       {picker.isOpen && (
         <NearestGuardsDialog
           incidentId={incidentId}

@@ -1,18 +1,12 @@
-import {
-  followUpDetails,
-  MAX_CLIPS,
-  MAX_PHOTOS,
-  type Incident,
-} from '@watchround/core/routes/incidents';
-import { ClipsField } from '@/components/forms/ClipsField';
+import { followUpDetails, type Incident } from '@watchround/core/routes/incidents';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { PhotosField } from '@/components/forms/PhotosField';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { addFollowUp } from '@/lib/services/reports';
+import { AttachmentFields } from './AttachmentFields';
 
 function FollowUpDialog({ incident, onClose }: { incident: Incident; onClose(): void }) {
   const t = useText();
@@ -30,18 +24,7 @@ function FollowUpDialog({ incident, onClose }: { incident: Incident; onClose(): 
         label={t('incidents.followUpQuestion')}
         multiline
       />
-      <PhotosField
-        control={form.control}
-        name="photoIds"
-        label={t('media.photos')}
-        maxCount={MAX_PHOTOS}
-      />
-      <ClipsField
-        control={form.control}
-        name="clipIds"
-        label={t('media.clips')}
-        maxCount={MAX_CLIPS}
-      />
+      <AttachmentFields control={form.control} />
     </FormDialog>
   );
 }

@@ -6,9 +6,10 @@ import {
 import { getIncidentTitle } from '@watchround/core/rules/incident';
 import { useState } from 'react';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
+import { OpenIssueButton } from '@/components/issues/OpenIssueButton';
 import { Button } from '@/components/ui/Button';
 import { FullScreenDialog } from '@/components/ui/Dialog';
-import { Row } from '@/components/ui/Layout';
+import { Grid } from '@/components/ui/Layout';
 import { List } from '@/components/ui/List';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useAction } from '@/lib/hooks/useAction';
@@ -34,7 +35,7 @@ function CloseButton({ incident, isMain }: { incident: Incident; isMain?: boolea
   return (
     <ReasonButton
       kind={isMain ? 'main' : 'outlined'}
-      grow={!isMain}
+
       icon="check"
       label={t('incidents.moveTo.closed')}
       question={t('incidents.outcomeQuestion')}
@@ -83,14 +84,8 @@ function OriginalPickerDialog({ incidentId, onClose }: { incidentId: string; onC
   const linkDuplicate = useWrite(incidentRoutes.linkDuplicate, 'common.saved');
   const { runAction: confirmLink } = useAction(async (original: Incident) => {
     const title = t('incidents.linkDuplicate');
-    if (
-      !(await ask({
-        title,
-        text: t('incidents.linkDuplicateText', { title: getIncidentTitle(t, original) }),
-        yes: title,
-      }))
-    )
-      return;
+    const text = t('incidents.linkDuplicateText', { title: getIncidentTitle(t, original) });
+    if (!(await ask({ title, text, yes: title }))) return;
     await linkDuplicate({ incidentId, originalId: original.id });
     onClose();
   });
@@ -112,20 +107,27 @@ export function HandlingButtons({ incident }: { incident: IncidentRecord }) {
   const t = useText();
   const originalPicker = useDialog();
   return (
-    <Row wrap>
-      {incident.state !== 'closed' && <AssignTaskButton incidentId={incident.id} />}
-      {incident.state === 'open' && <CloseButton incident={incident} />}
-      {!incident.original && (
-        <Button
-          grow
-          icon="content-copy"
-          label={t('incidents.linkDuplicate')}
-          onPress={originalPicker.open}
+    <>
+      <Grid minColumnWidth={240}>
+        {incident.state !== 'closed' && <AssignTaskButton incidentId={incident.id} />}
+        {incident.state === 'open' && <CloseButton incident={incident} />}
+        {!incident.original && (
+          <Button
+            icon="content-copy"
+            label={t('incidents.linkDuplicate')}
+            onPress={originalPicker.open}
+          />
+        )}
+        <OpenIssueButton
+          title={getIncidentTitle(t, incident)}
+          postId={incident.postId}
+          sourceId={incident.id}
+          sourceLink={`/incidents/${incident.id}`}
         />
-      )}
+      </Grid>
       {originalPicker.isOpen && (
         <OriginalPickerDialog incidentId={incident.id} onClose={originalPicker.close} />
       )}
-    </Row>
+    </>
   );
 }

@@ -1,6 +1,8 @@
 import { overseers } from '@watchround/core/roles';
 import { incidentRoutes, type IncidentRecord } from '@watchround/core/routes/incidents';
 import { between } from '@watchround/core/time';
+import { CallButtons } from '@/components/calls/CallButtons';
+import { IncidentEmergencies } from '@/components/emergencies/IncidentEmergencies';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
@@ -51,6 +53,7 @@ function IncidentFacts({ incident }: { incident: IncidentRecord }) {
         value={formatElapsed(incident.acknowledgedAt)}
       />
       <DetailRow label={t('incidents.timeToClose')} value={formatElapsed(incident.closedAt)} />
+      <IncidentLinks incident={incident} />
     </Card>
   );
 }
@@ -73,7 +76,8 @@ export function IncidentScreen({ incidentId }: { incidentId: string }) {
                 <Text selectable>{incident.outcome}</Text>
               </Card>
             )}
-            <IncidentLinks incident={incident} />
+            {canHandle && <IncidentEmergencies incident={incident} />}
+            {canHandle && !!incident.reporterId && <CallButtons memberId={incident.reporterId} />}
             {incident.media.length > 0 && (
               <Card title={t('media.attachments')}>
                 <AttachmentList attachments={incident.media} />

@@ -1,15 +1,13 @@
 import { because } from '@watchround/core/fields';
 import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
-import { incidentDetails, MAX_CLIPS, MAX_PHOTOS } from '@watchround/core/routes/incidents';
+import { incidentDetails } from '@watchround/core/routes/incidents';
 import { getCategoryLabel, isSystemCategory, severities } from '@watchround/core/rules/incident';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { LivePositionRow } from '@/components/device/PositionRow';
 import { ChipsField } from '@/components/forms/ChoiceField';
-import { ClipsField } from '@/components/forms/ClipsField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { InstantField } from '@/components/forms/InstantField';
-import { PhotosField } from '@/components/forms/PhotosField';
 import { TextField } from '@/components/forms/TextField';
 import { Chips } from '@/components/ui/Chips';
 import { Column } from '@/components/ui/Layout';
@@ -23,6 +21,7 @@ import { announceSuccess } from '@/lib/services/outcome';
 import { fileReport } from '@/lib/services/reports';
 import { serverTime } from '@/lib/utils/clock';
 import { goBack } from '@/lib/utils/navigation';
+import { AttachmentFields } from './AttachmentFields';
 
 const reportForm = incidentDetails.refine(
   ({ occurredAt }) => !occurredAt || occurredAt <= serverTime(),
@@ -119,13 +118,7 @@ export function ReportScreen() {
       <TextField control={control} name="note" label={t('incidents.noteQuestion')} multiline />
       <TextField control={control} name="locationNote" label={t('incidents.locationQuestion')} />
       <OccurredAtField control={control} />
-      <PhotosField
-        control={control}
-        name="photoIds"
-        label={t('media.photos')}
-        maxCount={MAX_PHOTOS}
-      />
-      <ClipsField control={control} name="clipIds" label={t('media.clips')} maxCount={MAX_CLIPS} />
+      <AttachmentFields control={control} />
       {canLocate && <LivePositionRow />}
     </FormScreen>
   );

@@ -15,7 +15,7 @@ import { Card } from '@/components/ui/Card';
 import { BarChart, type Bar } from '@/components/ui/Charts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
-import { Grid } from '@/components/ui/Layout';
+import { Column, Grid } from '@/components/ui/Layout';
 import { PeriodPicker } from '@/components/ui/PeriodPicker';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -23,6 +23,7 @@ import { StatTile } from '@/components/ui/StatTile';
 import { Caption } from '@/components/ui/Text';
 import { TopTabs } from '@/components/ui/TopTabs';
 import { useFormats } from '@/lib/hooks/useFormats';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useToday } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
@@ -31,6 +32,7 @@ import type { RunsScreenProps } from './RunsScreen';
 
 const DEFAULT_PERIOD_DAYS = 7;
 const BARS_PER_PAGE = 15;
+const CHART_MIN_WIDTH = 420;
 
 const filterFields = { post: 'postId', route: 'routeId', guard: 'memberId' } as const;
 
@@ -88,11 +90,12 @@ function RatioChart({ title, groups, groupBy, period, part, total }: RatioChartP
 
 function PatrolTotals({ period }: { period: Period }) {
   const t = useText();
+  const isDesktop = useIsDesktop();
   const formats = useFormats();
   return (
     <QueryView query={useRead(patrolReportRoutes.getStatistics, { ...period, groupBy: 'post' })}>
       {({ total }) => (
-        <Grid minColumnWidth={140}>
+        <Grid minColumnWidth={isDesktop ? 240 : 140}>
           <StatTile
             icon="task-alt"
             value={formats.percent(total.pointsHit, total.pointsDue)}
@@ -154,6 +157,7 @@ export function PatrolAnalysisScreen() {
   return (
     <Screen
       title={t('patrolReports.title')}
+      layout="wide"
       tabs={
         <TopTabs
           label={t('patrolReports.groupBy')}
@@ -173,14 +177,16 @@ export function PatrolAnalysisScreen() {
         />
       }
     >
-      <PeriodPicker period={period} onChange={setPeriod} />
+      <Grid minColumnWidth={CHART_MIN_WIDTH}>
+        <PeriodPicker period={period} onChange={setPeriod} />
+      </Grid>
       <PatrolTotals period={period} />
       <QueryView query={useRead(patrolReportRoutes.getStatistics, input)}>
         {({ groups }) =>
           groups.length === 0 ? (
             <EmptyState icon="insights" title={t('patrolReports.empty')} />
           ) : (
-            <>
+            <Grid minColumnWidth={CHART_MIN_WIDTH}>
               <RatioChart
                 title={t('patrolReports.completion')}
                 groups={groups}
@@ -197,16 +203,20 @@ export function PatrolAnalysisScreen() {
                 part="roundsOnTime"
                 total="roundsDue"
               />
-            </>
+            </Grid>
           )
         }
       </QueryView>
-      <MostMissedCard period={period} />
-      <Button
-        icon="download"
-        label={t('patrolReports.exportRuns')}
-        onPress={() => saveDownload(runRoutes.exportCsv, period, t('patrol.runs'))}
-      />
+      <Grid minColumnWidth={CHART_MIN_WIDTH}>
+        <Column>
+          <MostMissedCard period={period} />
+          <Button
+            icon="download"
+            label={t('patrolReports.exportRuns')}
+            onPress={() => saveDownload(runRoutes.exportCsv, period, t('patrol.runs'))}
+          />
+        </Column>
+      </Grid>
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { roundRoutes } from '@watchround/core/routes/rounds';
 import { MINUTE } from '@watchround/core/time';
 import { useState } from 'react';
+import { useDutyDay } from '@/components/dispatch/useDutyDay';
 import { PostFilter } from '@/components/posts/PostFilter';
 import { DayStepper } from '@/components/ui/DayStepper';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
-import { useNow, useToday } from '@/lib/hooks/useNow';
+import { useNow } from '@/lib/hooks/useNow';
 import { usePages } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { RoundCard } from './RoundCard';
@@ -13,7 +14,7 @@ import { RoundScreen } from './RoundScreen';
 export function RoundsScreen() {
   const t = useText();
   const now = useNow(MINUTE);
-  const [day, setDay] = useState(useToday());
+  const [day, setDay] = useDutyDay();
   const [postId, setPostId] = useState<string>();
   return (
     <ListDetailScreen

@@ -1,4 +1,8 @@
+import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { runRoutes } from '@watchround/core/routes/runs';
+import { router } from 'expo-router';
+import { IncidentCard } from '@/components/incidents/IncidentCard';
+import { SectionTitle } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
@@ -9,6 +13,24 @@ import { PointEvidence, ScanEvidence } from './PointEvidence';
 import { RunCard } from './RunCard';
 import { RunPointsCard } from './RunPointsCard';
 import { TrackReplay } from './TrackReplay';
+
+function RunIncidents({ runId }: { runId: string }) {
+  const t = useText();
+  const incidents = useRead(incidentRoutes.list, { runId }).data?.items;
+  if (!incidents?.length) return null;
+  return (
+    <>
+      <SectionTitle title={t('incidents.title')} />
+      {incidents.map((incident) => (
+        <IncidentCard
+          key={incident.id}
+          incident={incident}
+          onPress={() => router.push(`/incidents/${incident.id}`)}
+        />
+      ))}
+    </>
+  );
+}
 
 export function RunScreen({ runId }: { runId: string }) {
   const t = useText();
@@ -32,6 +54,7 @@ export function RunScreen({ runId }: { runId: string }) {
               scans={run.scans}
               renderEvidence={(scan, point) => <ScanEvidence scan={scan} point={point} />}
             />
+            <RunIncidents runId={runId} />
           </>
         )}
       </QueryView>

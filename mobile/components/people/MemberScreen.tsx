@@ -2,6 +2,7 @@ import { admins } from '@watchround/core/roles';
 import { creditRoutes } from '@watchround/core/routes/credit';
 import { memberRoutes, type StaffRecord } from '@watchround/core/routes/members';
 import { router } from 'expo-router';
+import { CallButtons } from '@/components/calls/CallButtons';
 import { ProfileCodeCard } from '@/components/profiles/ProfileCodeCard';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -35,6 +36,7 @@ function MemberCard({ member }: { member: StaffRecord }) {
         value={score}
         onPress={() => router.push(`/record/${member.id}`)}
       />
+      {member.hasAccount && <CallButtons memberId={member.id} />}
     </Card>
   );
 }
@@ -59,8 +61,8 @@ export function MemberScreen({ memberId }: { memberId: string }) {
       <QueryView query={useRead(memberRoutes.get, { memberId })}>
         {(member) => (
           <>
-            {isAdmin && <SubmissionReviewCard memberId={memberId} />}
             <MemberCard member={member} />
+            {isAdmin && <SubmissionReviewCard memberId={memberId} />}
             <EmploymentCard record={member} />
             {isAdmin && <FacePhotosCard member={member} />}
             {isAdmin && member.status === 'active' && <ProfileCodeCard memberId={memberId} />}

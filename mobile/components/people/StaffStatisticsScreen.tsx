@@ -16,38 +16,42 @@ export function StaffStatisticsScreen() {
     onPress: () => router.push(`/people?${filter}`),
   });
   return (
-    <Screen title={t('common.statistics')} subtitle={t('people.title')}>
+    <Screen title={t('common.statistics')} subtitle={t('people.title')} layout="wide">
       <QueryView query={useRead(staffRoutes.getStatistics, {})}>
         {({ byRole, byService, byLicence }) => (
           <>
-            <StatTile
-              icon="groups"
-              label={t('archive.employedCount')}
-              value={byRole.reduce((total, { count }) => total + count, 0)}
-            />
-            <Card title={t('archive.byLicence')}>
-              <BarChart
-                bars={byLicence.map(({ value, count }) =>
-                  createBar(t(`licence.status.${value}`), count, `licence=${value}`),
-                )}
+            <Grid minColumnWidth={320}>
+              <StatTile
+                icon="groups"
+                label={t('archive.employedCount')}
+                value={byRole.reduce((total, { count }) => total + count, 0)}
               />
-            </Card>
-            <Card title={t('people.role')}>
-              <BarChart
-                bars={byRole
-                  .filter(({ count }) => count > 0)
-                  .map(({ value, count }) =>
-                    createBar(t(`people.role.${value}`), count, `role=${value}`),
+            </Grid>
+            <Grid minColumnWidth={320}>
+              <Card title={t('archive.byLicence')}>
+                <BarChart
+                  bars={byLicence.map(({ value, count }) =>
+                    createBar(t(`licence.status.${value}`), count, `licence=${value}`),
                   )}
-              />
-            </Card>
-            <Card title={t('archive.byService')}>
-              <BarChart
-                bars={byService.map(({ value, count }) =>
-                  createBar(t(`archive.service.${value}`), count, `service=${value}`),
-                )}
-              />
-            </Card>
+                />
+              </Card>
+              <Card title={t('people.role')}>
+                <BarChart
+                  bars={byRole
+                    .filter(({ count }) => count > 0)
+                    .map(({ value, count }) =>
+                      createBar(t(`people.role.${value}`), count, `role=${value}`),
+                    )}
+                />
+              </Card>
+              <Card title={t('archive.byService')}>
+                <BarChart
+                  bars={byService.map(({ value, count }) =>
+                    createBar(t(`archive.service.${value}`), count, `service=${value}`),
+                  )}
+                />
+              </Card>
+            </Grid>
           </>
         )}
       </QueryView>

@@ -1,16 +1,15 @@
 import { patrolReportRoutes } from '@watchround/core/routes/patrolReports';
 import type { Post } from '@watchround/core/routes/posts';
-import { useState } from 'react';
+import { useDutyDay } from '@/components/dispatch/useDutyDay';
 import { PdfLanguageButtons } from '@/components/media/PdfLanguageButtons';
 import { Card } from '@/components/ui/Card';
 import { DayStepper } from '@/components/ui/DayStepper';
-import { useToday } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
 import { saveDownload } from '@/lib/services/downloads';
 
 export function ClientReportCard({ post }: { post: Post }) {
   const t = useText();
-  const [day, setDay] = useState(useToday());
+  const [day, setDay] = useDutyDay();
   return (
     <Card title={t('patrolReports.clientReport')}>
       <DayStepper day={day} onChange={setDay} />

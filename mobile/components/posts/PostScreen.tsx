@@ -11,6 +11,7 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { ClientReportCard } from './ClientReportCard';
+import { PostRoutesCard } from './PostRoutesCard';
 
 export function PostScreen({ postId }: { postId: string }) {
   const t = useText();
@@ -32,12 +33,18 @@ export function PostScreen({ postId }: { postId: string }) {
             >
               <MapView height={300} fences={[post]} />
               <DetailRow label={t('posts.geofence')} value={formats.distance(post.radiusM)} />
+              <DetailRow
+                label={t('shifts.title')}
+                value={t('posts.roster')}
+                onPress={() => router.push(`/shifts?postId=${postId}`)}
+              />
             </Card>
             {!!post.orders && (
               <Card title={t('onPost.orders')}>
                 <Text selectable>{post.orders}</Text>
               </Card>
             )}
+            <PostRoutesCard postId={postId} />
             <ClientReportCard post={post} />
           </>
         )}

@@ -1,22 +1,31 @@
 import { postRoutes } from '@watchround/core/routes/posts';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
+import { SearchInput } from '@/components/ui/SearchInput';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { filterByName } from '@/lib/utils/filterByName';
 import { PostScreen } from './PostScreen';
 
 export function PostsScreen() {
   const t = useText();
   const formats = useFormats();
+  const [search, setSearch] = useState('');
   return (
     <ListDetailScreen
       title={t('posts.title')}
       basePath="/posts"
-      query={useRead(postRoutes.list, {})}
-      empty={{ icon: 'location-city', title: t('posts.empty'), hint: t('posts.emptyHint') }}
+      query={filterByName(useRead(postRoutes.list, {}), search)}
+      header={<SearchInput label={t('posts.search')} onSearch={setSearch} />}
+      empty={
+        search
+          ? { icon: 'search-off', title: t('posts.noMatch') }
+          : { icon: 'location-city', title: t('posts.empty'), hint: t('posts.emptyHint') }
+      }
       renderItem={(post, selection) => (
         <ListCard
           icon="location-city"

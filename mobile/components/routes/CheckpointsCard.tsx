@@ -4,30 +4,17 @@ import {
   type PatrolRoute,
 } from '@watchround/core/routes/patrolRoutes';
 import { acceptsMethod } from '@watchround/core/rules/checkpoint';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Timeline, type TimelineStep } from '@/components/ui/Timeline';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { saveDownload } from '@/lib/services/downloads';
-import { ask } from '@/lib/stores/questionStore';
 
 export function CheckpointsCard({ route }: { route: PatrolRoute }) {
   const t = useText();
   const replaceCode = useWrite(patrolRouteRoutes.replaceCode, 'routes.codeReplaced');
-
-  async function confirmReplacement({ id, name }: Checkpoint): Promise<void> {
-    if (
-      await ask({
-        title: t('routes.replaceCodeOf', { name }),
-        text: t('routes.replaceCodeText'),
-        yes: t('routes.replaceCode'),
-      })
-    )
-      await replaceCode({ routeId: route.id, checkpointId: id });
-  }
 
   function toStep(checkpoint: Checkpoint, index: number): TimelineStep {
     const { id, name, method, instructions, questions } = checkpoint;
@@ -49,11 +36,15 @@ export function CheckpointsCard({ route }: { route: PatrolRoute }) {
           {!!instructions && <Text>{instructions}</Text>}
           {hasCode && (
             <Row>
-              <Button
+              <ConfirmButton
                 kind="plain"
                 icon="autorenew"
                 label={t('routes.replaceCode')}
-                onPress={() => confirmReplacement(checkpoint)}
+                question={{
+                  title: t('routes.replaceCodeOf', { name }),
+                  text: t('routes.replaceCodeText'),
+                }}
+                onConfirm={() => replaceCode({ routeId: route.id, checkpointId: id })}
               />
             </Row>
           )}
@@ -65,15 +56,6 @@ export function CheckpointsCard({ route }: { route: PatrolRoute }) {
   return (
     <Card title={t('routes.checkpoints')}>
       <Timeline steps={route.checkpoints.map(toStep)} />
-      {route.checkpoints.some((checkpoint) => acceptsMethod(checkpoint, 'qr')) && (
-        <Button
-          icon="print"
-          label={t('routes.printCodes')}
-          onPress={() =>
-            saveDownload(patrolRouteRoutes.codeSheet, { routeId: route.id }, route.name)
-          }
-        />
-      )}
     </Card>
   );
 }

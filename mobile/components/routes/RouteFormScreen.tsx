@@ -17,14 +17,14 @@ import { useWrite } from '@/lib/hooks/useWrite';
 import { goBack } from '@/lib/utils/navigation';
 import { CheckpointsField } from './CheckpointsField';
 
-export function RouteFormScreen({ route }: { route?: PatrolRoute }) {
+export function RouteFormScreen({ route, postId }: { route?: PatrolRoute; postId?: string }) {
   const t = useText();
   const createRoute = useWrite(patrolRouteRoutes.create, 'common.saved');
   const updateRoute = useWrite(patrolRouteRoutes.update, 'common.saved');
   const defaultPostId = useDefaultPostId();
   const form = useSchemaForm(
     routeDetails,
-    route ?? { name: '', postId: defaultPostId, checkpoints: [] },
+    route ?? { name: '', postId: postId ?? defaultPostId, checkpoints: [] },
   );
 
   /** A new route opens, because its codes must be printed and its rounds scheduled next. */

@@ -1,6 +1,8 @@
-import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
+import { patrolRouteRoutes, type PatrolRoute } from '@watchround/core/routes/patrolRoutes';
+import { acceptsMethod } from '@watchround/core/rules/checkpoint';
 import { router } from 'expo-router';
 import { RouteMap } from '@/components/patrol/RouteMap';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,14 +10,32 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { saveDownload } from '@/lib/services/downloads';
 import { CheckpointsCard } from './CheckpointsCard';
 import { SchedulesCard } from './SchedulesCard';
 
+function PrintCodesButton({ route }: { route: PatrolRoute }) {
+  const t = useText();
+  if (!route.checkpoints.some((checkpoint) => acceptsMethod(checkpoint, 'qr'))) return null;
+  return (
+    <Button
+      kind="main"
+      icon="print"
+      label={t('routes.printCodes')}
+      onPress={() => saveDownload(patrolRouteRoutes.codeSheet, { routeId: route.id }, route.name)}
+    />
+  );
+}
+
 export function RouteScreen({ routeId }: { routeId: string }) {
   const t = useText();
+  const query = useRead(patrolRouteRoutes.get, { routeId });
   return (
-    <Screen title={t('routes.route')}>
-      <QueryView query={useRead(patrolRouteRoutes.get, { routeId })}>
+    <Screen
+      title={t('routes.route')}
+      footer={query.data && <PrintCodesButton route={query.data} />}
+    >
+      <QueryView query={query}>
         {(route) => (
           <>
             <Card

@@ -1,5 +1,8 @@
 import type { RosterShift } from '@watchround/core/routes/roster';
 import { between } from '@watchround/core/time';
+import { router } from 'expo-router';
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Layout';
 import { Pill } from '@/components/ui/Pill';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useText } from '@/lib/hooks/useText';
@@ -44,7 +47,18 @@ export function RosterShiftCard({ shift, isInWeek }: Props) {
     <ShiftCard
       shift={shift}
       pills={pills.filter(Boolean)}
-      accessory={<CancelShiftButton shift={shift} />}
+      accessory={
+        <Row gap="none">
+          {arrival === 'absent' && (
+            <IconButton
+              icon="call"
+              label={t('emergencies.talkTo', { name: shift.memberName })}
+              onPress={() => router.push(`/people/${shift.memberId}`)}
+            />
+          )}
+          <CancelShiftButton shift={shift} />
+        </Row>
+      }
       details={isInWeek ? [`${formats.time(startsAt)} – ${formats.time(endsAt)}`] : undefined}
     />
   );

@@ -1,6 +1,7 @@
 import { postRoutes } from '@watchround/core/routes/posts';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useDutyDay } from '@/components/dispatch/useDutyDay';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/IconButton';
@@ -17,14 +18,14 @@ import { WeekRoster } from './WeekRoster';
 
 const tabs = ['week', 'day', 'late', 'uncovered'] as const;
 
-export function ShiftsScreen(initialView: { tab?: string; day?: string }) {
+export function ShiftsScreen(initialView: { tab?: string; day?: string; postId?: string }) {
   const t = useText();
   const today = useToday();
   const hoursDialog = useDialog();
   const postsQuery = useRead(postRoutes.list, {});
   const [tab, setTab] = useState(tabs.find((name) => name === initialView.tab) ?? 'week');
-  const [day, setDay] = useState(initialView.day ?? today);
-  const [selectedPostId, setSelectedPostId] = useState<string>();
+  const [day, setDay] = useDutyDay(initialView.day);
+  const [selectedPostId, setSelectedPostId] = useState(initialView.postId);
   const postId = selectedPostId ?? postsQuery.data?.[0]?.id;
   return (
     <Screen
@@ -46,7 +47,12 @@ export function ShiftsScreen(initialView: { tab?: string; day?: string }) {
           kind="main"
           icon="add"
           label={t('shifts.new')}
-          onPress={() => router.push({ pathname: '/shifts/new', params: { day, postId } })}
+          onPress={() =>
+            router.push({
+              pathname: '/shifts/new',
+              params: { day: day > today ? day : today, postId },
+            })
+          }
         />
       }
     >

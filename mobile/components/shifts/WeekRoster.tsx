@@ -2,14 +2,18 @@ import { getWeekday, getWeekStart, listDays, WEEK_LENGTH } from '@watchround/cor
 import type { Post } from '@watchround/core/routes/posts';
 import { rosterRoutes, type Roster } from '@watchround/core/routes/roster';
 import { dayBounds, MINUTE, plusDays } from '@watchround/core/time';
+import { router } from 'expo-router';
+import { View } from 'react-native';
 import { SectionTitle } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Grid, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Select } from '@/components/ui/Select';
 import { StatusRow } from '@/components/ui/StatusRow';
-import { Caption, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
+import { space, themed } from '@/constants/theme';
 import { useFormats } from '@/lib/hooks/useFormats';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useMe } from '@/lib/hooks/useMe';
 import { usePolling } from '@/lib/hooks/usePolling';
 import { useRead } from '@/lib/hooks/useRead';
@@ -17,22 +21,44 @@ import { useText } from '@/lib/hooks/useText';
 import { CopyLastWeekButton } from './CopyLastWeekButton';
 import { RosterShiftCard } from './RosterShiftCard';
 
-function RosterDay({ day, roster }: { day: string; roster: Roster }) {
+function RosterDay({ postId, day, roster }: { postId: string; day: string; roster: Roster }) {
   const t = useText();
   const formats = useFormats();
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
   const { from, to } = dayBounds(day, useMe().company.timeZone);
   const shifts = roster.shifts.filter(({ startsAt }) => startsAt >= from && startsAt < to);
   const leave = roster.leave.filter(({ startsAt, endsAt }) => startsAt < to && endsAt > from);
+  const title = `${t(`rounds.weekday.${getWeekday(day)}`)} ${formats.shortDay(day)}`;
   return (
-    <Column gap="small">
-      <SectionTitle title={`${t(`rounds.weekday.${getWeekday(day)}`)} ${formats.shortDay(day)}`} />
-      {shifts.map((shift) => (
-        <RosterShiftCard key={shift.id} shift={shift} isInWeek />
-      ))}
-      {shifts.length === 0 && <Caption>{t('roster.noShifts')}</Caption>}
-      {leave.map(({ id, memberName }) => (
-        <StatusRow key={id} icon="beach-access" text={t('roster.leave', { name: memberName })} />
-      ))}
+    <Column gap="small" style={[styles.day, isDesktop && styles.desktopDay]}>
+      <View style={isDesktop && styles.desktopTitle}>
+        <SectionTitle
+          title={title}
+          accessory={
+            <IconButton
+              icon="add"
+              label={t('roster.addOnDay', { day: title })}
+              onPress={() => router.push({ pathname: '/shifts/new', params: { day, postId } })}
+            />
+          }
+        />
+      </View>
+      <Column grow={isDesktop}>
+        <Grid minColumnWidth={280}>
+          {shifts.map((shift) => (
+            <RosterShiftCard key={shift.id} shift={shift} isInWeek />
+          ))}
+          {shifts.length === 0 && <StatusRow icon="event" text={t('roster.noShifts')} />}
+          {leave.map(({ id, memberName }) => (
+            <StatusRow
+              key={id}
+              icon="beach-access"
+              text={t('roster.leave', { name: memberName })}
+            />
+          ))}
+        </Grid>
+      </Column>
     </Column>
   );
 }
@@ -82,14 +108,18 @@ export function WeekRoster({ posts, postId, day, onChangePost, onChangeDay }: Pr
         <CopyLastWeekButton postId={postId} day={monday} />
       </Grid>
       <QueryView query={query}>
-        {(roster) => (
-          <Grid minColumnWidth={260}>
-            {listDays(monday, sunday).map((rosterDay) => (
-              <RosterDay key={rosterDay} day={rosterDay} roster={roster} />
-            ))}
-          </Grid>
-        )}
+        {(roster) =>
+          listDays(monday, sunday).map((rosterDay) => (
+            <RosterDay key={rosterDay} postId={postId} day={rosterDay} roster={roster} />
+          ))
+        }
       </QueryView>
     </>
   );
 }
+
+const useStyles = themed((colours) => ({
+  day: { paddingTop: space.gap, borderTopWidth: 1, borderTopColor: colours.divider },
+  desktopDay: { flexDirection: 'row' },
+  desktopTitle: { width: 170 },
+}));

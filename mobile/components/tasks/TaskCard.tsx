@@ -5,6 +5,7 @@ import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
 import { StatePill } from '@/components/ui/Pill';
 import type { StateLook } from '@/constants/states';
 import { useFormats } from '@/lib/hooks/useFormats';
+import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
 import { advanceTask, useTaskState } from '@/lib/services/tasks';
@@ -33,15 +34,16 @@ export function TaskCard({ task, ...selection }: SelectionProps & { task: Task }
   );
 }
 
-/** Moves the task to its next state, offline too. */
+/** Moves the task to its next state, offline too. Only its assignee starts it. */
 export function AdvanceTaskButton({ task }: { task: Task }) {
   const t = useText();
   const state = useTaskState(task);
+  const isAssignee = task.assigneeId === useMe().id;
   if (state === 'done') return null;
-  const nextState = state === 'todo' ? 'doing' : 'done';
+  const nextState = isAssignee && state === 'todo' ? 'doing' : 'done';
   return (
     <Button
-      kind="main"
+      kind={isAssignee ? 'main' : 'outlined'}
       icon={taskStateStyles[nextState].icon}
       label={t(`tasks.moveTo.${nextState}`)}
       onPress={() => advanceTask(task, nextState)}

@@ -3,6 +3,7 @@ import { HOUR } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { sendPosition, submitClocking } from '../../../dev/actions/duty';
 import { test } from '../../../test/support/serverTest';
+import { createShift } from '../../../test/support/testServer';
 
 test.for([
   ['2027-01-31', 0],
@@ -19,5 +20,18 @@ test.for([
     expect(
       await supervisor.call(dispatchRoutes.getTrack, { memberId: guard.id, day }),
     ).toHaveLength(expectedCount);
+  },
+);
+
+test.for([
+  [3, '2027-02-01'],
+  [9, '2027-02-02'],
+])(
+  '%i hours after the start of a shift from 22:00 to 06:00, the duty day is %s',
+  async ([elapsedHours, day], { server, company }) => {
+    await server.advanceTime(14 * HOUR);
+    await createShift(company);
+    await server.advanceTime(elapsedHours * HOUR);
+    expect(await company.supervisor.call(dispatchRoutes.getDutyDay, {})).toEqual({ day });
   },
 );

@@ -1,6 +1,7 @@
 import type { TextTable } from '../textTable';
 
 export const roster = {
+  addOnDay: ['Add a shift on {{day}}', '在{{day}}添加班次'],
   absent: ['Absent', '缺勤'],
   conflictOnDay: ['{{day}}: {{reason}}', '{{day}}：{{reason}}'],
   copied: ['Shifts copied: {{count}}', '已复制 {{count}} 个班次'],

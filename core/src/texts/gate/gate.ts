@@ -9,7 +9,7 @@ export const gate = {
   checkInDone: ['Visitor checked in', '访客已登记进入'],
   checkOut: ['Check out', '登记离开'],
   checkOutDone: ['Visitor checked out', '访客已登记离开'],
-  choosePost: ['Choose the post whose gate you work at', '请选择你所在的岗点'],
+  choosePost: ['Which post are you at?', '请选择你所在的岗点'],
   consent: ['The visitor agrees to face matching', '访客同意进行人脸比对'],
   consentHint: [
     'The photo is compared with staff and earlier visitors, and is used to recognise them next time.',
@@ -39,6 +39,7 @@ export const gate = {
   'match.staff': ['Looks like {{name}}, a member of staff', '疑似员工{{name}}'],
   'match.visitor': ['Looks like {{name}}, an earlier visitor', '疑似以往访客{{name}}'],
   name: ['Full name', '姓名'],
+  openVisit: ['Details of {{name}}', '查看{{name}}的来访详情'],
   operator: ['Registered by', '登记人'],
   photo: ['Face photo', '人脸照片'],
   post: ['Post', '岗点'],

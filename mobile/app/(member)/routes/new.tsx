@@ -1,1 +1,6 @@
-export { RouteFormScreen as default } from '@/components/routes/RouteFormScreen';
+import { useLocalSearchParams } from 'expo-router';
+import { RouteFormScreen } from '@/components/routes/RouteFormScreen';
+
+export default function RouteFormRoute() {
+  return <RouteFormScreen postId={useLocalSearchParams<{ postId?: string }>().postId} />;
+}

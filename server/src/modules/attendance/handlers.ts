@@ -1,5 +1,5 @@
 import type { attendanceRoutes } from '@watchround/core/routes/attendance';
-import { validityOf } from '@watchround/core/rules/attendance';
+import { getValidity } from '@watchround/core/rules/attendance';
 import { assertMaySee } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { found } from '../../platform/refusal';
@@ -9,14 +9,14 @@ import { attachmentOf } from '../media/attachments';
 import { postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { clock } from './clocking';
-import { records, recordsOfDay } from './queries';
+import { records, listAttendanceOfDay } from './queries';
 import { mayReviewAttendance, reviewAttendance } from './review';
 
-const LATEST_SHOWN = 10;
+const LATEST_RECORD_COUNT = 10;
 
 export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
   clock,
-  list: recordsOfDay,
+  list: listAttendanceOfDay,
   review: reviewAttendance,
 
   mine: async (ctx) => ({
@@ -25,7 +25,7 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
       .where('attendance.memberId', '=', ctx.me.id)
       .orderBy('attendance.at', 'desc')
       .orderBy('attendance.type', 'desc')
-      .limit(LATEST_SHOWN)
+      .limit(LATEST_RECORD_COUNT)
       .execute(),
   }),
 
@@ -45,7 +45,7 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
     detached: (call, filter) =>
       csvExport(call, {
         title: 'attendance.title',
-        read: (ctx, paging) => recordsOfDay(ctx, { ...filter, ...paging }),
+        read: (ctx, paging) => listAttendanceOfDay(ctx, { ...filter, ...paging }),
         columns: [
           ['common.name', (row) => row.memberName],
           ['posts.post', (row) => row.postName],
@@ -58,7 +58,7 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
               t(
                 row.review
                   ? `attendance.review.${row.review}`
-                  : `attendance.validity.${validityOf(row)}`,
+                  : `attendance.validity.${getValidity(row)}`,
               ),
           ],
           [

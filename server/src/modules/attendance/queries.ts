@@ -29,7 +29,7 @@ export const records = ({ db }: Context) =>
         from attendance clock_in where clock_in.id = attendance.clock_in_id)`.as('workedMs'),
     );
 
-export function recordsOfDay(
+export function listAttendanceOfDay(
   ctx: Context,
   filter: { day: string; flagged: boolean; cursor?: string },
 ) {

@@ -14,7 +14,7 @@ import { activeMember, memberById, supervisorIds } from '../members/directory';
 import { getEmergency, listActiveResponderIds, type EmergencyRow } from './queries';
 import { callResponder, releaseResponder } from './responders';
 import { listRollCall } from './rollCall';
-import { applyPlan, linkIncident } from './start';
+import { applyPlan, linkFurtherIncident } from './start';
 
 async function lockActiveEmergency(ctx: MemberContext, emergencyId: string): Promise<EmergencyRow> {
   await found(
@@ -55,12 +55,13 @@ export async function reassignEmergencies(ctx: Context, memberId: string): Promi
   const member = await memberById(ctx, memberId);
   const canCommand = member.status === 'active' && hasRole(member, overseers);
   const canRespond = member.status === 'active' && hasRole(member, fieldStaff);
-  for (const { id, commanderId } of await ctx.db
+  const activeEmergencies = await ctx.db
     .selectFrom('emergencies')
     .select(['id', 'commanderId'])
     .where('resolvedAt', 'is', null)
     .forNoKeyUpdate()
-    .execute()) {
+    .execute();
+  for (const { id, commanderId } of activeEmergencies) {
     ctx.live.changed('emergencies');
     if (!canRespond) await releaseResponder(ctx, { emergencyId: id, memberId });
     if (canCommand || commanderId !== memberId) continue;
@@ -184,11 +185,7 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
 
   async linkIncident(ctx, { emergencyId, incidentId }) {
     await lockActiveEmergency(ctx, emergencyId);
-    if (await linkIncident(ctx, emergencyId, incidentId))
-      await addHistoryEntry(ctx, emergencyId, {
-        text: 'emergencies.log.incidentLinked',
-        link: `/incidents/${incidentId}`,
-      });
+    await linkFurtherIncident(ctx, emergencyId, incidentId);
   },
 
   async markRollCall(ctx, { emergencyId, personId, isAccounted }) {

@@ -63,6 +63,11 @@ test('a further report of the same event joins the emergency', async ({
   expect((await getView()).incidents).toMatchObject([{ isLinked: true }, { isLinked: true }]);
 });
 
+test('starting an emergency moves its incident to handling', async ({ company, getView }) => {
+  const { incidentId } = await getView();
+  expect((await company.guard.call(incidentRoutes.get, { incidentId })).state).toBe('handling');
+});
+
 test('drills are left out of the statistics', async ({ company: { supervisor, guard } }) => {
   for (const isDrill of [true, false])
     await startEmergency(supervisor, await raiseSos(guard), { isDrill });

@@ -1,14 +1,13 @@
-import { fieldStaff, hasRole } from '@watchround/core/roles';
 import { activeResponderStates } from '@watchround/core/routes/emergencies';
 import { plus, SECOND } from '@watchround/core/time';
 import type { Context } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
-import { invalid } from '../../platform/refusal';
 import { createAlertJobs, enqueueAlerts } from '../alarms/alerts';
 import { getEscalationSeconds } from '../alarms/ringing';
 import { addHistoryEntry } from '../history';
 import { notify, type Message } from '../inbox';
-import { activeMember, memberById } from '../members/directory';
+import { getDispatchableMember } from '../incidents/handling';
+import { memberById } from '../members/directory';
 import { releaseFromPatrol } from '../patrol/release';
 import { enqueuePush } from '../push';
 import { getEmergency, type EmergencyRow } from './queries';
@@ -47,13 +46,11 @@ async function scheduleRecall(ctx: Context, key: ResponderKey): Promise<void> {
 }
 
 async function repeatCall(ctx: Context, key: ResponderKey): Promise<void> {
-  if (
-    !(await selectResponder(ctx, key)
-      .where('recallAt', '<=', ctx.now)
-      .forUpdate()
-      .executeTakeFirst())
-  )
-    return;
+  const dueCall = await selectResponder(ctx, key)
+    .where('recallAt', '<=', ctx.now)
+    .forUpdate()
+    .executeTakeFirst();
+  if (!dueCall) return;
   const message = createCallMessage(ctx, await getEmergency(ctx, key.emergencyId));
   await enqueuePush(ctx, [key.memberId], {
     link: message.link,
@@ -87,9 +84,7 @@ export async function callResponder(
   emergency: EmergencyRow,
   memberId: string,
 ): Promise<void> {
-  const member = await activeMember(ctx, memberId);
-  if (!hasRole(member, fieldStaff) || !member.accountId)
-    throw invalid('memberId', 'emergencies.cannotRespond', { name: member.name });
+  const member = await getDispatchableMember(ctx, 'memberId', memberId);
   const key = { emergencyId: emergency.id, memberId };
   const call = { state: 'called', calledAt: ctx.now, answeredAt: null, arrivedAt: null } as const;
   const called = await ctx.db

@@ -9,7 +9,7 @@ import type { Handlers } from '../../platform/handlers';
 import { found } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
-import { claimMedia } from '../media/attachments';
+import { claimAttachments } from '../incidents/attachments';
 import { getChosenPlan, getEmergency, listOrders, listSteps, type EmergencyRow } from './queries';
 import { selectResponder, unassignSteps, updateResponder } from './responders';
 
@@ -115,18 +115,14 @@ export const emergencyResponseHandlers: Handlers<typeof emergencyResponseRoutes>
   async addNote(ctx, { id, emergencyId, at, note, serviceName, photoIds, clipIds }) {
     await assertParticipant(ctx, emergencyId);
     const text = serviceName ? 'emergencies.log.outsideCall' : 'emergencies.log.note';
-    if (
-      !(await addHistoryEntry(ctx, emergencyId, {
-        id,
-        text,
-        params: { name: serviceName },
-        note,
-        mediaIds: [...photoIds, ...clipIds],
-        at: correctedTime(ctx, at),
-      }))
-    )
-      return;
-    await claimMedia(ctx, 'photo', photoIds);
-    await claimMedia(ctx, 'voice', clipIds);
+    const isNew = await addHistoryEntry(ctx, emergencyId, {
+      id,
+      text,
+      params: { name: serviceName },
+      note,
+      mediaIds: [...photoIds, ...clipIds],
+      at: correctedTime(ctx, at),
+    });
+    if (isNew) await claimAttachments(ctx, { photoIds, clipIds });
   },
 };

@@ -6,7 +6,7 @@ import { takeTurn } from '../../platform/database';
 import { found } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
-import { acknowledgeIncident } from '../incidents/handling';
+import { startHandling } from '../incidents/handling';
 import { getIncident } from '../incidents/queries';
 import { supervisorIds } from '../members/directory';
 import { getPlan } from './plans';
@@ -37,13 +37,13 @@ export async function applyPlan(
   });
 }
 
-/** Also acknowledges the incident. Returns false if it was already linked. */
-export async function linkIncident(
+/** Also starts the incident's handling. Returns false if it was already linked. */
+async function linkIncident(
   ctx: MemberContext,
   emergencyId: string,
   incidentId: string,
 ): Promise<boolean> {
-  await acknowledgeIncident(ctx, incidentId);
+  await startHandling(ctx, incidentId);
   const link = await ctx.db
     .insertInto('emergencyIncidents')
     .values({ emergencyId, incidentId })
@@ -57,6 +57,18 @@ export async function linkIncident(
     });
   ctx.live.changed('incidents');
   return link !== undefined;
+}
+
+export async function linkFurtherIncident(
+  ctx: MemberContext,
+  emergencyId: string,
+  incidentId: string,
+): Promise<void> {
+  if (await linkIncident(ctx, emergencyId, incidentId))
+    await addHistoryEntry(ctx, emergencyId, {
+      text: 'emergencies.log.incidentLinked',
+      link: `/incidents/${incidentId}`,
+    });
 }
 
 type StartInput = Parsed<typeof emergencyRoutes.start>;
@@ -103,12 +115,11 @@ export async function startEmergency(
       ),
     )
     .executeTakeFirst();
-  const emergency = active ?? (await createEmergency(ctx, input));
-  if ((await linkIncident(ctx, emergency.id, incident.id)) && active) {
-    await addHistoryEntry(ctx, emergency.id, {
-      text: 'emergencies.log.incidentLinked',
-      link: `/incidents/${incident.id}`,
-    });
+  if (active) {
+    await linkFurtherIncident(ctx, active.id, incident.id);
+    return active;
   }
+  const emergency = await createEmergency(ctx, input);
+  await linkIncident(ctx, emergency.id, incident.id);
   return emergency;
 }

@@ -1,11 +1,11 @@
 import type { incidentRoutes } from '@watchround/core/routes/incidents';
-import { correctedTime, oversees, type MemberContext } from '../../platform/context';
+import { correctedTime, oversees } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { raiseAlarm } from '../alarms/ringing';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
-import { claimMedia } from '../media/attachments';
 import { supervisorIds } from '../members/directory';
+import { claimAttachments } from './attachments';
 import { getCategoryByKey, getReportableCategory } from './categories';
 import { exportIncidentsCsv } from './csvExport';
 import {
@@ -24,15 +24,6 @@ import {
   listIncidents,
 } from './queries';
 
-async function claimAttachments(
-  ctx: MemberContext,
-  photoIds: string[],
-  clipIds: string[],
-): Promise<void> {
-  await claimMedia(ctx, 'photo', photoIds);
-  await claimMedia(ctx, 'voice', clipIds);
-}
-
 export const incidentHandlers: Handlers<typeof incidentRoutes> = {
   list: listIncidents,
   getStatistics: getIncidentStatistics,
@@ -47,7 +38,7 @@ export const incidentHandlers: Handlers<typeof incidentRoutes> = {
 
   async report(ctx, { photoIds, clipIds, categoryId, occurredAt, ...report }) {
     if (await isIncidentStored(ctx, report.id)) return;
-    await claimAttachments(ctx, photoIds, clipIds);
+    await claimAttachments(ctx, { photoIds, clipIds });
     const at = correctedTime(ctx, report.at);
     await insertIncident(ctx, {
       ...report,
@@ -77,7 +68,7 @@ export const incidentHandlers: Handlers<typeof incidentRoutes> = {
       at: correctedTime(ctx, at),
     });
     if (!isNew) return;
-    await claimAttachments(ctx, photoIds, clipIds);
+    await claimAttachments(ctx, { photoIds, clipIds });
     ctx.live.involve(...participantIds);
     if (oversees(ctx)) return;
     await notify(ctx, await supervisorIds(ctx), {

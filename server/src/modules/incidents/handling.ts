@@ -9,7 +9,7 @@ import { conflict, invalid } from '../../platform/refusal';
 import { acknowledgeAlarm } from '../alarms/ringing';
 import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { notify } from '../inbox';
-import { memberById } from '../members/directory';
+import { activeMember } from '../members/directory';
 import { createTask } from '../tasks';
 import { guardsOnDuty } from '../tracks/duty';
 import { getIncident, getVisibleIncident } from './queries';
@@ -95,6 +95,12 @@ async function setState(
   await notifyReporter(ctx, incident, state);
 }
 
+/** Moves an open incident to handling, which also acknowledges it. No effect in another state. */
+export async function startHandling(ctx: MemberContext, id: string): Promise<void> {
+  const incident = await lockIncident(ctx, id);
+  if (incident.state === 'open') await setState(ctx, incident, 'handling');
+}
+
 export async function moveIncident(
   ctx: MemberContext,
   { incidentId, from, to, note }: Parsed<typeof incidentRoutes.move>,
@@ -106,14 +112,20 @@ export async function moveIncident(
   await setState(ctx, incident, to, note);
 }
 
+/** Throws a refusal for `field` unless the member can receive and open a call to a scene. */
+export async function getDispatchableMember(ctx: Context, field: string, memberId: string) {
+  const member = await activeMember(ctx, memberId);
+  if (!hasRole(member, fieldStaff) || !member.accountId)
+    throw invalid(field, 'emergencies.cannotRespond', { name: member.name });
+  return member;
+}
+
 export async function assignIncidentTask(
   ctx: MemberContext,
   { incidentId, ...task }: Parsed<typeof incidentRoutes.assignTask>,
 ): Promise<{ id: string }> {
-  const incident = await lockIncident(ctx, incidentId);
-  if (!hasRole(await memberById(ctx, task.assigneeId), fieldStaff))
-    throw invalid('assigneeId', 'incidents.notFieldStaff');
-  if (incident.state === 'open') await setState(ctx, incident, 'handling');
+  await getDispatchableMember(ctx, 'assigneeId', task.assigneeId);
+  await startHandling(ctx, incidentId);
   return createTask(ctx, { ...task, sourceId: incidentId, sourceLink: `/incidents/${incidentId}` });
 }
 

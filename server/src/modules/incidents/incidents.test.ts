@@ -1,4 +1,5 @@
 import { incidentRoutes } from '@watchround/core/routes/incidents';
+import { staffRoutes } from '@watchround/core/routes/staff';
 import { moved } from '@watchround/core/rules/geo';
 import { DAY, MINUTE } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
@@ -123,6 +124,21 @@ test('a task gives its assignee access to the incident', async ({
     state: 'handling',
     tasks: [{ state: 'todo' }],
   });
+});
+
+test('a task on an incident is refused for someone who has not signed in', async ({
+  company: { admin },
+  incidentId,
+}) => {
+  const { id: assigneeId } = await admin.call(staffRoutes.create, {
+    name: 'Nia New',
+    role: 'guard',
+    hiredOn: '2027-02-01',
+  });
+  const task = { incidentId, assigneeId, title: 'Search the yard', dueAt: START_TIME };
+  await expect(admin.call(incidentRoutes.assignTask, task)).rejects.toThrow(
+    'emergencies.cannotRespond',
+  );
 });
 
 test('staff on duty are listed nearest first, and those without a fix last', async ({

@@ -59,11 +59,31 @@ async function announceIncident(
   if (reporterId) ctx.live.involve(reporterId);
 }
 
+const findRunAt = ({ db }: Context, memberId: string, at: string) =>
+  db
+    .selectFrom('dutySpans')
+    .innerJoin('runs', 'runs.id', 'dutySpans.id')
+    .select(['runs.id as runId', 'postId'])
+    .where('dutySpans.memberId', '=', memberId)
+    .where('startsAt', '<=', at)
+    .where('endsAt', '>', at)
+    .orderBy('startsAt', 'desc')
+    .executeTakeFirst();
+
+/** Where the reporter was working. A run comes first, because it needs no shift or clock-in. */
+async function findReporterDuty(
+  ctx: Context,
+  { reporterId, at }: IncidentOrigin,
+): Promise<{ postId: string | null; runId?: string }> {
+  if (!reporterId) return { postId: null };
+  return (await findRunAt(ctx, reporterId, at)) ?? { postId: await postIdAt(ctx, reporterId, at) };
+}
+
 /** Call only after `isIncidentStored` has returned false. */
 export async function insertIncident(ctx: Context, incident: IncidentInsert): Promise<void> {
   const { at, category, ...columns } = incident;
-  const postId =
-    incident.postId ?? (incident.reporterId && (await postIdAt(ctx, incident.reporterId, at)));
+  const duty = await findReporterDuty(ctx, incident);
+  const postId = incident.postId ?? duty.postId;
   const location = incident.position ?? (postId ? await postById(ctx, postId) : null);
   await takeTurn(ctx.db, `incident numbers of ${ctx.company.id}`);
   await ctx.db
@@ -74,6 +94,7 @@ export async function insertIncident(ctx: Context, incident: IncidentInsert): Pr
       categoryId: category.id,
       categoryName: category.name,
       postId,
+      runId: incident.runId ?? duty.runId,
       place: location && { lat: location.lat, lng: location.lng },
       occurredAt: incident.occurredAt ?? at,
       reportedAt: at,

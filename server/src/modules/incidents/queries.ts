@@ -43,11 +43,16 @@ export async function getVisibleIncident(ctx: MemberContext, id: string) {
   return { ...incident, tasks, participantIds };
 }
 
+const getRunReference = ({ db }: Context, runId: string) =>
+  found(db.selectFrom('runs').select(['id', 'routeName']).where('id', '=', runId));
+
 export async function getIncidentRecord(ctx: MemberContext, id: string): Promise<IncidentRecord> {
   const incident = await getVisibleIncident(ctx, id);
   const canSeeLinked = oversees(ctx);
+  const canSeeRun = canSeeLinked || incident.reporterId === ctx.me.id;
   return {
     ...incident,
+    run: canSeeRun && incident.runId ? await getRunReference(ctx, incident.runId) : null,
     original:
       canSeeLinked && incident.originalId ? await getIncident(ctx, incident.originalId) : null,
     duplicates: canSeeLinked
@@ -86,7 +91,7 @@ async function buildFilterCondition(
 ): Promise<Expression<SqlBool>> {
   const { timeZone } = ctx.company;
   const conditions: Expression<unknown>[] = [sql`true`];
-  for (const column of ['state', 'severity', 'categoryId', 'postId'] as const)
+  for (const column of ['state', 'severity', 'categoryId', 'postId', 'runId'] as const)
     if (filter[column]) conditions.push(sql`${sql.ref(column)} = ${filter[column]}`);
   if (filter.from) conditions.push(sql`reported_at >= ${dayBounds(filter.from, timeZone).from}`);
   if (filter.to) conditions.push(sql`reported_at < ${dayBounds(filter.to, timeZone).to}`);

@@ -41,6 +41,7 @@ async function listAttendance(
   const rows = await records(ctx)
     .where('attendance.postId', '=', postId)
     .where('attendance.day', '=', day)
+    .where('review', 'is distinct from', 'rejected')
     .execute();
   const corrections = await listApprovedCorrections(ctx, { from, to });
   const clockIns = rows.filter(({ type }) => type === 'in');

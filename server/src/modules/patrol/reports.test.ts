@@ -1,3 +1,4 @@
+import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { patrolReportRoutes } from '@watchround/core/routes/patrolReports';
 import { runRoutes } from '@watchround/core/routes/runs';
 import { HOUR, plus } from '@watchround/core/time';
@@ -23,6 +24,12 @@ async function recordMorning(server, company) {
   await guard.call(runRoutes.end, { runId, at: server.getTime(), reason: 'Yard flooded' });
   await server.advanceTime(7 * HOUR);
   return runId;
+}
+
+async function getClientReportText({ supervisor, post }, language = 'en') {
+  const input = { postId: post.id, day: MONDAY, language };
+  const { rawPayload } = await supervisor.send(patrolReportRoutes.exportClientReport, input);
+  return extractPdfText(rawPayload);
 }
 
 test.for([
@@ -86,17 +93,12 @@ test.skipIf(isProgramMissing('pdftotext')).for([
 ])(
   'the client report in %s has attendance, rounds, exceptions and incidents',
   async ([language, expectedTexts], { server, company }) => {
-    const { secondGuard, supervisor, post } = company;
+    const { secondGuard, post } = company;
     await createShift(company);
     await submitClocking(secondGuard, 'in', post);
     await reportIncident(secondGuard, { category: 'fire' });
     await recordMorning(server, company);
-    const { rawPayload } = await supervisor.send(patrolReportRoutes.exportClientReport, {
-      postId: post.id,
-      day: MONDAY,
-      language,
-    });
-    const pdfText = extractPdfText(rawPayload);
+    const pdfText = await getClientReportText(company, language);
     for (const expectedText of expectedTexts) expect(pdfText).toContain(expectedText);
   },
 );
@@ -114,12 +116,21 @@ test.skipIf(isProgramMissing('pdftotext'))(
     await submitClocking(guard, 'in', post);
     await server.advanceTime(13 * HOUR);
     await decideRequest(supervisor, await submitRequest(guard, correction));
-    const { rawPayload } = await supervisor.send(patrolReportRoutes.exportClientReport, {
-      postId: post.id,
-      day: MONDAY,
-      language: 'en',
+    const pdfText = await getClientReportText(company);
+    expect(pdfText).toContain('1 Feb 16:00');
+    expect(pdfText).not.toContain('No clock-out');
+  },
+);
+
+test.skipIf(isProgramMissing('pdftotext'))(
+  'the client report omits a rejected clock-in',
+  async ({ company }) => {
+    const attendanceId = await submitClocking(company.guard, 'in', company.post);
+    await company.supervisor.call(attendanceRoutes.review, {
+      attendanceId,
+      decision: 'rejected',
+      reason: 'Was not there',
     });
-    expect(extractPdfText(rawPayload)).toContain('1 Feb 16:00');
-    expect(extractPdfText(rawPayload)).not.toContain('No clock-out');
+    expect(await getClientReportText(company)).not.toContain('Gia Guard');
   },
 );

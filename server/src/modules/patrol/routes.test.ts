@@ -1,4 +1,5 @@
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
+import { postRoutes } from '@watchround/core/routes/posts';
 import { expect } from 'vitest';
 import { listPrintedCodes, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
 import { createPatrolRoute, startPatrol } from '../../../../test/support/patrolFixtures';
@@ -43,3 +44,17 @@ test.skipIf(isProgramMissing('pdftotext'))(
     expect(extractPdfText(rawPayload)).toMatch(/1\. Door.*2\. 东门/s);
   },
 );
+
+test("a post's routes exclude those of other posts", async ({ company }) => {
+  const { supervisor, post } = company;
+  const { routeId } = await createPatrolRoute(company);
+  const otherPost = await supervisor.call(postRoutes.create, {
+    name: 'Dock',
+    place: post,
+    radiusM: 50,
+  });
+  await createPatrolRoute({ ...company, post: { ...post, ...otherPost } });
+  expect((await supervisor.call(patrolRouteRoutes.list, { postId: post.id })).items).toMatchObject([
+    { id: routeId },
+  ]);
+});

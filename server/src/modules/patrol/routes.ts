@@ -20,7 +20,7 @@ interface Version {
   version: number;
 }
 
-export const checkpointsOf = ({ db }: Context, { routeId, version }: Version) =>
+export const listCheckpoints = ({ db }: Context, { routeId, version }: Version) =>
   db
     .selectFrom('checkpoints')
     .selectAll()
@@ -29,14 +29,14 @@ export const checkpointsOf = ({ db }: Context, { routeId, version }: Version) =>
     .orderBy('seq')
     .execute();
 
-const routes = ({ db }: Context) =>
+const selectRoutes = ({ db }: Context) =>
   db
     .selectFrom('routes')
     .innerJoin('posts', 'posts.id', 'postId')
     .selectAll('routes')
     .select('posts.name as postName');
 
-async function withCheckpoints<R extends { id: string }>({ db }: Context, rows: R[]) {
+async function attachCheckpoints<R extends { id: string }>({ db }: Context, rows: R[]) {
   const byRoute = new Map(
     rows.map((route) => [route.id, { ...route, checkpoints: [] as Checkpoint[] }]),
   );
@@ -54,8 +54,8 @@ async function withCheckpoints<R extends { id: string }>({ db }: Context, rows: 
 }
 
 export async function getRoute(ctx: Context, routeId: string) {
-  const route = await found(routes(ctx).where('routes.id', '=', routeId));
-  return { ...route, checkpoints: await checkpointsOf(ctx, { routeId, version: route.version }) };
+  const route = await found(selectRoutes(ctx).where('routes.id', '=', routeId));
+  return { ...route, checkpoints: await listCheckpoints(ctx, { routeId, version: route.version }) };
 }
 
 type Drafts = Parsed<typeof patrolRouteRoutes.create>['checkpoints'];
@@ -69,7 +69,7 @@ async function saveVersion(
   drafts: Drafts,
   replacedId?: string,
 ): Promise<void> {
-  const before = await checkpointsOf(ctx, { ...next, version: next.version - 1 });
+  const before = await listCheckpoints(ctx, { ...next, version: next.version - 1 });
   const unused = new Map(before.map((point) => [point.id, point]));
   const rows = drafts.map((draft, index) => {
     const previous = unused.get(draft.id ?? '');
@@ -108,17 +108,18 @@ async function incrementVersion(
 
 export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
   async list(ctx, input) {
-    const matching = routes(ctx).where(contains(['routes.name', 'posts.name'], input.search));
+    let matching = selectRoutes(ctx).where(contains(['routes.name', 'posts.name'], input.search));
+    if (input.postId) matching = matching.where('postId', '=', input.postId);
     const { items, next } = await page(matching, ['routes.name', 'asc'], input);
-    return { items: await withCheckpoints(ctx, items), next };
+    return { items: await attachCheckpoints(ctx, items), next };
   },
 
   async mine(ctx) {
     const postIds = (await comingShiftsOf(ctx, ctx.me.id)).map((shift) => shift.postId);
     if (postIds.length === 0) return [];
-    return withCheckpoints(
+    return attachCheckpoints(
       ctx,
-      await routes(ctx).where('postId', 'in', postIds).orderBy('routes.name').execute(),
+      await selectRoutes(ctx).where('postId', 'in', postIds).orderBy('routes.name').execute(),
     );
   },
 
@@ -156,7 +157,7 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
 
   async replaceCode(ctx, { routeId, checkpointId }) {
     const next = await incrementVersion(ctx, routeId);
-    const checkpoints = await checkpointsOf(ctx, { routeId, version: next.version - 1 });
+    const checkpoints = await listCheckpoints(ctx, { routeId, version: next.version - 1 });
     const checkpoint = checkpoints.find(({ id }) => id === checkpointId);
     if (!checkpoint) throw notFound();
     await saveVersion(ctx, next, checkpoints, checkpointId);

@@ -7,7 +7,7 @@ import { page } from '../../platform/paging';
 import { found, notFound } from '../../platform/refusal';
 import { attachmentsOf } from '../media/attachments';
 import { trackOf } from '../tracks/duty';
-import { checkpointsOf } from './routes';
+import { listCheckpoints } from './routes';
 
 export const selectRuns = ({ db }: Context) =>
   db
@@ -33,7 +33,7 @@ export async function loadRunEvidence(ctx: Context, run: RunRow) {
   const { db } = ctx;
   const scans = await db.selectFrom('scans').selectAll().where('runId', '=', run.id).execute();
   const evaluation = evaluateRun(
-    { ...run, scans, checkpoints: await checkpointsOf(ctx, run) },
+    { ...run, scans, checkpoints: await listCheckpoints(ctx, run) },
     ctx.now,
   );
   const until = evaluation.endedAt ?? getRunDeadline(run.startedAt);

@@ -12,7 +12,7 @@ import { shiftsOf } from '../shifts';
 import { beginDuty } from '../tracks/duty';
 import { reconcileRun, runDeadlineJob } from './reconcile';
 import { findStartableRound, satisfyRound } from './rounds';
-import { checkpointsOf, getRoute } from './routes';
+import { listCheckpoints, getRoute } from './routes';
 import { getRunRecord, listRuns, lockOwnRun, lockRun } from './runQueries';
 import { recordCodeScan, recordFaceScan } from './scans';
 
@@ -38,7 +38,7 @@ export const runHandlers: Handlers<typeof runRoutes> = {
   get: (ctx, { runId }) => getRunRecord(ctx, runId),
 
   async start(ctx, { at, ...run }) {
-    const pointCount = (await checkpointsOf(ctx, run)).length;
+    const pointCount = (await listCheckpoints(ctx, run)).length;
     if (pointCount === 0) throw notFound();
     const route = await getRoute(ctx, run.routeId);
     const startedAt = correctedTime(ctx, at);

@@ -18,7 +18,7 @@ import { insertIncident, isIncidentStored } from '../incidents/open';
 import { claimMedia, whenStored } from '../media/attachments';
 import { memberById } from '../members/directory';
 import { reconcileRun } from './reconcile';
-import { checkpointsOf } from './routes';
+import { listCheckpoints } from './routes';
 import { lockOwnRun, type RunRow } from './runQueries';
 
 type NewScan = Omit<Scan, 'checkpointId'> & {
@@ -126,7 +126,7 @@ export async function recordCodeScan(
   { code, ...details }: Parsed<typeof runRoutes.scan>,
 ): Promise<ScanVerdict> {
   const run = await lockOwnRun(ctx, details.runId);
-  const checkpoint = findCheckpointByCode(await checkpointsOf(ctx, run), code);
+  const checkpoint = findCheckpointByCode(await listCheckpoints(ctx, run), code);
   return recordScan(ctx, run, checkpoint, { ...details, method: 'qr', face: null, selfieId: null });
 }
 
@@ -145,7 +145,7 @@ export async function recordFaceScan(
   { checkpointId, selfieId, ...details }: Parsed<typeof runRoutes.checkFace>,
 ): Promise<ScanVerdict> {
   const run = await lockOwnRun(ctx, details.runId);
-  const checkpoint = (await checkpointsOf(ctx, run)).find(({ id }) => id === checkpointId);
+  const checkpoint = (await listCheckpoints(ctx, run)).find(({ id }) => id === checkpointId);
   return recordScan(ctx, run, checkpoint, {
     ...details,
     method: 'face',
