@@ -93,7 +93,11 @@ test('a post leads to a new route at that post', async () => {
 
 test("the gate opens at the post of the operator's shift", async () => {
   const duty = createExampleOutput(attendanceRoutes.mine);
-  const shift = { ...duty.shifts[0], endsAt: toInstant(Date.now() + HOUR) };
+  const shift = {
+    ...duty.shifts[0],
+    startsAt: toInstant(Date.now()),
+    endsAt: toInstant(Date.now() + HOUR),
+  };
   const [post] = createExampleOutput(postRoutes.list);
   const { server } = await renderApp('/gate', {
     role: 'gate',

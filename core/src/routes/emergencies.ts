@@ -34,6 +34,7 @@ export const emergencySummary = z.object({
   id,
   /** The category's name, or its text key if it is built in. */
   category: phrase.text,
+  postId: id.nullable(),
   postName: z.string().nullable(),
   location: place.nullable(),
   level: emergencyLevel,
@@ -84,7 +85,6 @@ export type RollCallEntry = z.infer<typeof rollCallEntry>;
 
 const emergency = emergencySummary.extend({
   incidentId: id,
-  postId: id.nullable(),
   successorId: id.nullable(),
   successorName: z.string().nullable(),
   plan: chosenPlan.nullable(),

@@ -1,14 +1,13 @@
 import { dispatchRoutes } from '@watchround/core/routes/dispatch';
-import { useState } from 'react';
 import { TrackReplay } from '@/components/patrol/TrackReplay';
 import { DayStepper } from '@/components/ui/DayStepper';
 import { FullScreenDialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { ScrollPage } from '@/components/ui/Screen';
-import { useToday } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { useDutyDay } from './useDutyDay';
 
 export interface TrackedMember {
   id: string;
@@ -17,7 +16,7 @@ export interface TrackedMember {
 
 export function TrackDialog({ member, onClose }: { member: TrackedMember; onClose(): void }) {
   const t = useText();
-  const [day, setDay] = useState(useToday());
+  const [day, setDay] = useDutyDay();
   return (
     <FullScreenDialog title={member.name} onClose={onClose}>
       <ScrollPage wide>
@@ -25,7 +24,7 @@ export function TrackDialog({ member, onClose }: { member: TrackedMember; onClos
         <QueryView query={useRead(dispatchRoutes.getTrack, { memberId: member.id, day })}>
           {(track) =>
             track.length > 0 ? (
-              <TrackReplay key={day} points={[]} track={track} />
+              <TrackReplay key={day} track={track} mapHeight={460} />
             ) : (
               <EmptyState
                 icon="location-off"

@@ -3,6 +3,7 @@ import { AlertAttemptsCard } from '@/components/alarms/AlertAttemptsCard';
 import { createGuardMarkers } from '@/components/dispatch/guardMarkers';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
+import { usePostFences } from '@/components/posts/usePostFences';
 import { Button } from '@/components/ui/Button';
 import { Column, Grid } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -26,11 +27,12 @@ import { RespondersCard } from './RespondersCard';
 import { RollCallCard } from './RollCallCard';
 import { StepsCard } from './StepsCard';
 
-function CommandMap({ emergency: { id, location, responders } }: { emergency: Emergency }) {
+function CommandMap({ emergency: { id, postId, location, responders } }: { emergency: Emergency }) {
   const now = useNow();
+  const fences = usePostFences(postId);
   const markers = createGuardMarkers(useLivePositions(responders) ?? [], now);
   if (location) markers.push({ id, location, kind: 'alert', symbol: '!' });
-  return markers.length > 0 && <MapView height={300} markers={markers} />;
+  return markers.length > 0 && <MapView height={300} fences={fences} markers={markers} />;
 }
 
 function CommandPanels({ emergency }: { emergency: Emergency }) {

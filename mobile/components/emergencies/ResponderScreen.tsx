@@ -2,6 +2,7 @@ import type { Assignment } from '@watchround/core/routes/emergencyResponse';
 import { MapView } from '@/components/map/MapView';
 import type { MapMarker } from '@/components/map/shapes';
 import { PlanResources } from '@/components/plans/PlanResources';
+import { usePostFences } from '@/components/posts/usePostFences';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -81,7 +82,8 @@ export function LatestOrderCard({
 function AssignmentDetails({ assignment }: { assignment: Assignment }) {
   const t = useText();
   const fix = useLatestFix();
-  const { id, location, postName, steps, plan } = assignment;
+  const { id, location, steps, plan } = assignment;
+  const fences = usePostFences(assignment.postId);
   const ownMarkers: MapMarker[] = fix ? [{ id: 'self', kind: 'self', location: fix }] : [];
   return (
     <>
@@ -97,10 +99,8 @@ function AssignmentDetails({ assignment }: { assignment: Assignment }) {
       {location && (
         <MapView
           height={240}
-          markers={[
-            { id, kind: 'alert', symbol: '!', location, label: postName ?? undefined },
-            ...ownMarkers,
-          ]}
+          fences={fences}
+          markers={[{ id, kind: 'alert', symbol: '!', location }, ...ownMarkers]}
         />
       )}
       {plan && (

@@ -4,22 +4,15 @@ import {
   type IncidentRecord,
 } from '@watchround/core/routes/incidents';
 import { getIncidentTitle } from '@watchround/core/rules/incident';
-import { useState } from 'react';
 import { ReasonButton } from '@/components/forms/ReasonDialog';
 import { OpenIssueButton } from '@/components/issues/OpenIssueButton';
 import { Button } from '@/components/ui/Button';
-import { FullScreenDialog } from '@/components/ui/Dialog';
 import { Grid } from '@/components/ui/Layout';
-import { List } from '@/components/ui/List';
-import { SearchInput } from '@/components/ui/SearchInput';
-import { useAction } from '@/lib/hooks/useAction';
 import { useDialog } from '@/lib/hooks/useDialog';
-import { usePages } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 import { AssignTaskButton } from './AssignTaskButton';
-import { IncidentCard } from './IncidentCard';
+import { OriginalPickerDialog } from './OriginalPickerDialog';
 
 function useMoveIncident({
   id,
@@ -73,33 +66,6 @@ export function NextStepButton({ incident }: { incident: Incident }) {
       label={t('incidents.moveTo.open')}
       onSubmit={(reason) => moveIncident('open', reason)}
     />
-  );
-}
-
-function OriginalPickerDialog({ incidentId, onClose }: { incidentId: string; onClose(): void }) {
-  const t = useText();
-  const [search, setSearch] = useState('');
-  const query = usePages(incidentRoutes.list, { search });
-  const candidates = query.data?.filter(({ id, originalId }) => id !== incidentId && !originalId);
-  const linkDuplicate = useWrite(incidentRoutes.linkDuplicate, 'common.saved');
-  const { runAction: confirmLink } = useAction(async (original: Incident) => {
-    const title = t('incidents.linkDuplicate');
-    const text = t('incidents.linkDuplicateText', { title: getIncidentTitle(t, original) });
-    if (!(await ask({ title, text, yes: title }))) return;
-    await linkDuplicate({ incidentId, originalId: original.id });
-    onClose();
-  });
-  return (
-    <FullScreenDialog title={t('incidents.originalQuestion')} onClose={onClose}>
-      <List
-        query={{ ...query, data: candidates }}
-        header={<SearchInput label={t('incidents.search')} onSearch={setSearch} />}
-        empty={{ icon: 'search-off', title: t('incidents.empty') }}
-        renderItem={(original) => (
-          <IncidentCard incident={original} onPress={() => confirmLink(original)} />
-        )}
-      />
-    </FullScreenDialog>
   );
 }
 

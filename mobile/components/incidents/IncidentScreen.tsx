@@ -7,6 +7,7 @@ import { HistoryCard } from '@/components/history/HistoryCard';
 import { MapView } from '@/components/map/MapView';
 import { AttachmentList } from '@/components/media/AttachmentList';
 import { PdfLanguageButtons } from '@/components/media/PdfLanguageButtons';
+import { usePostFences } from '@/components/posts/usePostFences';
 import { PendingItems } from '@/components/sync/OutboxItemCard';
 import { TaskSection } from '@/components/tasks/TaskSection';
 import { Card } from '@/components/ui/Card';
@@ -28,12 +29,14 @@ function IncidentFacts({ incident }: { incident: IncidentRecord }) {
   const t = useText();
   const formats = useFormats();
   const { place, position, receivedAt } = incident;
+  const fences = usePostFences(incident.postId);
   const formatElapsed = (at: string | null) => at && formats.duration(between(receivedAt, at));
   return (
     <Card>
       {place && (
         <MapView
           height={240}
+          fences={fences}
           markers={[{ id: 'incident', kind: 'alert', symbol: '!', location: place }]}
         />
       )}

@@ -10,10 +10,19 @@ interface Props {
   track?: TrackPoint[];
   position?: Place | null;
   fence?: MapFence;
+  height?: number;
   onPress?(location: Place): void;
 }
 
-export function RouteMap({ points, nextIndex, track = [], position, fence, onPress }: Props) {
+export function RouteMap({
+  points,
+  nextIndex,
+  track = [],
+  position,
+  fence,
+  height = 260,
+  onPress,
+}: Props) {
   const markers = points.map((point, index): MapMarker => ({
     id: String(index),
     location: point,
@@ -28,7 +37,7 @@ export function RouteMap({ points, nextIndex, track = [], position, fence, onPre
     <MapView
       fences={fences}
       onPress={onPress}
-      height={260}
+      height={height}
       markers={markers}
       fitLocations={[...points, ...track, ...listShapeLocations({ fences })]}
       paths={[

@@ -35,7 +35,15 @@ function GapRows({ track }: { track: TrackPoint[] }) {
 }
 
 /** The run's map. Replay steps through `track`, and shows each point as it stood at that time. */
-export function TrackReplay({ points, track }: { points: EvaluatedPoint[]; track: TrackPoint[] }) {
+export function TrackReplay({
+  points = [],
+  track,
+  mapHeight,
+}: {
+  points?: EvaluatedPoint[];
+  track: TrackPoint[];
+  mapHeight?: number;
+}) {
   const t = useText();
   const formats = useFormats();
   // A null `index` shows the whole run.
@@ -63,12 +71,18 @@ export function TrackReplay({ points, track }: { points: EvaluatedPoint[]; track
   );
   return (
     <>
-      <RouteMap points={shownPoints} track={track} position={position} />
-      {track.length > 1 && (
+      <RouteMap
+        points={shownPoints}
+        track={track}
+        position={track[shownIndex]}
+        height={mapHeight}
+      />
+      {track.length > 0 && (
         <Row>
           <Button
             icon={isPlaying ? 'pause' : 'play-arrow'}
             label={t(isPlaying ? 'patrol.pause' : 'patrol.replay')}
+            disabled={lastIndex === 0}
             onPress={() => setPlayback({ index: index ?? 0, isPlaying: !isPlaying })}
           />
           <IconButton
@@ -78,7 +92,7 @@ export function TrackReplay({ points, track }: { points: EvaluatedPoint[]; track
             onPress={() => setPlayback({ index: shownIndex - 1, isPlaying: false })}
           />
           <Text variant="strong" centered grow>
-            {formats.exactTime((position ?? track[lastIndex]!).at)}
+            {formats.exactTime(track[shownIndex]!.at)}
           </Text>
           <IconButton
             icon="chevron-right"

@@ -2,6 +2,7 @@ import { staffRoutes } from '@watchround/core/routes/staff';
 import { router } from 'expo-router';
 import { Card } from '@/components/ui/Card';
 import { BarChart, type Bar } from '@/components/ui/Charts';
+import { Grid } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { StatTile } from '@/components/ui/StatTile';

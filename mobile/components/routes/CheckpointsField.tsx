@@ -14,6 +14,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Caption, Text } from '@/components/ui/Text';
 import { services } from '@/lib/appServices';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { currentPosition } from '@/lib/services/position';
@@ -29,6 +30,7 @@ export function CheckpointsField({
   control: Control<RouteValues, unknown, z.output<typeof routeDetails>>;
 }) {
   const t = useText();
+  const isDesktop = useIsDesktop();
   const { fields, update, swap, remove } = useFieldArray({
     control,
     name: 'checkpoints',
@@ -56,7 +58,13 @@ export function CheckpointsField({
     <Card title={t('routes.checkpoints')}>
       {post && (
         <>
-          <RouteMap key={post.id} points={fields} fence={post} onPress={addAtLocation} />
+          <RouteMap
+            key={post.id}
+            points={fields}
+            fence={post}
+            height={isDesktop ? 420 : 320}
+            onPress={addAtLocation}
+          />
           <Caption>{t('routes.addHint')}</Caption>
         </>
       )}

@@ -4,12 +4,15 @@ import { router } from 'expo-router';
 import { RouteMap } from '@/components/patrol/RouteMap';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { StatusRow } from '@/components/ui/StatusRow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { useWrite } from '@/lib/hooks/useWrite';
 import { saveDownload } from '@/lib/services/downloads';
 import { CheckpointsCard } from './CheckpointsCard';
 import { SchedulesCard } from './SchedulesCard';
@@ -29,11 +32,12 @@ function PrintCodesButton({ route }: { route: PatrolRoute }) {
 
 export function RouteScreen({ routeId }: { routeId: string }) {
   const t = useText();
+  const retireRoute = useWrite(patrolRouteRoutes.retire);
   const query = useRead(patrolRouteRoutes.get, { routeId });
   return (
     <Screen
       title={t('routes.route')}
-      footer={query.data && <PrintCodesButton route={query.data} />}
+      footer={query.data?.isRetired === false && <PrintCodesButton route={query.data} />}
     >
       <QueryView query={query}>
         {(route) => (
@@ -41,11 +45,13 @@ export function RouteScreen({ routeId }: { routeId: string }) {
             <Card
               title={route.name}
               accessory={
-                <IconButton
-                  icon="edit"
-                  label={t('routes.edit')}
-                  onPress={() => router.push(`/routes/${routeId}/edit`)}
-                />
+                !route.isRetired && (
+                  <IconButton
+                    icon="edit"
+                    label={t('routes.edit')}
+                    onPress={() => router.push(`/routes/${routeId}/edit`)}
+                  />
+                )
               }
             >
               <RouteMap points={route.checkpoints} />
@@ -55,8 +61,20 @@ export function RouteScreen({ routeId }: { routeId: string }) {
                 onPress={() => router.push(`/posts/${route.postId}`)}
               />
             </Card>
-            <SchedulesCard route={route} />
-            <CheckpointsCard route={route} />
+            {route.isRetired ? (
+              <StatusRow icon="archive" text={t('routes.retired')} />
+            ) : (
+              <>
+                <SchedulesCard route={route} />
+                <CheckpointsCard route={route} />
+                <ConfirmButton
+                  icon="archive"
+                  label={t('routes.retireRoute')}
+                  question={{ text: t('routes.retireRouteText') }}
+                  onConfirm={() => retireRoute({ routeId })}
+                />
+              </>
+            )}
           </>
         )}
       </QueryView>

@@ -7,16 +7,13 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { ChipsField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormDialog } from '@/components/forms/FormDialog';
-import { MultiChipsField } from '@/components/forms/MultiChoiceField';
 import { NumberField } from '@/components/forms/TextField';
+import { weekdays, WeekdaysField } from '@/components/shifts/WeekdaysField';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
-
-/** Monday first. */
-export const weekdays = [1, 2, 3, 4, 5, 6, 0] as const;
 
 /** Holds the fields of both modes, so that switching the mode shows usable values. */
 const defaultValues = {
@@ -111,12 +108,7 @@ export function ScheduleDialog({
           />
         </>
       )}
-      <MultiChipsField
-        control={control}
-        name="weekdays"
-        label={t('rounds.weekdaysQuestion')}
-        options={weekdays.map((value) => ({ value, label: t(`rounds.weekday.${value}`) }))}
-      />
+      <WeekdaysField control={control} name="weekdays" />
       <NumberField
         control={control}
         name="graceMinutes"

@@ -6,6 +6,7 @@ import {
 } from '@watchround/core/routes/patrolRoutes';
 import type { Translate } from '@watchround/core/translate';
 import { useState } from 'react';
+import { weekdays } from '@/components/shifts/WeekdaysField';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,7 +15,7 @@ import { Caption, Text } from '@/components/ui/Text';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { ask } from '@/lib/stores/questionStore';
-import { ScheduleDialog, weekdays } from './ScheduleDialog';
+import { ScheduleDialog } from './ScheduleDialog';
 
 function describeTimes(t: Translate, schedule: Schedule): string {
   if (schedule.mode === 'times') return [...schedule.times].sort().join(', ');

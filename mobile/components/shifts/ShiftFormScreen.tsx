@@ -7,9 +7,7 @@ import { CheckboxField } from '@/components/forms/ChoiceField';
 import { DateTimeField } from '@/components/forms/DateTimeField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { MemberField } from '@/components/forms/MemberField';
-import { MultiChipsField } from '@/components/forms/MultiChoiceField';
 import { PostField } from '@/components/forms/PostField';
-import { weekdays } from '@/components/routes/ScheduleDialog';
 import { useDefaultPostId } from '@/lib/hooks/useDefaultPostId';
 import { useMe } from '@/lib/hooks/useMe';
 import { useToday } from '@/lib/hooks/useNow';
@@ -18,6 +16,7 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { shiftForm, type ShiftFormValues } from '@/lib/schemas/shiftForm';
 import { goBack } from '@/lib/utils/navigation';
+import { WeekdaysField } from './WeekdaysField';
 
 const DEFAULT_SERIES_DAYS = 28;
 
@@ -66,12 +65,7 @@ export function ShiftFormScreen(defaults: { day?: string; postId?: string }) {
       <CheckboxField control={control} name="isRepeating" label={t('roster.repeat')} />
       {isRepeating && (
         <>
-          <MultiChipsField
-            control={control}
-            name="weekdays"
-            label={t('rounds.weekdaysQuestion')}
-            options={weekdays.map((value) => ({ value, label: t(`rounds.weekday.${value}`) }))}
-          />
+          <WeekdaysField control={control} name="weekdays" />
           <DateTimeField control={control} name="lastDay" mode="date" label={t('roster.lastDay')} />
         </>
       )}

@@ -1,10 +1,13 @@
 import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { startEmergency } from '../../../dev/actions/emergency';
 import { openIssue } from '../../../dev/actions/issues';
 import { reportIncident } from '../../../dev/actions/patrol';
 import { test as serverTest } from '../../../test/support/serverTest';
+import { inCompany } from '../platform/context';
+import { addHistoryEntry } from './history';
 
 const test = serverTest.extend({
   incidentId: async ({ company }, provide) => provide(await reportIncident(company.guard)),
@@ -76,3 +79,14 @@ test('a supervisor gets the links between a duplicate and its original', async (
   expect(await listLinks(company.supervisor, incidentId)).toEqual([`/incidents/${duplicateId}`]);
   expect(await listLinks(company.supervisor, duplicateId)).toEqual([`/incidents/${incidentId}`]);
 });
+
+test.for(['inspections', 'meetings', 'feedback'])(
+  'a supervisor gets no link to %s that they cannot open',
+  async (section, { server, company: { supervisor }, incidentId }) => {
+    const entry = { text: 'incidents.step.note', link: `/${section}/${randomUUID()}` };
+    await inCompany(server.runtime, supervisor.companyId, (ctx) =>
+      addHistoryEntry(ctx, incidentId, entry),
+    );
+    expect(await listLinks(supervisor, incidentId)).toEqual([]);
+  },
+);

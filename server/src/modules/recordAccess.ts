@@ -30,23 +30,31 @@ export const isInspectionVisible: Visibility = (ctx) => {
     : sql`(${me.id} in (inspector_id, owner_id) or ${me.id} = any(guard_ids))`;
 };
 
+const isMeetingVisible: Visibility = ({ me }) =>
+  sql`exists (select from meeting_invitations where meeting_id = meetings.id and member_id = ${me.id})`;
+
+/** The subject of feedback sees it only as the company's sole reviewer. */
+export const isFeedbackVisible: Visibility = (ctx) =>
+  oversees(ctx)
+    ? sql`(member_id <> ${ctx.me.id} or reviewer_id = ${ctx.me.id})`
+    : sql`author_id = ${ctx.me.id}`;
+
 /** By the first segment of a link, which is also the table's name. */
-const visibilityByTable = new Map([
-  ['incidents', isIncidentVisible],
-  ['emergencies', isActiveResponder],
-  ['issues', isIssueVisible],
-  ['inspections', isInspectionVisible],
+const rulesByTable = new Map([
+  ['incidents', { isVisible: isIncidentVisible, limitsOverseers: false }],
+  ['emergencies', { isVisible: isActiveResponder, limitsOverseers: false }],
+  ['issues', { isVisible: isIssueVisible, limitsOverseers: false }],
+  ['inspections', { isVisible: isInspectionVisible, limitsOverseers: true }],
+  ['meetings', { isVisible: isMeetingVisible, limitsOverseers: true }],
+  ['feedback', { isVisible: isFeedbackVisible, limitsOverseers: true }],
 ]);
 
 /** Whether the caller may open a screen such as `/issues/<id>`. Unlisted kinds need an overseer. */
 export async function canOpenLink(ctx: MemberContext, link: string): Promise<boolean> {
   const [, table = '', recordId] = link.split('/');
-  if (oversees(ctx) && table !== 'inspections') return true;
-  const isVisible = visibilityByTable.get(table);
-  if (!isVisible || !id.safeParse(recordId).success) return false;
-  const { rows } =
-    await sql`select from ${sql.table(table)} where id = ${recordId} and ${isVisible(ctx)}`.execute(
-      ctx.db,
-    );
-  return rows.length > 0;
+  const rule = rulesByTable.get(table);
+  if (oversees(ctx) && !rule?.limitsOverseers) return true;
+  if (!rule || !id.safeParse(recordId).success) return false;
+  const query = sql`select from ${sql.table(table)} where id = ${recordId} and ${rule.isVisible(ctx)}`;
+  return (await query.execute(ctx.db)).rows.length > 0;
 }

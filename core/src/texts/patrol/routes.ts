@@ -48,6 +48,13 @@ export const routes = {
   ],
   requiresPhoto: ['Photo required', '必须拍照'],
   retire: ['Retire {{name}}', '停用{{name}}'],
+  retired: ['This route is retired', '该路线已停用'],
+  retiredAudit: ['Retired the route {{name}}', '停用了路线“{{name}}”'],
+  retireRoute: ['Retire route', '停用路线'],
+  retireRouteText: [
+    'Guards can no longer start it, and its coming rounds are cancelled. Past patrols are kept.',
+    '保安员将无法再巡逻该路线，后续轮次将被取消，已有巡逻记录会保留。',
+  ],
   route: ['Route', '路线'],
   search: ['Search all routes', '搜索全部路线'],
   title: ['Routes', '巡逻路线'],

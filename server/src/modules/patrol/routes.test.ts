@@ -1,10 +1,17 @@
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { postRoutes } from '@watchround/core/routes/posts';
+import { roundRoutes } from '@watchround/core/routes/rounds';
+import { runRoutes } from '@watchround/core/routes/runs';
 import { expect } from 'vitest';
 import { listPrintedCodes, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
-import { createPatrolRoute, startPatrol } from '../../../../test/support/patrolFixtures';
+import {
+  createPatrolRoute,
+  createScheduledRoute,
+  startPatrol,
+} from '../../../../test/support/patrolFixtures';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
 import { test } from '../../../../test/support/serverTest';
+import { createShift } from '../../../../test/support/testServer';
 
 test('a route is sent to the phone without its codes', async ({ company }) => {
   const { routeId, codes } = await createPatrolRoute(company);
@@ -57,4 +64,29 @@ test("a post's routes exclude those of other posts", async ({ company }) => {
   expect((await supervisor.call(patrolRouteRoutes.list, { postId: post.id })).items).toMatchObject([
     { id: routeId },
   ]);
+});
+
+test('a retired route is not offered to guards', async ({ company }) => {
+  const { guard, supervisor } = company;
+  await createShift(company);
+  await supervisor.call(patrolRouteRoutes.retire, {
+    routeId: (await createPatrolRoute(company)).routeId,
+  });
+  expect(await guard.call(patrolRouteRoutes.mine, {})).toEqual([]);
+  expect((await guard.call(patrolRouteRoutes.list, {})).items).toEqual([]);
+});
+
+test('retiring a route cancels its future rounds', async ({ company }) => {
+  const { routeId } = await createScheduledRoute(company);
+  await company.supervisor.call(patrolRouteRoutes.retire, { routeId });
+  expect((await company.supervisor.call(roundRoutes.list, { day: '2027-02-01' })).items).toEqual(
+    [],
+  );
+});
+
+test('a run that syncs after its route was retired is stored', async ({ company }) => {
+  const { routeId } = await createPatrolRoute(company);
+  await company.supervisor.call(patrolRouteRoutes.retire, { routeId });
+  const id = await startRun(company.guard, routeId);
+  expect((await company.guard.call(runRoutes.list, {})).items).toMatchObject([{ id }]);
 });

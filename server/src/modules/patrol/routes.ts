@@ -1,7 +1,7 @@
 import type { Parsed } from '@watchround/core/route';
 import type { Checkpoint, patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { acceptsMethod, hashCode } from '@watchround/core/rules/checkpoint';
-import { sql } from 'kysely';
+import { sql, type UpdateObject } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../platform/context';
 import { asJson, contains } from '../../platform/database';
@@ -9,6 +9,7 @@ import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, found, notFound } from '../../platform/refusal';
 import { randomCode } from '../../platform/secrets';
+import type { Tables } from '../../platform/tables';
 import { audit } from '../audit';
 import { postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
@@ -35,6 +36,8 @@ const selectRoutes = ({ db }: Context) =>
     .innerJoin('posts', 'posts.id', 'postId')
     .selectAll('routes')
     .select('posts.name as postName');
+
+const selectActiveRoutes = (ctx: Context) => selectRoutes(ctx).where('isRetired', '=', false);
 
 async function attachCheckpoints<R extends { id: string }>({ db }: Context, rows: R[]) {
   const byRoute = new Map(
@@ -91,24 +94,31 @@ async function saveVersion(
   ctx.live.involveEveryone();
 }
 
-async function incrementVersion(
+/** Locks the route. Throws 404 if it is retired. */
+async function updateRoute(
   ctx: Context,
   routeId: string,
-  changes: { name?: string; postId?: string } = {},
+  changes: UpdateObject<Tables, 'routes'>,
 ): Promise<Version> {
   await lockRoute(ctx, routeId);
+  ctx.live.involveEveryone();
   return found(
     ctx.db
       .updateTable('routes')
-      .set({ ...changes, version: sql`version + 1` })
+      .set(changes)
       .where('id', '=', routeId)
+      .where('isRetired', '=', false)
       .returning(['id as routeId', 'version']),
   );
 }
 
+const nextVersion = sql<number>`version + 1`;
+
 export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
   async list(ctx, input) {
-    let matching = selectRoutes(ctx).where(contains(['routes.name', 'posts.name'], input.search));
+    let matching = selectActiveRoutes(ctx).where(
+      contains(['routes.name', 'posts.name'], input.search),
+    );
     if (input.postId) matching = matching.where('postId', '=', input.postId);
     const { items, next } = await page(matching, ['routes.name', 'asc'], input);
     return { items: await attachCheckpoints(ctx, items), next };
@@ -119,7 +129,7 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
     if (postIds.length === 0) return [];
     return attachCheckpoints(
       ctx,
-      await selectRoutes(ctx).where('postId', 'in', postIds).orderBy('routes.name').execute(),
+      await selectActiveRoutes(ctx).where('postId', 'in', postIds).orderBy('routes.name').execute(),
     );
   },
 
@@ -139,24 +149,23 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
 
   async update(ctx, { routeId, checkpoints, ...details }) {
     await postById(ctx, details.postId);
-    await saveVersion(ctx, await incrementVersion(ctx, routeId, details), checkpoints);
+    const next = await updateRoute(ctx, routeId, { ...details, version: nextVersion });
+    await saveVersion(ctx, next, checkpoints);
   },
 
   async setSchedules(ctx, { routeId, schedules }) {
-    await lockRoute(ctx, routeId);
-    await found(
-      ctx.db
-        .updateTable('routes')
-        .set({ schedules: asJson(schedules) })
-        .where('id', '=', routeId)
-        .returning('id'),
-    );
+    await updateRoute(ctx, routeId, { schedules: asJson(schedules) });
     await replanRounds(ctx, routeId);
-    ctx.live.involveEveryone();
+  },
+
+  async retire(ctx, { routeId }) {
+    await updateRoute(ctx, routeId, { isRetired: true, schedules: asJson([]) });
+    await replanRounds(ctx, routeId);
+    await audit(ctx, 'routes.retiredAudit', { name: (await getRoute(ctx, routeId)).name });
   },
 
   async replaceCode(ctx, { routeId, checkpointId }) {
-    const next = await incrementVersion(ctx, routeId);
+    const next = await updateRoute(ctx, routeId, { version: nextVersion });
     const checkpoints = await listCheckpoints(ctx, { routeId, version: next.version - 1 });
     const checkpoint = checkpoints.find(({ id }) => id === checkpointId);
     if (!checkpoint) throw notFound();

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PlanScreen } from '@/components/plans/PlansScreen';
+import { PlanScreen } from '@/components/plans/PlanScreen';
 
 export default function PlanRoute() {
   return <PlanScreen {...useLocalSearchParams<{ planId: string }>()} />;
