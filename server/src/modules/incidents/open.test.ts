@@ -30,3 +30,16 @@ test('a run lists the incidents reported during it, and no later one', async ({
     { id },
   ]);
 });
+
+test("a task's assignee gets no link to the reporter's run", async ({ server, company }) => {
+  const { guard, secondGuard, supervisor } = company;
+  await startPatrol(company);
+  const incidentId = await reportIncident(guard);
+  await supervisor.call(incidentRoutes.assignTask, {
+    incidentId,
+    assigneeId: secondGuard.id,
+    title: 'Search the yard',
+    dueAt: server.getTime(),
+  });
+  expect((await secondGuard.call(incidentRoutes.get, { incidentId })).run).toBeNull();
+});

@@ -167,7 +167,7 @@ test('a failed answer opens one incident that names the checkpoint', async ({ co
     await company.supervisor.call(incidentRoutes.get, { incidentId: details.id }),
   ).toMatchObject({
     number: 1,
-    runId,
+    run: { id: runId },
     locationNote: 'Door · Perimeter',
     note: 'Is it locked? No\nLatch broken',
   });
