@@ -26,7 +26,6 @@ create table routes (
   post_id uuid not null,
   name text not null,
   version int not null,
-  is_retired boolean not null default false,
   schedules jsonb not null default '[]',
   -- Rounds have been stored up to this time.
   planned_until timestamptz,

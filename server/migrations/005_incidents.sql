@@ -67,7 +67,6 @@ create index on incidents (company_id, reported_at, id);
 create index on incidents (company_id, state, reported_at, id);
 create index on incidents (company_id, reporter_id, reported_at, id);
 create index on incidents (company_id, post_id, reported_at, id);
-create index on incidents (company_id, run_id) where run_id is not null;
 create index on incidents (company_id, original_id) where original_id is not null;
 -- The columns of the first report cannot be updated.
 call company_table('incidents',

@@ -14,4 +14,5 @@ import './suites/screens';
 import './suites/services';
 import './suites/setup';
 import './suites/sos';
+import './suites/supervision';
 import './suites/tracking';

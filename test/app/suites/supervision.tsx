@@ -9,8 +9,8 @@ import { taskRoutes } from '@watchround/core/routes/tasks';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { HOUR, SECOND, toInstant } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
-import { createExampleOutput } from '../support/app/memoryServer';
-import { advanceTime, flushUpdates, renderApp } from '../support/app/renderApp';
+import { createExampleOutput } from '../../support/app/memoryServer';
+import { advanceTime, flushUpdates, renderApp } from '../../support/app/renderApp';
 
 const renderAsSupervisor = (path, ...outputs) => renderApp(path, { role: 'supervisor', outputs });
 
