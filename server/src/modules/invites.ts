@@ -67,9 +67,18 @@ async function redeem(ctx: Context, caller: Caller, codeHash: string) {
   return tokensOf(ctx, session);
 }
 
+/** An unused code for a record would let its holder take the record over, or rehire a leaver. */
+async function revokeInvitesOfMember(ctx: Context, memberId: string): Promise<void> {
+  await ctx.db.deleteFrom('invites').where('memberId', '=', memberId).execute();
+  ctx.live.changed('invites');
+}
+
 export const inviteHandlers: Handlers<typeof inviteRoutes> = {
   async create(ctx, input) {
-    if (input.memberId) await memberById(ctx, input.memberId);
+    if (input.memberId) {
+      await memberById(ctx, input.memberId);
+      await revokeInvitesOfMember(ctx, input.memberId);
+    }
     await assertRoleAllowed(ctx, input.role);
     const code = randomCode(10);
     const invite = await ctx.db

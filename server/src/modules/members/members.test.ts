@@ -14,6 +14,9 @@ async function acceptInvite(server, code) {
   return client.call(memberRoutes.me, {});
 }
 
+const reinviteGuard = ({ admin, guard }) =>
+  admin.call(inviteRoutes.create, { name: 'Gia Guard', role: 'guard', memberId: guard.id });
+
 const addFace = async ({ admin, guard }, face) =>
   admin.call(faceRoutes.add, {
     memberId: guard.id,
@@ -35,14 +38,23 @@ test('an invite expires after 7 days', async ({ server, company: { admin } }) =>
   await expect(acceptInvite(server, code)).rejects.toThrow('people.badInvite');
 });
 
-test('a rehire joins the existing record', async ({ server, company: { admin, guard } }) => {
+test('a rehire joins the existing record', async ({ server, company }) => {
+  const { admin, guard } = company;
   await admin.call(memberRoutes.remove, { memberId: guard.id });
-  const { code } = await admin.call(inviteRoutes.create, {
-    name: 'Gia Guard',
-    role: 'guard',
-    memberId: guard.id,
-  });
+  const { code } = await reinviteGuard(company);
   expect(await acceptInvite(server, code)).toMatchObject({ id: guard.id, status: 'active' });
+});
+
+test('a revoked invite is refused', async ({ server, company: { admin } }) => {
+  const { id, code } = await admin.call(inviteRoutes.create, { name: 'Nia', role: 'guard' });
+  await admin.call(inviteRoutes.revoke, { inviteId: id });
+  await expect(acceptInvite(server, code)).rejects.toThrow('people.badInvite');
+});
+
+test('a new invite for a record revokes the previous one', async ({ server, company }) => {
+  const { code } = await reinviteGuard(company);
+  await reinviteGuard(company);
+  await expect(acceptInvite(server, code)).rejects.toThrow('people.badInvite');
 });
 
 test('the last admin cannot leave', async ({ company: { admin } }) => {
@@ -70,6 +82,12 @@ test('a search treats % as text', async ({ company: { admin } }) => {
 
 test('a photo without a face is not added to the face library', async ({ company }) => {
   await expect(addFace(company, 'none')).rejects.toThrow('faces.retake.no_face');
+});
+
+test('a removed photo leaves the face library', async ({ company }) => {
+  const { id: faceId } = await addFace(company, 'own');
+  await company.admin.call(faceRoutes.remove, { faceId });
+  expect(await company.admin.call(faceRoutes.list, { memberId: company.guard.id })).toEqual([]);
 });
 
 test('withdrawing consent deletes the face photos', async ({ company }) => {
