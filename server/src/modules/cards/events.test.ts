@@ -151,6 +151,14 @@ describe('positions and fences', () => {
     expect(await listRingingKinds(company)).toEqual([]);
   });
 
+  test('an exit reported off duty rings without its position', async ({ company, gateway }) => {
+    await gateway.sendEvent(DEVICE_ID, 'fence_exit', { position: moved(company.post, 4000) });
+    expect(await listRingingKinds(company)).toEqual(['fence_exit']);
+    expect(await listIncidents(company)).toMatchObject([
+      { place: { lat: company.post.lat, lng: company.post.lng } },
+    ]);
+  });
+
   test('a reported exit is not derived a second time', async ({ company, gateway }) => {
     await submitClocking(company.guard, 'in', company.post);
     await gateway.sendEvent(DEVICE_ID, 'fence_exit');

@@ -77,9 +77,11 @@ async function recordAlarm(
 }
 
 async function recordReportedExit(ctx: Context, card: CardRow, values: EventValues): Promise<void> {
-  if (!(await recordAlarm(ctx, card, 'fence_exit', values))) return;
-  // The positions that follow must not derive the same exit again.
   const fenceState = await findFenceStateAt(ctx, card, values.at);
+  // An exit from a fence that should be disarmed still rings, but must not locate the holder.
+  const position = fenceState && values.position;
+  if (!(await recordAlarm(ctx, card, 'fence_exit', { ...values, position }))) return;
+  // The positions that follow must not derive the same exit again.
   if (fenceState)
     await updateCard(ctx, card.id, { fenceState: { ...fenceState, hasExited: true } });
 }
