@@ -1,5 +1,6 @@
 import type { CategoryRecord } from '@watchround/core/routes/incidentCategories';
 import type { IncidentFilter, IncidentRecord } from '@watchround/core/routes/incidents';
+import { isAlarmCategory } from '@watchround/core/rules/incident';
 import { dayBounds } from '@watchround/core/time';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { oversees, type Context, type MemberContext } from '../../platform/context';
@@ -30,6 +31,12 @@ export const selectIncidents = ({ db }: Context) =>
 /** Does not check the caller's access. */
 export const getIncident = (ctx: Context, id: string) =>
   found(selectIncidents(ctx).where('id', '=', id));
+
+/** Whose SOS, check call or card raised the incident. Null for a report. */
+export const getDistressedMemberId = (incident: {
+  category: CategoryRecord;
+  reporterId: string | null;
+}): string | null => (isAlarmCategory(incident.category) ? incident.reporterId : null);
 
 /** Throws 404 unless the caller is a supervisor, the reporter or the assignee of a task. */
 export async function getVisibleIncident(ctx: MemberContext, id: string) {
@@ -112,7 +119,7 @@ export async function listIncidents(
 }
 
 /** Incidents that belong to drills only. */
-const selectDrillIncidentIds = ({ db }: Context) =>
+export const selectDrillIncidentIds = ({ db }: Context) =>
   db
     .selectFrom('emergencyIncidents as link')
     .innerJoin('emergencies', 'emergencies.id', 'emergencyId')

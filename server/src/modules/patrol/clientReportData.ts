@@ -3,7 +3,7 @@ import { dayBounds } from '@watchround/core/time';
 import type { MemberContext } from '../../platform/context';
 import { records } from '../attendance/queries';
 import { audit } from '../audit';
-import { selectIncidents } from '../incidents/queries';
+import { selectDrillIncidentIds, selectIncidents } from '../incidents/queries';
 import { postById } from '../posts';
 import { listApprovedCorrections } from '../approvals/periods';
 import { selectRounds } from './rounds';
@@ -105,6 +105,7 @@ export async function loadClientReport(ctx: MemberContext, postId: string, day: 
       .where('reportedAt', '>=', from)
       .where('reportedAt', '<', to)
       .where('originalId', 'is', null)
+      .where('id', 'not in', selectDrillIncidentIds(ctx))
       .orderBy('reportedAt')
       .execute(),
   };

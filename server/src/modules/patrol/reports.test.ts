@@ -5,6 +5,7 @@ import { HOUR, plus } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { decideRequest, submitRequest } from '../../../../dev/actions/approvals';
 import { submitClocking } from '../../../../dev/actions/duty';
+import { startEmergency } from '../../../../dev/actions/emergency';
 import { reportIncident, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
 import { createScheduledRoute } from '../../../../test/support/patrolFixtures';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
@@ -132,5 +133,16 @@ test.skipIf(isProgramMissing('pdftotext'))(
       reason: 'Was not there',
     });
     expect(await getClientReportText(company)).not.toContain('Gia Guard');
+  },
+);
+
+test.skipIf(isProgramMissing('pdftotext'))(
+  "the client report omits a drill's incident",
+  async ({ company }) => {
+    await createShift(company);
+    const incidentId = await reportIncident(company.guard, { category: 'fire' });
+    expect(await getClientReportText(company)).toContain('Fire');
+    await startEmergency(company.supervisor, incidentId, { isDrill: true });
+    expect(await getClientReportText(company)).not.toContain('Fire');
   },
 );
