@@ -37,6 +37,8 @@ export const emergencySummary = z.object({
   postId: id.nullable(),
   postName: z.string().nullable(),
   location: place.nullable(),
+  locationNote: z.string(),
+  reporterName: z.string().nullable(),
   level: emergencyLevel,
   isDrill: z.boolean(),
   commanderId: id,

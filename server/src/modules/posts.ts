@@ -15,14 +15,16 @@ export const postById = (ctx: Context, id: string): Promise<Post> =>
 export const getPostWithOrders = (ctx: Context, id: string): Promise<Post & { orders: string }> =>
   found(posts(ctx).select('orders').where('id', '=', id));
 
-/** The members whose shift at the post overlaps the period, both ends included. */
-export const listStaffOnShift = ({ db }: Context, postId: string, from: string, to: string) =>
+/** The members whose shift at the post overlaps the period, ends included. Omits those on leave. */
+export const listStaffOnShift = ({ db }: Context, postId: string, from: string, to = from) =>
   db
     .selectFrom('shifts')
     .innerJoin('members', 'members.id', 'memberId')
     .select(['members.id', 'name', 'role'])
+    .distinct()
     .where('postId', '=', postId)
     .where('cancelledAt', 'is', null)
+    .where('leaveId', 'is', null)
     .where('members.status', '=', 'active')
     .where('startsAt', '>=', plus(from, -LONGEST_SHIFT_MS))
     .where('startsAt', '<=', to)

@@ -86,7 +86,9 @@ export const alarmHandlers: Handlers<typeof alarmRoutes> = {
       .execute();
     const message = { text: 'alarms.withdrawnNotice', params: { name: ctx.me.name } } as const;
     await addHistoryEntry(ctx, alarmId, message);
-    await notify(ctx, await supervisorIds(ctx), { ...message, link: `/alarms/${alarmId}` });
+    const recipientIds = await supervisorIds(ctx);
+    if (alarm.acknowledgerId) recipientIds.push(alarm.acknowledgerId);
+    await notify(ctx, recipientIds, { ...message, link: `/alarms/${alarmId}` });
   },
 
   async getOwnStatus(ctx) {

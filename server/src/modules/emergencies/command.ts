@@ -6,14 +6,14 @@ import type { UpdateObject } from 'kysely';
 import type { Context, MemberContext } from '../../platform/context';
 import { asJson } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
-import { conflict, found, invalid, notFound } from '../../platform/refusal';
+import { conflict, found, invalid } from '../../platform/refusal';
 import type { Tables } from '../../platform/tables';
 import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { activeMember, memberById, supervisorIds } from '../members/directory';
 import { getEmergency, listActiveResponderIds, type EmergencyRow } from './queries';
 import { callResponder, releaseResponder } from './responders';
-import { listRollCall } from './rollCall';
+import { listRollCall, markRollCall } from './rollCall';
 import { applyPlan, linkFurtherIncident } from './start';
 
 async function lockActiveEmergency(ctx: MemberContext, emergencyId: string): Promise<EmergencyRow> {
@@ -57,14 +57,21 @@ export async function reassignEmergencies(ctx: Context, memberId: string): Promi
   const canRespond = member.status === 'active' && hasRole(member, fieldStaff);
   const activeEmergencies = await ctx.db
     .selectFrom('emergencies')
-    .select(['id', 'commanderId'])
+    .select(['id', 'commanderId', 'successorId'])
     .where('resolvedAt', 'is', null)
     .forNoKeyUpdate()
     .execute();
-  for (const { id, commanderId } of activeEmergencies) {
+  for (const { id, commanderId, successorId } of activeEmergencies) {
     ctx.live.changed('emergencies');
     if (!canRespond) await releaseResponder(ctx, { emergencyId: id, memberId });
-    if (canCommand || commanderId !== memberId) continue;
+    if (canCommand) continue;
+    if (successorId === memberId)
+      await ctx.db
+        .updateTable('emergencies')
+        .set({ successorId: null })
+        .where('id', '=', id)
+        .execute();
+    if (commanderId !== memberId) continue;
     const successor = await memberById(ctx, (await supervisorIds(ctx))[0]!);
     await updateEmergency(
       ctx,
@@ -95,7 +102,7 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
   async offerHandover(ctx, { emergencyId, memberId }) {
     await lockAsCommander(ctx, emergencyId);
     const successor = await activeMember(ctx, memberId);
-    if (!hasRole(successor, overseers) || memberId === ctx.me.id)
+    if (!hasRole(successor, overseers) || !successor.accountId || memberId === ctx.me.id)
       throw invalid('memberId', 'emergencies.cannotCommand');
     await updateEmergency(
       ctx,
@@ -188,25 +195,8 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
     await linkFurtherIncident(ctx, emergencyId, incidentId);
   },
 
-  async markRollCall(ctx, { emergencyId, personId, isAccounted }) {
-    const person = (await listRollCall(ctx, await lockActiveEmergency(ctx, emergencyId))).find(
-      ({ id }) => id === personId,
-    );
-    if (!person) throw notFound();
-    if (person.isAccounted === isAccounted) return;
-    if (isAccounted)
-      await ctx.db.insertInto('rollCallMarks').values({ emergencyId, personId }).execute();
-    else
-      await ctx.db
-        .deleteFrom('rollCallMarks')
-        .where('emergencyId', '=', emergencyId)
-        .where('personId', '=', personId)
-        .execute();
-    await addHistoryEntry(ctx, emergencyId, {
-      text: isAccounted ? 'emergencies.log.accounted' : 'emergencies.log.unaccounted',
-      params: { name: person.name },
-    });
-  },
+  markRollCall: async (ctx, { emergencyId, ...mark }) =>
+    markRollCall(ctx, await lockActiveEmergency(ctx, emergencyId), mark),
 
   async resolve(ctx, { emergencyId, summary, reason }) {
     const emergency = await lockAsCommander(ctx, emergencyId);

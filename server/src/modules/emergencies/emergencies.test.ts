@@ -1,44 +1,18 @@
 import { emergencyRoutes } from '@watchround/core/routes/emergencies';
 import { emergencyCommandRoutes as commandRoutes } from '@watchround/core/routes/emergencyCommand';
-import { emergencyResponseRoutes as responseRoutes } from '@watchround/core/routes/emergencyResponse';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { planRoutes } from '@watchround/core/routes/plans';
 import { MINUTE } from '@watchround/core/time';
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { decideRequest, requestLeave } from '../../../../dev/actions/approvals';
 import { raiseSos, reportResponderState, startEmergency } from '../../../../dev/actions/emergency';
 import { checkInVisitor } from '../../../../dev/actions/gate';
-import { takeRecipients } from '../../../../test/support/messages';
+import { reportIncident } from '../../../../dev/actions/patrol';
+import { planDetails, test } from '../../../../test/support/emergencyFixtures';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
-import { START_TIME, test as serverTest } from '../../../../test/support/serverTest';
+import { START_TIME } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
-
-const planDetails = {
-  title: 'Evacuation',
-  categoryIds: [],
-  contacts: [{ name: 'Police', phone: '112' }],
-  steps: ['Open the gate', 'Call the client'].map((text) => ({
-    text,
-    role: 'guard',
-    limitMinutes: 5,
-  })),
-};
-
-const test = serverTest.extend({
-  /** Commanded by the supervisor, at the post where the guard has a shift. */
-  async emergencyId({ company }, provide) {
-    await createShift(company);
-    const plan = await company.supervisor.call(planRoutes.create, planDetails);
-    await provide(
-      await startEmergency(company.supervisor, await raiseSos(company.guard, company.post), {
-        planId: plan.id,
-      }),
-    );
-  },
-  getView: ({ company, emergencyId }, provide) =>
-    provide(() => company.admin.call(emergencyRoutes.get, { emergencyId })),
-});
 
 test('two concurrent starts give one emergency', async ({
   company: { admin, supervisor, guard },
@@ -102,6 +76,45 @@ test('an emergency keeps the plan as it was when chosen', async ({
   });
 });
 
+test('an emergency keeps a plan that has been deleted', async ({
+  company: { supervisor },
+  getView,
+}) => {
+  const [plan] = await supervisor.call(planRoutes.list, {});
+  await supervisor.call(planRoutes.remove, { planId: plan.id });
+  expect(await supervisor.call(planRoutes.list, {})).toEqual([]);
+  expect((await getView()).plan.title).toBe('Evacuation');
+});
+
+test('a plan chosen after the start adds its steps to those already there', async ({
+  company: { supervisor, guard },
+}) => {
+  const emergencyId = await startEmergency(supervisor, await raiseSos(guard));
+  await supervisor.call(commandRoutes.addStep, {
+    emergencyId,
+    text: 'Cut the power',
+    limitMinutes: 2,
+  });
+  const plan = await supervisor.call(planRoutes.create, planDetails);
+  await supervisor.call(commandRoutes.choosePlan, { emergencyId, planId: plan.id });
+  const { steps } = await supervisor.call(emergencyRoutes.get, { emergencyId });
+  expect(steps.map(({ text }) => text)).toEqual([
+    'Cut the power',
+    'Open the gate',
+    'Call the client',
+  ]);
+});
+
+test('a report of another category at the post can be linked', async ({
+  company: { admin, guard },
+  emergencyId,
+  getView,
+}) => {
+  const incidentId = await reportIncident(guard, { category: 'fire' });
+  await admin.call(commandRoutes.linkIncident, { emergencyId, incidentId });
+  expect((await getView()).incidents).toMatchObject([{ isLinked: true }, { isLinked: true }]);
+});
+
 test('only the commander issues orders', async ({ company: { admin }, emergencyId }) => {
   await expect(
     admin.call(commandRoutes.issueOrder, { emergencyId, text: 'Stand back' }),
@@ -117,6 +130,17 @@ test('a handover takes effect when it is accepted', async ({
   expect((await getView()).commanderId).toBe(supervisor.id);
   await admin.call(commandRoutes.answerHandover, { emergencyId, isAccepted: true });
   expect((await getView()).commanderId).toBe(admin.id);
+});
+
+test('a handover offer ends when its recipient is demoted', async ({
+  company: { admin, supervisor },
+  emergencyId,
+  getView,
+}) => {
+  await admin.call(commandRoutes.takeCommand, { emergencyId, reason: 'On scene' });
+  await admin.call(commandRoutes.offerHandover, { emergencyId, memberId: supervisor.id });
+  await admin.call(memberRoutes.setRole, { memberId: supervisor.id, role: 'guard' });
+  expect((await getView()).successorId).toBeNull();
 });
 
 test('taking command logs the reason', async ({ company: { admin }, emergencyId, getView }) => {
@@ -149,86 +173,6 @@ test('a level change is on the timeline', async ({
   });
 });
 
-test("one responder's answer does not stop the other's call", async ({
-  server,
-  company: { supervisor, guard, secondGuard },
-  emergencyId,
-}) => {
-  for (const { id } of [guard, secondGuard])
-    await supervisor.call(commandRoutes.callResponder, { emergencyId, memberId: id });
-  await reportResponderState(guard, emergencyId, 'accepted');
-  expect(await takeRecipients(server, MINUTE)).toEqual(['mail Otto Other']);
-  expect(await takeRecipients(server, MINUTE)).toEqual(['mail Otto Other']);
-  await reportResponderState(secondGuard, emergencyId, 'declined');
-  expect(await takeRecipients(server, MINUTE)).toEqual([]);
-});
-
-test('an update that arrives out of order does not move a responder back', async ({
-  company: { supervisor, guard },
-  emergencyId,
-  getView,
-}) => {
-  await supervisor.call(commandRoutes.callResponder, { emergencyId, memberId: guard.id });
-  for (const state of ['on_scene', 'en_route'])
-    await reportResponderState(guard, emergencyId, state);
-  expect((await getView()).responders).toMatchObject([{ state: 'on_scene' }]);
-});
-
-test('a late answer to an earlier call does not answer a new call', async ({
-  server,
-  company: { supervisor, guard },
-  emergencyId,
-}) => {
-  const key = { emergencyId, memberId: guard.id };
-  await supervisor.call(commandRoutes.callResponder, key);
-  await supervisor.call(commandRoutes.releaseResponder, key);
-  await server.advanceTime(MINUTE);
-  await supervisor.call(commandRoutes.callResponder, key);
-  const answer = { id: randomUUID(), emergencyId, calledAt: START_TIME, at: START_TIME };
-  await guard.call(responseRoutes.setState, { ...answer, state: 'accepted' });
-  expect(await takeRecipients(server, MINUTE)).toEqual(['mail Gia Guard']);
-});
-
-test('a responder sees only their own steps', async ({
-  company: { supervisor, guard },
-  emergencyId,
-  getView,
-}) => {
-  const [step] = (await getView()).steps;
-  await supervisor.call(commandRoutes.assignStep, {
-    emergencyId,
-    emergencyStepId: step.id,
-    memberId: guard.id,
-  });
-  expect(await guard.call(responseRoutes.listAssignments, {})).toMatchObject([
-    { steps: [{ text: 'Open the gate' }] },
-  ]);
-});
-
-test('a guard who was not called cannot add a note', async ({
-  company: { secondGuard },
-  emergencyId,
-}) => {
-  await expect(
-    secondGuard.call(responseRoutes.addNote, { id: randomUUID(), emergencyId, at: START_TIME }),
-  ).rejects.toThrow('error.notFound');
-});
-
-test('a repeated offline note is stored once, with both times', async ({
-  server,
-  company: { supervisor },
-  emergencyId,
-  getView,
-}) => {
-  const note = { id: randomUUID(), emergencyId, at: START_TIME, serviceName: 'Police' };
-  await server.advanceTime(5 * MINUTE);
-  for (let attempt = 0; attempt < 2; attempt++) await supervisor.call(responseRoutes.addNote, note);
-  const calls = (await getView()).timeline.filter(
-    ({ text }) => text === 'emergencies.log.outsideCall',
-  );
-  expect(calls).toMatchObject([{ at: START_TIME, receivedAt: server.getTime() }]);
-});
-
 test('the database refuses to change the timeline', async ({ server, emergencyId }) => {
   await expect(
     server.querySql("update history_entries set note = 'x' where record_id = $1", [emergencyId]),
@@ -241,6 +185,21 @@ test('the roll call lists staff on shift and visitors inside', async ({
 }) => {
   await checkInVisitor(admin, post.id);
   expect((await getView()).rollCall).toMatchObject([{ name: 'Gia Guard' }, { isVisitor: true }]);
+});
+
+test('the roll call omits a guard on leave', async ({ company, getView }) => {
+  const { supervisor, secondGuard } = company;
+  await createShift(company, { member: secondGuard });
+  await decideRequest(supervisor, await requestLeave(secondGuard, '2027-02-01'));
+  expect((await getView()).rollCall).toMatchObject([{ name: 'Gia Guard' }]);
+});
+
+test('the roll call lists a guard who raised an SOS away from any post', async ({
+  company: { supervisor, guard },
+}) => {
+  const emergencyId = await startEmergency(supervisor, await raiseSos(guard));
+  const { rollCall } = await supervisor.call(emergencyRoutes.get, { emergencyId });
+  expect(rollCall).toMatchObject([{ name: 'Gia Guard' }]);
 });
 
 test('resolving needs a reason while someone is unaccounted for', async ({

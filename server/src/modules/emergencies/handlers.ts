@@ -38,6 +38,9 @@ async function getCommandView(ctx: MemberContext, emergencyId: string): Promise<
   };
 }
 
+const firstArrivalAt = sql`(select min(at) from history_entries
+  where record_id = emergencies.id and text = 'emergencies.log.on_scene')`;
+
 /** The median time in milliseconds from an emergency's start to `instant`. */
 const selectMedianMs = (instant: RawBuilder<unknown>) =>
   sql<
@@ -70,9 +73,7 @@ export const emergencyHandlers: Handlers<typeof emergencyRoutes> = {
         .selectFrom('emergencies')
         .select([
           db.fn.countAll<number>().as('count'),
-          selectMedianMs(
-            sql`(select min(arrived_at) from emergency_responders where emergency_id = emergencies.id)`,
-          ).as('medianArrivalMs'),
+          selectMedianMs(firstArrivalAt).as('medianArrivalMs'),
           selectMedianMs(sql`resolved_at`).as('medianDurationMs'),
         ])
         .where('isDrill', '=', false)

@@ -20,11 +20,14 @@ export const selectEmergencies = ({ db }: Context) =>
     .innerJoin('incidentCategories as category', 'category.id', 'incidents.categoryId')
     .innerJoin('members as commander', 'commander.id', 'commanderId')
     .leftJoin('members as successor', 'successor.id', 'successorId')
+    .leftJoin('members as reporter', 'reporter.id', 'incidents.reporterId')
     .leftJoin('posts', 'posts.id', 'incidents.postId')
     .selectAll('emergencies')
     .select([
       'incidents.postId',
       'incidents.place as location',
+      'incidents.locationNote',
+      'reporter.name as reporterName',
       'posts.name as postName',
       'commander.name as commanderName',
       'successor.name as successorName',

@@ -22,7 +22,8 @@ export function createAfterActionReport(
   const { startedAt, resolvedAt, responders, steps, rollCall, timeline } = emergency;
   const formatInterval = (from?: string | null, to?: string | null) =>
     from && to ? format.duration(between(from, to)) : '–';
-  const [firstArrivalAt] = responders.flatMap(({ arrivedAt }) => arrivedAt ?? []).sort();
+  // A responder's `arrivedAt` belongs to their latest call, so it may not be their first arrival.
+  const firstArrivalAt = timeline.find(({ text }) => text === 'emergencies.log.on_scene')?.at;
 
   const createSection = (title: string, headings: string[], rows: (string | null)[][]): Content =>
     rows.length > 0

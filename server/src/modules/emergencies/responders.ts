@@ -1,6 +1,6 @@
 import { activeResponderStates } from '@watchround/core/routes/emergencies';
 import { plus, SECOND } from '@watchround/core/time';
-import type { Context } from '../../platform/context';
+import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { createAlertJobs, enqueueAlerts } from '../alarms/alerts';
 import { getEscalationSeconds } from '../alarms/ringing';
@@ -80,7 +80,7 @@ export const responderAlertJobs = createAlertJobs(
 
 /** No effect if the member is already responding. One who declined or was released is called again. */
 export async function callResponder(
-  ctx: Context,
+  ctx: MemberContext,
   emergency: EmergencyRow,
   memberId: string,
 ): Promise<void> {
@@ -104,6 +104,10 @@ export async function callResponder(
     text: 'emergencies.log.called',
     params: { name: member.name },
   });
+  if (memberId === ctx.me.id) {
+    await updateResponder(ctx, key).set({ state: 'accepted', answeredAt: ctx.now }).execute();
+    return;
+  }
   await notify(ctx, [memberId], createCallMessage(ctx, emergency));
   await scheduleRecall(ctx, key);
 }

@@ -1,31 +1,39 @@
 import type { RollCallEntry } from '@watchround/core/routes/emergencies';
-import { LONGEST_SHIFT_MS } from '@watchround/core/routes/shifts';
-import { plus } from '@watchround/core/time';
-import type { Context } from '../../platform/context';
+import type { Context, MemberContext } from '../../platform/context';
+import { notFound } from '../../platform/refusal';
 import { selectPostDuties } from '../attendance/postDuties';
 import { listVisitorsInside } from '../gate/visitors';
+import { addHistoryEntry } from '../history';
+import { getDistressedMemberId, getIncident } from '../incidents/queries';
+import { listStaffOnShift } from '../posts';
 import type { EmergencyRow } from './queries';
 
 /** Includes staff who only had a shift there, since their clock-in may still be queued offline. */
-function listStaffOnPost(ctx: Context, postId: string, startedAt: string) {
-  const { db, now } = ctx;
-  const onDuty = selectPostDuties(ctx)
-    .select('memberId')
+async function listStaffIdsOnPost(
+  ctx: Context,
+  postId: string,
+  startedAt: string,
+): Promise<string[]> {
+  const onDuty = await selectPostDuties(ctx)
+    .select('memberId as id')
     .where('postId', '=', postId)
     .where('endsAt', '>', startedAt)
-    .where('startsAt', '<=', now);
-  const scheduled = db
-    .selectFrom('shifts')
-    .select('memberId')
-    .where('postId', '=', postId)
-    .where('cancelledAt', 'is', null)
-    .where('startsAt', '>', plus(startedAt, -LONGEST_SHIFT_MS))
-    .where('startsAt', '<=', startedAt)
-    .where('endsAt', '>', startedAt);
-  return db
+    .where('startsAt', '<=', ctx.now)
+    .execute();
+  const onShift = await listStaffOnShift(ctx, postId, startedAt);
+  return [...onDuty, ...onShift].map(({ id }) => id);
+}
+
+/** The staff on the post, and the member in distress wherever they are. */
+async function listRollCallStaff(ctx: Context, { incidentId, postId, startedAt }: EmergencyRow) {
+  const memberIds = postId ? await listStaffIdsOnPost(ctx, postId, startedAt) : [];
+  const distressedId = getDistressedMemberId(await getIncident(ctx, incidentId));
+  if (distressedId) memberIds.push(distressedId);
+  if (memberIds.length === 0) return [];
+  return ctx.db
     .selectFrom('members')
     .select(['id', 'name'])
-    .where('id', 'in', onDuty.union(scheduled))
+    .where('id', 'in', memberIds)
     .orderBy('name')
     .execute();
 }
@@ -36,7 +44,7 @@ export async function listRollCall(
   emergency: EmergencyRow,
 ): Promise<RollCallEntry[]> {
   const { id, postId, finalRollCall } = emergency;
-  if (finalRollCall || !postId) return finalRollCall ?? [];
+  if (finalRollCall) return finalRollCall;
   const marks = await ctx.db
     .selectFrom('rollCallMarks')
     .select('personId')
@@ -50,8 +58,31 @@ export async function listRollCall(
       isVisitor,
       isAccounted: accountedIds.has(person.id),
     }));
+  const visitors = postId ? await listVisitorsInside(ctx, postId) : [];
   return [
-    ...toEntries(await listStaffOnPost(ctx, postId, emergency.startedAt), false),
-    ...toEntries(await listVisitorsInside(ctx, postId), true),
+    ...toEntries(await listRollCallStaff(ctx, emergency), false),
+    ...toEntries(visitors, true),
   ];
+}
+
+/** `emergency` must be locked. */
+export async function markRollCall(
+  ctx: MemberContext,
+  emergency: EmergencyRow,
+  { personId, isAccounted }: { personId: string; isAccounted: boolean },
+): Promise<void> {
+  const person = (await listRollCall(ctx, emergency)).find(({ id }) => id === personId);
+  if (!person) throw notFound();
+  if (person.isAccounted === isAccounted) return;
+  const mark = { emergencyId: emergency.id, personId };
+  if (isAccounted) await ctx.db.insertInto('rollCallMarks').values(mark).execute();
+  else
+    await ctx.db
+      .deleteFrom('rollCallMarks')
+      .where((eb) => eb.and(mark))
+      .execute();
+  await addHistoryEntry(ctx, emergency.id, {
+    text: isAccounted ? 'emergencies.log.accounted' : 'emergencies.log.unaccounted',
+    params: { name: person.name },
+  });
 }

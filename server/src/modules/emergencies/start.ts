@@ -7,7 +7,7 @@ import { found } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { startHandling } from '../incidents/handling';
-import { getIncident } from '../incidents/queries';
+import { getDistressedMemberId, getIncident } from '../incidents/queries';
 import { supervisorIds } from '../members/directory';
 import { getPlan } from './plans';
 import { getEmergency, selectEmergencies, selectEmergencyIdsOfIncident } from './queries';
@@ -90,9 +90,13 @@ async function createEmergency(
   } as const;
   await addHistoryEntry(ctx, id, message);
   if (planId) await applyPlan(ctx, id, planId);
+  const excludedIds = [
+    ctx.me.id,
+    getDistressedMemberId(await getIncident(ctx, details.incidentId)),
+  ];
   await notify(
     ctx,
-    (await supervisorIds(ctx)).filter((memberId) => memberId !== ctx.me.id),
+    (await supervisorIds(ctx)).filter((memberId) => !excludedIds.includes(memberId)),
     { ...message, link: `/emergencies/${id}` },
   );
   return { id };

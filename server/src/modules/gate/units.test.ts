@@ -4,6 +4,7 @@ import { gateUnitRoutes, PAIRING_CODE_MINUTES } from '@watchround/core/routes/ga
 import { MINUTE } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { inviteMember } from '../../../../dev/actions/accounts';
+import { decideRequest, requestLeave } from '../../../../dev/actions/approvals';
 import { ApiClient } from '../../../../dev/server/apiClient';
 import { createExample } from '../../../../dev/server/examples';
 import { START_TIME, test as serverTest } from '../../../../test/support/serverTest';
@@ -93,6 +94,22 @@ test('an operator on shift at the post is rung alone', async ({ company, unit, o
   await createShift(company, { member: operators[1] });
   await unit.startCall();
   expect(await listRingingStates(operators)).toEqual([false, true]);
+});
+
+test('all operators are rung if the one on shift is on leave', async ({
+  company,
+  unit,
+  operators,
+}) => {
+  await createShift(company, { member: operators[1] });
+  await decideRequest(company.supervisor, await requestLeave(operators[1], '2027-02-01'));
+  await unit.startCall();
+  expect(await listRingingStates(operators)).toEqual([true, true]);
+});
+
+test("a unit's hang-up stops the ringing", async ({ unit, operators }) => {
+  await unit.sendRequest(gateUnitRoutes.hangUp, { callId: await unit.startCall() });
+  expect(await listRingingStates(operators)).toEqual([false, false]);
 });
 
 test('supervisors are rung in a company without operators', async ({

@@ -16,7 +16,7 @@ import { throttle } from '../../platform/throttle';
 import { audit } from '../audit';
 import { createCallAccess, finishCallsOfParty, hangUpCall, startCall } from '../calls';
 import { idsInRole, supervisorIds } from '../members/directory';
-import { postById } from '../posts';
+import { listStaffOnShift, postById } from '../posts';
 
 const PAIRING_CODE_LENGTH = 8;
 const MAX_PAIRING_ATTEMPTS_PER_HOUR = 30;
@@ -40,17 +40,9 @@ const hashCode = (runtime: Runtime, code: string): string =>
 async function listCalleeIds(ctx: Context, postId: string): Promise<string[]> {
   const operatorIds = await idsInRole(ctx, 'gate');
   if (operatorIds.length === 0) return supervisorIds(ctx);
-  const shifts = await ctx.db
-    .selectFrom('shifts')
-    .select('memberId')
-    .distinct()
-    .where('memberId', 'in', operatorIds)
-    .where('postId', '=', postId)
-    .where('cancelledAt', 'is', null)
-    .where('startsAt', '<=', ctx.now)
-    .where('endsAt', '>', ctx.now)
-    .execute();
-  return shifts.length > 0 ? shifts.map(({ memberId }) => memberId) : operatorIds;
+  const staffOnShift = await listStaffOnShift(ctx, postId, ctx.now);
+  const onShiftIds = staffOnShift.map(({ id }) => id).filter((id) => operatorIds.includes(id));
+  return onShiftIds.length > 0 ? onShiftIds : operatorIds;
 }
 
 async function redeemPairingCode(ctx: Context, codeHash: string) {

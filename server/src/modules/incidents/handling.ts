@@ -12,7 +12,7 @@ import { notify } from '../inbox';
 import { activeMember } from '../members/directory';
 import { createTask } from '../tasks';
 import { guardsOnDuty } from '../tracks/duty';
-import { getIncident, getVisibleIncident } from './queries';
+import { getDistressedMemberId, getIncident, getVisibleIncident } from './queries';
 
 type State = Incident['state'];
 
@@ -153,13 +153,16 @@ export async function linkDuplicate(
   await updateIncident(ctx, incidentId).set({ originalId }).execute();
 }
 
-/** Staff without a fix come last. */
+/** Staff without a fix come last. The member in distress is not offered as their own help. */
 export async function listNearestGuards(
   ctx: Context,
   incidentId: string,
 ): Promise<Output<typeof incidentRoutes.listNearestGuards>> {
-  const { place } = await getIncident(ctx, incidentId);
+  const incident = await getIncident(ctx, incidentId);
+  const { place } = incident;
+  const distressedId = getDistressedMemberId(incident);
   return (await guardsOnDuty(ctx))
+    .filter(({ id }) => id !== distressedId)
     .map(({ id, name, fix }) => ({
       id,
       name,

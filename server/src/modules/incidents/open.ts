@@ -45,7 +45,9 @@ async function announceIncident(
   { id, reporterId, category, at }: IncidentInsert,
 ): Promise<void> {
   await addHistoryEntry(ctx, id, { text: 'incidents.step.reported', actorId: reporterId, at });
-  await notify(ctx, await supervisorIds(ctx), {
+  // A notification would make the phone of a supervisor sound after their own silent alarm.
+  const recipientIds = (await supervisorIds(ctx)).filter((memberId) => memberId !== reporterId);
+  await notify(ctx, recipientIds, {
     text: reporterId ? 'incidents.reportedNotice' : 'incidents.openedNotice',
     params: {
       name: reporterId ? (await memberById(ctx, reporterId)).name : '',
@@ -107,27 +109,10 @@ export async function insertIncident(ctx: Context, incident: IncidentInsert): Pr
 /** Opens a critical incident for an alarm, without ringing. Returns false if `id` already exists. */
 export async function openIncident(
   ctx: Context,
-  {
-    id,
-    reporterId,
-    categoryKey,
-    note,
-    position,
-    postId,
-    at,
-  }: IncidentOrigin & { categoryKey: AlarmCategoryKey },
+  { categoryKey, ...origin }: IncidentOrigin & { categoryKey: AlarmCategoryKey },
 ): Promise<boolean> {
-  if (await isIncidentStored(ctx, id)) return false;
+  if (await isIncidentStored(ctx, origin.id)) return false;
   const category = await getCategoryByKey(ctx, categoryKey);
-  await insertIncident(ctx, {
-    id,
-    reporterId,
-    note,
-    position,
-    postId,
-    at,
-    category,
-    severity: 'critical',
-  });
+  await insertIncident(ctx, { ...origin, category, severity: 'critical' });
   return true;
 }

@@ -44,7 +44,7 @@ async function listPatrollers(
   ctx: Context,
   round: { postId: string; dueAt: string },
 ): Promise<{ id: string; name: string }[]> {
-  const staff = await listStaffOnShift(ctx, round.postId, round.dueAt, round.dueAt);
+  const staff = await listStaffOnShift(ctx, round.postId, round.dueAt);
   return staff.filter((member) => hasRole(member, patrollers));
 }
 
