@@ -15,9 +15,7 @@ import { useHasRole } from '@/lib/hooks/useMe';
 import { useToday } from '@/lib/hooks/useNow';
 import { usePages, useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
-import { CommandScreen } from './CommandScreen';
 import { EmergencyCard } from './EmergencyCard';
-import { ResponderScreen } from './ResponderScreen';
 
 const renderEmergency = (emergency: EmergencySummary) => (
   <EmergencyCard
@@ -108,8 +106,4 @@ export function EmergenciesScreen() {
       {isOverseer ? <CompanyEmergencyList resolved={resolved} /> : <AssignmentList />}
     </Screen>
   );
-}
-
-export function EmergencyScreen(props: { emergencyId: string }) {
-  return useHasRole(overseers) ? <CommandScreen {...props} /> : <ResponderScreen {...props} />;
 }

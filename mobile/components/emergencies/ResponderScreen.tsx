@@ -5,6 +5,7 @@ import { PlanResources } from '@/components/plans/PlanResources';
 import { usePostFences } from '@/components/posts/usePostFences';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -79,12 +80,32 @@ export function LatestOrderCard({
   );
 }
 
-function AssignmentDetails({ assignment }: { assignment: Assignment }) {
+function SceneCard({ assignment }: { assignment: Assignment }) {
   const t = useText();
   const fix = useLatestFix();
-  const { id, location, steps, plan } = assignment;
-  const fences = usePostFences(assignment.postId);
+  const { id, postId, location, locationNote, reporterName } = assignment;
+  const fences = usePostFences(postId);
   const ownMarkers: MapMarker[] = fix ? [{ id: 'self', kind: 'self', location: fix }] : [];
+  return (
+    <Card>
+      <DetailRow label={t('incidents.location')} value={locationNote} />
+      <DetailRow label={t('incidents.reporter')} value={reporterName} />
+      {location ? (
+        <MapView
+          height={240}
+          fences={fences}
+          markers={[{ id, kind: 'alert', symbol: '!', location }, ...ownMarkers]}
+        />
+      ) : (
+        <StatusRow icon="location-off" text={t('device.unknownPosition')} />
+      )}
+    </Card>
+  );
+}
+
+function AssignmentDetails({ assignment }: { assignment: Assignment }) {
+  const t = useText();
+  const { id, steps, plan } = assignment;
   return (
     <>
       <EmergencyTimerCard emergency={assignment} />
@@ -96,13 +117,7 @@ function AssignmentDetails({ assignment }: { assignment: Assignment }) {
           ))}
         </Card>
       )}
-      {location && (
-        <MapView
-          height={240}
-          fences={fences}
-          markers={[{ id, kind: 'alert', symbol: '!', location }, ...ownMarkers]}
-        />
-      )}
+      <SceneCard assignment={assignment} />
       {plan && (
         <Card title={plan.title}>
           <PlanResources plan={plan} emergencyId={id} />

@@ -81,6 +81,7 @@ function CandidateList({ emergency }: { emergency: Emergency }) {
 export function RespondersCard({ emergency, canCommand }: CommandCardProps) {
   const t = useText();
   const [calleeId, setCalleeId] = useState<string | null>(null);
+  const callResponder = useWrite(emergencyCommandRoutes.callResponder);
   const releaseResponder = useWrite(emergencyCommandRoutes.releaseResponder);
   return (
     <Card title={t('emergencies.responders')}>
@@ -104,6 +105,13 @@ export function RespondersCard({ emergency, canCommand }: CommandCardProps) {
                 icon="person-remove"
                 label={t('emergencies.release', { name })}
                 onPress={() => releaseResponder({ emergencyId: emergency.id, memberId: id })}
+              />
+            )}
+            {canCommand && !activeResponderStates.includes(state) && (
+              <IconButton
+                icon="person-add"
+                label={t('emergencies.callOut', { name })}
+                onPress={() => callResponder({ emergencyId: emergency.id, memberId: id })}
               />
             )}
           </Row>

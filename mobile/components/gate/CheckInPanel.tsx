@@ -1,5 +1,5 @@
 import { visitorDetails, visitorRoutes, type FaceMatch } from '@watchround/core/routes/visitors';
-import { useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SelfieDialog } from '@/components/device/SelfieDialog';
 import { CheckboxField } from '@/components/forms/ChoiceField';
@@ -16,8 +16,8 @@ import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { discardFile } from '@/lib/services/files';
 import { uploadFile } from '@/lib/services/uploads';
-import { FaceMatchOffer } from './FaceMatchOffer';
 import { newId } from '@/lib/utils/ids';
+import { FaceMatchOffer } from './FaceMatchOffer';
 
 /** The photo is uploaded at capture. Its local copy is kept for the thumbnail. */
 function VisitorPhotoInput({
@@ -74,8 +74,14 @@ export function CheckInPanel({ postId, header }: { postId: string; header: React
   });
   const { control } = form;
   const [photoId, hasFaceConsent] = useWatch({ control, name: ['photoId', 'hasFaceConsent'] });
-  // A retry after a lost response reuses the id, so the visit is stored once.
-  const [visitorId, setVisitorId] = useState(() => newId());
+  const unconfirmedVisit = useRef<{ id: string; idLast4: string } | null>(null);
+
+  /** A retry reuses its id. The next visitor must not, or the server would ignore them as a repeat. */
+  function getVisitId(idLast4: string): string {
+    if (unconfirmedVisit.current?.idLast4 !== idLast4)
+      unconfirmedVisit.current = { id: newId(), idLast4 };
+    return unconfirmedVisit.current.id;
+  }
 
   function fillForm(details: FaceMatch['details']): void {
     for (const [name, value] of Object.entries(details))
@@ -84,8 +90,8 @@ export function CheckInPanel({ postId, header }: { postId: string; header: React
 
   const submitVisitor = () =>
     submitForm(form, async (details) => {
-      await checkInVisitor({ ...details, id: visitorId, postId });
-      setVisitorId(newId());
+      await checkInVisitor({ ...details, id: getVisitId(details.idLast4), postId });
+      unconfirmedVisit.current = null;
       await clearDraft();
       if (details.photoId) await discardFile(details.photoId);
     });

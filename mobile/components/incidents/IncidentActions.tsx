@@ -28,7 +28,6 @@ function CloseButton({ incident, isMain }: { incident: Incident; isMain?: boolea
   return (
     <ReasonButton
       kind={isMain ? 'main' : 'outlined'}
-
       icon="check"
       label={t('incidents.moveTo.closed')}
       question={t('incidents.outcomeQuestion')}

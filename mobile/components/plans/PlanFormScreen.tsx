@@ -12,6 +12,7 @@ import { NumberField, TextField } from '@/components/forms/TextField';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useRead } from '@/lib/hooks/useRead';
@@ -26,15 +27,28 @@ interface FieldsProps {
 
 function StepFields({ control }: FieldsProps) {
   const t = useText();
-  const { fields, append, remove } = useFieldArray({ control, name: 'steps' });
+  const { fields, append, swap, remove } = useFieldArray({ control, name: 'steps' });
+  const getTitle = (index: number) => `${t('plans.step')} ${index + 1}`;
   return (
     <>
       {fields.map(({ id }, index) => (
         <Card
           key={id}
-          title={`${t('plans.step')} ${index + 1}`}
+          title={getTitle(index)}
           accessory={
-            <IconButton icon="close" label={t('common.remove')} onPress={() => remove(index)} />
+            <Row gap="none">
+              <IconButton
+                icon="arrow-upward"
+                label={t('routes.moveUp', { name: getTitle(index) })}
+                disabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconButton
+                icon="close"
+                label={t('common.removeNamed', { name: getTitle(index) })}
+                onPress={() => remove(index)}
+              />
+            </Row>
           }
         >
           <TextField

@@ -2,15 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
 import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { emergencyRoutes } from '@watchround/core/routes/emergencies';
+import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
+import { emergencyResponseRoutes } from '@watchround/core/routes/emergencyResponse';
 import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategories';
 import { incidentRoutes } from '@watchround/core/routes/incidents';
+import { planRoutes } from '@watchround/core/routes/plans';
 import { postRoutes } from '@watchround/core/routes/posts';
 import { taskRoutes } from '@watchround/core/routes/tasks';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { HOUR, SECOND, toInstant } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { createExampleOutput } from '../../support/app/memoryServer';
-import { advanceTime, flushUpdates, renderApp } from '../../support/app/renderApp';
+import { advanceTime, pressButton, remountApp, renderApp } from '../../support/app/renderApp';
 
 const renderAsSupervisor = (path, ...outputs) => renderApp(path, { role: 'supervisor', outputs });
 
@@ -19,11 +22,6 @@ async function renderRecord(basePath, route, overrides) {
   const record = { ...createExampleOutput(route), ...overrides };
   await renderAsSupervisor(`${basePath}/${record.id}`, [route, record]);
   return record;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushUpdates();
 }
 
 test('a category is renamed from its row', async () => {
@@ -107,4 +105,65 @@ test("the gate opens at the post of the operator's shift", async () => {
     ],
   });
   expect(server.listInputs(visitorRoutes.getCounts)).toEqual([{ postId: shift.postId }]);
+});
+
+async function checkInVisitor(name, idLast4) {
+  fireEvent.changeText(screen.getByLabelText('Full name'), name);
+  fireEvent.changeText(screen.getByLabelText('Last 4 of ID'), idLast4);
+  fireEvent.changeText(screen.getByLabelText('Who are they visiting?'), 'Reception');
+  fireEvent.changeText(screen.getByLabelText('What is the purpose?'), 'Delivery');
+  await pressButton('Check in');
+}
+
+test.each([
+  ['a retry', 1, 'Wei Chen', '1234'],
+  ['the next visitor', 2, 'Li Na', '5678'],
+])(
+  'after a lost check-in response, %s gives %i visit ids',
+  async (_case, idCount, name, idLast4) => {
+    const { server } = await renderApp('/gate', { role: 'gate' });
+    // The stand-in logs the request, and then throws on an output that fails its schema.
+    server.outputs.set(visitorRoutes.checkIn, null);
+    await checkInVisitor('Wei Chen', '1234');
+    server.outputs.delete(visitorRoutes.checkIn);
+    await checkInVisitor(name, idLast4);
+    const [first, second] = server.listInputs(visitorRoutes.checkIn);
+    expect(new Set([first.id, second.id]).size).toBe(idCount);
+  },
+);
+
+test('a responder who declined can be called again from their row', async () => {
+  const { server, member } = await renderAsSupervisor('/sync');
+  const emergency = createExampleOutput(emergencyRoutes.get);
+  const responder = { ...emergency.responders[0], name: 'Otto', state: 'declined' };
+  server.outputs.set(emergencyRoutes.get, {
+    ...emergency,
+    commanderId: member.id,
+    resolvedAt: null,
+    responders: [responder],
+  });
+  await remountApp(`/emergencies/${emergency.id}`);
+  await pressButton('Call out Otto');
+  expect(server.listInputs(emergencyCommandRoutes.callResponder)).toEqual([
+    { emergencyId: emergency.id, memberId: responder.id },
+  ]);
+});
+
+test('a responder sees where on site the emergency is', async () => {
+  const [assignment] = createExampleOutput(emergencyResponseRoutes.listAssignments);
+  await renderApp(`/emergencies/${assignment.id}`, {
+    outputs: [
+      [emergencyResponseRoutes.listAssignments, [{ ...assignment, locationNote: 'Third floor' }]],
+    ],
+  });
+  expect(screen.getByText('Third floor')).toBeOnTheScreen();
+});
+
+test("a plan's step can be moved up", async () => {
+  const steps = ['Evacuate', 'Call 112'].map((text) => ({ text, role: 'guard', limitMinutes: 5 }));
+  const plan = { ...createExampleOutput(planRoutes.get), steps };
+  const { server } = await renderAsSupervisor(`/plans/${plan.id}/edit`, [planRoutes.get, plan]);
+  await pressButton('Move Step 2 up');
+  await pressButton('Save');
+  expect(server.listInputs(planRoutes.update)).toMatchObject([{ steps: steps.toReversed() }]);
 });

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EmergencyScreen } from '@/components/emergencies/EmergenciesScreen';
+import { EmergencyScreen } from '@/components/emergencies/EmergencyScreen';
 
 export default function EmergencyRoute() {
   return <EmergencyScreen {...useLocalSearchParams<{ emergencyId: string }>()} />;
