@@ -123,6 +123,17 @@ test('a named approver gets the step', async ({ company: { admin, guard } }) => 
   expect((await getApproval(guard, await requestLeave(guard, LEAVE_DAY))).approverId).toBe(id);
 });
 
+test('a named admin who became a supervisor no longer gets the admin step', async ({
+  company: { admin, guard },
+}) => {
+  const { id } = await inviteMember(admin, 'admin', 'Zoe Named');
+  await setSteps(admin, { leave: [{ ...adminStep, approverId: id }] });
+  await admin.call(memberRoutes.setRole, { memberId: id, role: 'supervisor' });
+  expect((await getApproval(guard, await requestLeave(guard, LEAVE_DAY))).approverId).toBe(
+    admin.id,
+  );
+});
+
 test('of two simultaneous decisions the first stands', async ({
   company: { admin, supervisor, guard },
 }) => {

@@ -37,8 +37,8 @@ export async function chooseReviewer(
   const currentLeave = await listApprovedLeave(ctx, { from: ctx.now, to: plus(ctx.now, 1) });
   const preferences: ((member: (typeof members)[number]) => boolean)[] = [
     ({ id }) => !currentLeave.some(({ memberId }) => memberId === id),
-    ({ id }) => id === preferredId,
     (member) => member.role === role,
+    ({ id }) => id === preferredId,
     ({ id }) => !earlierIds.includes(id),
   ];
   let candidates = members.filter(({ id }) => !partyIds.includes(id));
