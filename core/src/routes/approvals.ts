@@ -25,6 +25,8 @@ const approval = z.object({
   requesterName: z.string(),
   approverId: id.nullable(),
   approverName: z.string().nullable(),
+  /** The other party of a swap. */
+  colleagueName: z.string().nullable(),
   amountMinor: z.number().nullable(),
   currency: currencyCode.nullable(),
   createdAt: z.string(),

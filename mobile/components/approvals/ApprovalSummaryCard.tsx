@@ -18,7 +18,7 @@ const approvalStateStyles: Record<Approval['state'], StateLook> = {
   withdrawn: { text: 'approvals.state.withdrawn', icon: 'block', tone: 'quiet' },
 };
 
-function useSummary({ details, amountMinor, currency }: Approval): string {
+function useSummary({ details, amountMinor, currency, colleagueName }: Approval): string {
   const t = useText();
   const formats = useFormats();
   const language = useLanguage();
@@ -36,7 +36,7 @@ function useSummary({ details, amountMinor, currency }: Approval): string {
     case 'other':
       return details.title;
     case 'swap':
-      return '';
+      return t('approvals.swapWith', { name: colleagueName! });
   }
 }
 

@@ -117,6 +117,7 @@ export const approvals = {
   submitted: ['Request submitted', '申请已提交'],
   'submitted.from': ['Submitted from', '提交日期起'],
   'submitted.to': ['Submitted until', '提交日期止'],
+  swapWith: ['With {{name}}', '与{{name}}换班'],
   swapWithSelf: ['Choose a colleague, not yourself', '请选择同事，不能选择自己'],
   'threshold.expense': ['Only above this amount', '仅当金额超过'],
   'threshold.leave': ['Only above this many days', '仅当天数超过'],

@@ -90,6 +90,13 @@ test('nobody can approve a swap before the colleague agrees', async ({ company }
   await expect(decideRequest(company.admin, await requestSwap(company))).rejects.toThrow('403');
 });
 
+test('a listed swap names the colleague', async ({ company }) => {
+  await requestSwap(company);
+  expect((await company.guard.call(approvalRoutes.list, { view: 'mine' })).items).toMatchObject([
+    { colleagueName: 'Otto Other' },
+  ]);
+});
+
 test('an approved swap exchanges the shifts', async ({ company }) => {
   const approvalId = await requestSwap(company);
   await decideRequest(company.secondGuard, approvalId);

@@ -1,9 +1,5 @@
-import type { approvalRoutes } from '@watchround/core/routes/approvals';
-import {
-  approvalKinds,
-  type ApprovalDetails,
-  type ApprovalSettings,
-} from '@watchround/core/rules/approvals';
+import type { Approval, approvalRoutes } from '@watchround/core/routes/approvals';
+import { approvalKinds, type ApprovalSettings } from '@watchround/core/rules/approvals';
 import { toMajorUnits } from '@watchround/core/rules/money';
 import { DAY, plus } from '@watchround/core/time';
 import type { Translate } from '@watchround/core/translate';
@@ -40,12 +36,12 @@ async function updateSettings(ctx: MemberContext, settings: ApprovalSettings): P
   await audit(ctx, 'office.settingsChanged', { what: 'approvals.settings' });
 }
 
-function describeSubject(details: ApprovalDetails, t: Translate): string {
+function describeSubject({ details, colleagueName }: Approval, t: Translate): string | null {
   if (details.kind === 'leave') return t(`approvals.leave.${details.leaveType}`);
   if (details.kind === 'expense')
     return details.lines.map((line) => `${line.description} ${line.amount}`).join('; ');
   if (details.kind === 'correction') return t(`attendance.type.${details.type}`);
-  return details.kind === 'other' ? details.title : '';
+  return details.kind === 'other' ? details.title : colleagueName;
 }
 
 export const approvalHandlers: Handlers<typeof approvalRoutes> = {
@@ -79,7 +75,7 @@ export const approvalHandlers: Handlers<typeof approvalRoutes> = {
         columns: [
           ['common.name', (row) => row.requesterName],
           ['approvals.kind', (row, { t }) => t(`approvals.kind.${row.kind}`)],
-          ['approvals.subject', (row, { t }) => describeSubject(row.details, t)],
+          ['approvals.subject', (row, { t }) => describeSubject(row, t)],
           [
             'common.from',
             ({ details, startsAt }, { time }) =>

@@ -28,7 +28,12 @@ const selectNamedApprovals = (ctx: MemberContext) =>
   selectVisibleApprovals(ctx)
     .innerJoin('members as requester', 'requester.id', 'requesterId')
     .leftJoin('members as approver', 'approver.id', 'approverId')
-    .select(['requester.name as requesterName', 'approver.name as approverName']);
+    .leftJoin('members as colleague', 'colleague.id', 'colleagueId')
+    .select([
+      'requester.name as requesterName',
+      'approver.name as approverName',
+      'colleague.name as colleagueName',
+    ]);
 
 export function listApprovals(
   ctx: MemberContext,
