@@ -104,3 +104,13 @@ test('the credit entry opens its complaint for a supervisor, and not for the gua
     null,
   ]);
 });
+
+test('a supervisor gets no link to a complaint about themselves', async ({
+  company: { admin, supervisor, guard },
+}) => {
+  await decideFeedback(admin, await submitFeedback(guard, supervisor));
+  const [{ id: creditEventId }] = await listLedger(supervisor);
+  expect((await supervisor.call(creditRoutes.get, { creditEventId })).history).toMatchObject([
+    { link: null },
+  ]);
+});

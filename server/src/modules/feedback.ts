@@ -1,7 +1,7 @@
 import type { FeedbackDetails, feedbackRoutes } from '@watchround/core/routes/feedback';
 import type { Selectable } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { oversees, type Context, type MemberContext } from '../platform/context';
+import type { Context, MemberContext } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
 import { conflict, forbidden, found, invalid } from '../platform/refusal';
@@ -12,6 +12,7 @@ import { notify } from './inbox';
 import { activeMember, memberById } from './members/directory';
 import { canReview, chooseReviewer } from './office/reviewers';
 import { getScoringRules } from './office/settings';
+import { isFeedbackVisible } from './recordAccess';
 
 interface NewFeedback extends FeedbackDetails {
   memberId: string;
@@ -35,13 +36,8 @@ const selectFeedback = ({ db }: Context) =>
     .selectAll('feedback')
     .select('members.name as memberName');
 
-/** The subject of feedback sees it only as the company's sole reviewer. */
-function selectVisibleFeedback(ctx: MemberContext) {
-  const { id } = ctx.me;
-  return oversees(ctx)
-    ? selectFeedback(ctx).where((eb) => eb('memberId', '!=', id).or('reviewerId', '=', id))
-    : selectFeedback(ctx).where('authorId', '=', id);
-}
+const selectVisibleFeedback = (ctx: MemberContext) =>
+  selectFeedback(ctx).where(isFeedbackVisible(ctx));
 
 /** Returns the id of the reviewer, who is notified. */
 async function requestReview(ctx: Context, feedback: FeedbackParties): Promise<string> {

@@ -3,7 +3,7 @@ import { overseers } from '@watchround/core/roles';
 import type { FullInspection } from '@watchround/core/routes/inspections';
 import { sql } from 'kysely';
 import { getPeriodBounds } from '../../platform/companyTime';
-import { type Context, type MemberContext } from '../../platform/context';
+import type { Context, MemberContext } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { listHistory } from '../history';
 import { attachmentsOf } from '../media/attachments';

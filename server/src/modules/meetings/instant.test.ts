@@ -42,3 +42,19 @@ test("an invitee outside the issue's group gets no link to it", async ({
   const meetingId = await startMeeting(supervisor, { sourceLink, memberIds: [secondGuard.id] });
   expect((await secondGuard.call(meetingRoutes.get, { meetingId })).sourceLink).toBeNull();
 });
+
+test("an issue's history links to its meeting only for invitees", async ({
+  company: { admin, supervisor, guard },
+}) => {
+  const issueId = await openIssue(supervisor, guard);
+  const meetingId = await startMeeting(supervisor, {
+    sourceLink: `/issues/${issueId}`,
+    memberIds: [guard.id],
+  });
+  const getLastLink = async (member) =>
+    (await member.call(issueRoutes.get, { issueId })).history.at(-1).link;
+  expect([await getLastLink(guard), await getLastLink(admin)]).toEqual([
+    `/meetings/${meetingId}`,
+    null,
+  ]);
+});
