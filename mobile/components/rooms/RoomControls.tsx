@@ -19,15 +19,21 @@ interface ControlProps {
   icon: IconName;
   label: string;
   isActive?: boolean;
+  disabled?: boolean;
   onPress(): unknown;
   badge?: ReactNode;
 }
 
-export function RoomControl({ icon, label, isActive, onPress, badge }: ControlProps) {
+export function RoomControl({ icon, label, isActive, disabled, onPress, badge }: ControlProps) {
   const styles = useStyles();
   const { runAction } = useAction(onPress);
   return (
-    <Touchable aria-label={label} onPress={() => runAction()} style={styles.control}>
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => runAction()}
+      style={styles.control}
+    >
       <View style={[styles.circle, isActive && styles.activeCircle]}>
         <Icon name={icon} size="action" colour={isActive ? 'onAction' : 'text'} />
       </View>
@@ -77,13 +83,12 @@ export function RoomControls({
         isActive={!isCameraOn}
         onPress={() => media.setCamera(!isCameraOn)}
       />
-      {isCameraOn && (
-        <RoomControl
-          icon="cameraswitch"
-          label={t('room.switchCamera')}
-          onPress={() => media.switchCamera()}
-        />
-      )}
+      <RoomControl
+        icon="cameraswitch"
+        label={t('room.switchCamera')}
+        disabled={!isCameraOn}
+        onPress={() => media.switchCamera()}
+      />
       {canSwitchSpeaker && <SpeakerControl />}
       {children}
     </Row>
