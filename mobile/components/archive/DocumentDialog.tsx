@@ -44,6 +44,7 @@ export function DocumentDialog({
         control={control}
         name="fileId"
         kind="document"
+        fileName={document?.fileName}
         label={t('companyDocuments.fileQuestion')}
         onPick={setFileName}
       />

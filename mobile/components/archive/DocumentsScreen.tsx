@@ -32,7 +32,7 @@ export function DocumentsScreen() {
           <ListCard
             icon="description"
             title={document.title}
-            details={[document.fileName, formats.date(document.createdAt)]}
+            details={[formats.date(document.createdAt), document.fileName]}
             {...selection}
           />
         )}

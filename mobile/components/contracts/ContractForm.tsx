@@ -59,13 +59,14 @@ export function ContractForm({ title, initialValues, onSubmit }: Props) {
           hint={t('contracts.addUncoveredHint', { limit: MAX_SEPARATE_CONTRACTS })}
         />
       )}
+
+      <DateTimeField
+        control={control}
+        name="deadlineOn"
+        mode="date"
+        label={t('contracts.deadlineQuestion')}
+      />
       <Grid minColumnWidth={260}>
-        <DateTimeField
-          control={control}
-          name="deadlineOn"
-          mode="date"
-          label={t('contracts.deadlineQuestion')}
-        />
         <DateTimeField
           control={control}
           name="startsOn"

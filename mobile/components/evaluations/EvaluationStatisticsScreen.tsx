@@ -6,10 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { BarChart } from '@/components/ui/Charts';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ExportCsvButton } from '@/components/ui/ExportCsvButton';
-import { Grid } from '@/components/ui/Layout';
+import { Column, Grid } from '@/components/ui/Layout';
 import { PeriodPicker } from '@/components/ui/PeriodPicker';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { Caption } from '@/components/ui/Text';
 import { useToday } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useLanguage, useText } from '@/lib/hooks/useText';
@@ -44,7 +45,10 @@ export function EvaluationStatisticsScreen() {
     >
       <Grid minColumnWidth={MIN_CARD_WIDTH}>
         <PeriodPicker period={period} onChange={setPeriod} />
-        <PostFilter value={postId} onChange={setPostId} />
+        <Column gap="tight">
+          <Caption>{t('posts.post')}</Caption>
+          <PostFilter value={postId} onChange={setPostId} />
+        </Column>
       </Grid>
       <QueryView query={useRead(evaluationRoutes.getStatistics, filter)}>
         {({ members, posts, trend, distribution }) =>

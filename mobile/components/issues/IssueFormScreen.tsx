@@ -20,6 +20,7 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import { goBack } from '@/lib/utils/navigation';
+import { IssueScreen } from './IssueScreen';
 
 const DEFAULT_DAYS_TO_RESOLVE = 7;
 
@@ -97,18 +98,23 @@ export function NewIssueScreen({
   return <IssueForm title={t('issues.new')} defaults={defaults} onSubmit={submitIssue} />;
 }
 
+/** Shows the issue itself unless the signed-in member may change it. */
 export function EditIssueScreen({ issueId }: { issueId: string }) {
   const title = useText()('issues.edit');
   const updateIssue = useWrite(issueRoutes.update, 'common.saved');
   return (
     <QueryScreen title={title} query={useRead(issueRoutes.get, { issueId })}>
-      {(issue) => (
-        <IssueForm
-          title={title}
-          defaults={{ ...issue, memberIds: issue.members.map(({ id }) => id) }}
-          onSubmit={(details) => updateIssue({ issueId, ...details }).then(goBack)}
-        />
-      )}
+      {(issue) =>
+        issue.canManage ? (
+          <IssueForm
+            title={title}
+            defaults={{ ...issue, memberIds: issue.members.map(({ id }) => id) }}
+            onSubmit={(details) => updateIssue({ issueId, ...details }).then(goBack)}
+          />
+        ) : (
+          <IssueScreen issueId={issueId} />
+        )
+      }
     </QueryScreen>
   );
 }

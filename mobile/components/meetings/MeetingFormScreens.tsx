@@ -5,7 +5,6 @@ import { useWatch } from 'react-hook-form';
 import { CheckboxField } from '@/components/forms/ChoiceField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { NumberField } from '@/components/forms/TextField';
-import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
@@ -16,6 +15,7 @@ import { meetingForm } from '@/lib/schemas/meetingForm';
 import { serverTime } from '@/lib/utils/clock';
 import { goBack } from '@/lib/utils/navigation';
 import { MeetingFields } from './MeetingFields';
+import { MeetingScreen } from './MeetingScreen';
 
 const getNextFullHour = (): string => toInstant(Math.ceil(Date.parse(serverTime()) / HOUR) * HOUR);
 
@@ -102,13 +102,18 @@ function EditMeetingForm({ meeting }: { meeting: Meeting }) {
   );
 }
 
+/** Shows the meeting itself unless it is scheduled and hosted by the signed-in member. */
 export function EditMeetingScreen({ meetingId }: { meetingId: string }) {
   const t = useText();
   const me = useMe();
   return (
     <QueryScreen title={t('meetings.edit')} query={useRead(meetingRoutes.get, { meetingId })}>
       {(meeting) =>
-        meeting.hostId === me.id ? <EditMeetingForm meeting={meeting} /> : <NotFoundScreen />
+        meeting.hostId === me.id && meeting.state === 'scheduled' ? (
+          <EditMeetingForm meeting={meeting} />
+        ) : (
+          <MeetingScreen meetingId={meetingId} />
+        )
       }
     </QueryScreen>
   );

@@ -42,6 +42,7 @@ export function MinutesCard({ meeting }: { meeting: Meeting }) {
   const minutesDialog = useDialog();
   const taskDialog = useDialog();
   const addActionItem = useWrite(meetingRoutes.addActionItem, 'tasks.assigned');
+  if (!isHost && !meeting.minutes && meeting.state === 'scheduled') return null;
   return (
     <Card title={t('meetings.minutes')}>
       <Text selectable colour={meeting.minutes ? 'text' : 'muted'}>

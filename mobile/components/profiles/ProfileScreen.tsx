@@ -16,6 +16,7 @@ import { StatTile } from '@/components/ui/StatTile';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { Text } from '@/components/ui/Text';
 import { useDialog } from '@/lib/hooks/useDialog';
+import { useIsDesktop } from '@/lib/hooks/useIsDesktop';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
@@ -56,7 +57,7 @@ function RecordTiles({ record }: { record: ServiceRecord }) {
   const t = useText();
   return (
     <>
-      <Grid minColumnWidth={140}>
+      <Grid minColumnWidth={useIsDesktop() ? 300 : 140}>
         <StatTile icon="workspace-premium" value={record.score} label={t('credit.score')} />
         <StatTile icon="history" value={record.dutyYears} label={t('profiles.dutyYears')} />
       </Grid>

@@ -66,6 +66,7 @@ function ArticleForm({
           control={control}
           name="fileId"
           kind="document"
+          fileName={article?.fileName}
           label={t('companyDocuments.fileQuestion')}
           onPick={(fileName) => form.setValue('fileName', fileName)}
         />

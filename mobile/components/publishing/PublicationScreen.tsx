@@ -88,7 +88,7 @@ export function PublicationScreen({ title, query, labels, onDelete, children, ..
                 {publication.title}
               </Text>
               <Byline publication={publication} />
-              <Markdown source={publication.body} />
+              {!!publication.body && <Markdown source={publication.body} />}
             </Card>
             {children}
             {publication.canEdit && publication.state !== 'published' && (

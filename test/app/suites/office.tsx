@@ -3,6 +3,8 @@ import { approvalRoutes } from '@watchround/core/routes/approvals';
 import { articleRoutes } from '@watchround/core/routes/articles';
 import { contractRoutes } from '@watchround/core/routes/contracts';
 import { issueRoutes } from '@watchround/core/routes/issues';
+import { meetingRoutes } from '@watchround/core/routes/meetings';
+import { memberRoutes } from '@watchround/core/routes/members';
 import { postRoutes } from '@watchround/core/routes/posts';
 import { createExampleOutput } from '../../support/app/memoryServer';
 import { flushUpdates, renderApp } from '../../support/app/renderApp';
@@ -85,4 +87,35 @@ test('a member who is still signing leads to their contracts, not to a new one',
   });
   await pressControl('button', /Signing/);
   expect(server.listInputs(contractRoutes.list)).toMatchObject([{ memberId: example.id }]);
+});
+
+test("an article's form names its stored file", async () => {
+  await renderApp(`/culture/${article.id}/edit`, {
+    role: 'editor',
+    outputs: [[articleRoutes.get, { ...article, fileName: 'guide.pdf' }]],
+  });
+  expect(screen.getByText('guide.pdf')).toBeOnTheScreen();
+});
+
+test("a guest's link to a meeting's form shows the meeting", async () => {
+  const meeting = { ...createExampleOutput(meetingRoutes.get), state: 'scheduled' };
+  await renderApp(`/meetings/${meeting.id}/edit`, { outputs: [[meetingRoutes.get, meeting]] });
+  expect(screen.getByRole('button', { name: 'Join' })).toBeOnTheScreen();
+});
+
+test("a group member's link to an issue's form shows the issue", async () => {
+  const issue = { ...createExampleOutput(issueRoutes.get), canManage: false };
+  await renderApp(`/issues/${issue.id}/edit`, { outputs: [[issueRoutes.get, issue]] });
+  expect(screen.getByRole('tab', { name: 'Details' })).toBeOnTheScreen();
+});
+
+test('a second press in the member picker deselects only that member', async () => {
+  const items = ['Gia', 'Otto'].map((name) => ({
+    ...createExampleOutput(memberRoutes.colleagues).items[0],
+    name,
+  }));
+  await renderApp('/issues/new', { outputs: [[memberRoutes.colleagues, { items, next: null }]] });
+  await pressControl('button', 'Add a person');
+  for (const name of ['Gia', 'Otto', 'Gia']) await pressControl('checkbox', name);
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Otto');
 });
