@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewContractScreen } from '@/components/contracts/ContractFormScreens';
+import { NewContractScreen } from '@/components/contracts/ContractFormScreen';
 
 export default function NewContractRoute() {
   return <NewContractScreen {...useLocalSearchParams<{ memberId?: string }>()} />;

@@ -1,1 +1,1 @@
-export { NewMeetingScreen as default } from '@/components/meetings/MeetingFormScreens';
+export { NewMeetingScreen as default } from '@/components/meetings/MeetingFormScreen';

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditContractScreen } from '@/components/contracts/ContractFormScreens';
+import { EditContractScreen } from '@/components/contracts/ContractFormScreen';
 
 export default function EditContractRoute() {
   return <EditContractScreen {...useLocalSearchParams<{ contractId: string }>()} />;
