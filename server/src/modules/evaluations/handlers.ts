@@ -1,17 +1,15 @@
 import type { Evaluation, evaluationRoutes } from '@watchround/core/routes/evaluations';
 import { evaluationFactors } from '@watchround/core/rules/scoring';
 import type { TextKey } from '@watchround/core/translate';
-import { assertMaySee, type MemberContext } from '../../platform/context';
+import { assertMaySee } from '../../platform/context';
 import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { conflict, forbidden } from '../../platform/refusal';
-import { issueCredit } from '../credit';
 import { csvExport } from '../csvExport';
 import { addHistoryEntry, listHistory } from '../history';
 import { notify } from '../inbox';
 import { idsInRole, memberById } from '../members/directory';
-import { getScoringRules } from '../office/settings';
 import { calculateMonth, publishMonth, rateEvaluation } from './drafts';
 import {
   getEvaluation,
@@ -21,38 +19,7 @@ import {
   matchPublished,
   selectEvaluations,
 } from './queries';
-
-/** Decides the matching proposals, except the caller's own, and returns their count. */
-async function decideRewards(
-  ctx: MemberContext,
-  filter: { id: string } | { month: string },
-  decision: 'granted' | 'declined',
-): Promise<number> {
-  const evaluations = await ctx.db
-    .updateTable('evaluations')
-    .set({ reward: decision })
-    .where((eb) => eb.and(filter))
-    .where('reward', '=', 'proposed')
-    .where('memberId', '!=', ctx.me.id)
-    .returning(['id', 'memberId'])
-    .execute();
-  const delta = (await getScoringRules(ctx)).deltas.evaluation;
-  for (const { id, memberId } of evaluations) {
-    await addHistoryEntry(ctx, id, { text: `evaluations.reward.${decision}` });
-    ctx.live.involve(memberId);
-    if (decision === 'granted')
-      await issueCredit(ctx, {
-        memberId,
-        delta,
-        cause: `evaluation:${id}`,
-        kind: 'reward',
-        text: 'scoring.delta.evaluation',
-        params: {},
-        link: getEvaluationLink(id),
-      });
-  }
-  return evaluations.length;
-}
+import { decideRewards } from './rewards';
 
 const rateColumns = evaluationFactors.map(
   (factor): [TextKey, (row: Evaluation) => number | null] => [
