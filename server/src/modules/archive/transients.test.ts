@@ -24,3 +24,11 @@ test('removing an entry is logged', async ({ company: { admin } }) => {
   const { items } = await admin.call(auditRoutes.list, {});
   expect(items.map(({ text }) => text)).toContain('transients.auditRemoved');
 });
+
+test('a full ID number is refused', async ({ company: { admin } }) => {
+  const response = await admin.send(transientRoutes.create, {
+    ...details,
+    idLast4: '11010519491231002X',
+  });
+  expect(response.json().fields).toHaveProperty('idLast4');
+});

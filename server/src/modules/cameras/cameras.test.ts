@@ -83,6 +83,21 @@ test.for([
   expect(await getAuthorizationStatus(server, action, liveCamera[urlName])).toBe(expectedStatus);
 });
 
+test.for(['rotateSecret', 'remove'])(
+  '%s revokes the publishing address',
+  async (routeName, { server, company, liveCamera }) => {
+    await company.admin.call(cameraRoutes[routeName], { cameraId: liveCamera.id });
+    expect(await getAuthorizationStatus(server, 'publish', liveCamera.publishUrl)).toBe(401);
+  },
+);
+
+test('a camera publishes to its new address', async ({ server, company, liveCamera }) => {
+  const { publishUrl } = await company.admin.call(cameraRoutes.rotateSecret, {
+    cameraId: liveCamera.id,
+  });
+  expect(await getAuthorizationStatus(server, 'publish', publishUrl)).toBe(200);
+});
+
 test('a ticket opens no other camera', async ({ server, company, liveCamera }) => {
   const otherPath = getStreamPath((await createCamera(company)).publishUrl);
   expect(await getAuthorizationStatus(server, 'read', liveCamera.streamUrl, otherPath)).toBe(401);

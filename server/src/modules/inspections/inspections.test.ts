@@ -61,6 +61,18 @@ test('editing a checklist does not change a planned inspection', async ({ compan
   expect((await listAssigned(company.supervisor))[0].items).toEqual([item]);
 });
 
+test('a planned inspection outlives its checklist', async ({ company }) => {
+  const items = [{ title: 'Doors', weight: 1, isCritical: false }];
+  const { id: checklistId } = await company.admin.call(checklistRoutes.create, {
+    name: 'Night',
+    items,
+  });
+  await planInspection(company, { checklistId });
+  await company.admin.call(checklistRoutes.remove, { checklistId });
+  expect(await company.admin.call(checklistRoutes.list, {})).toEqual([]);
+  expect(await listAssigned(company.supervisor)).toMatchObject([{ items }]);
+});
+
 test("a failed item links to its recheck, for the inspector but not for the post's guard", async ({
   company: { supervisor, guard },
   inspectionId,

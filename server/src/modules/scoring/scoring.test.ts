@@ -242,3 +242,20 @@ test('weights that do not add up to 100 are refused', async ({ company: { admin 
     admin.call(creditRoutes.updateRules, { ...rules, weights: { ...rules.weights, rating: 0 } }),
   ).rejects.toThrow('add up to 100');
 });
+
+test('the list of open appeals omits decided ones', async ({
+  company: { admin, supervisor, guard },
+}) => {
+  await decideAppeal(admin, await appealPenalty(supervisor, guard));
+  const id = await appealPenalty(supervisor, guard, -2);
+  expect((await admin.call(creditRoutes.list, { appealed: true })).items).toMatchObject([{ id }]);
+});
+
+test('the CSV follows the search and keeps a deduction as a number', async ({
+  company: { supervisor, guard, secondGuard },
+}) => {
+  await givePoints(supervisor, guard, -5);
+  await givePoints(supervisor, secondGuard, -2);
+  const { body } = await supervisor.send(creditRoutes.exportCsv, { search: 'gia' });
+  expect(body.trim().split('\r\n').slice(1)).toEqual([expect.stringMatching(/,Gia Guard,.*,-5,/)]);
+});
