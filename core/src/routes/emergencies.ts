@@ -99,6 +99,7 @@ const emergency = emergencySummary.extend({
     z.object({
       id,
       category: phrase.text,
+      reporterName: z.string().nullable(),
       note: z.string(),
       reportedAt: z.string(),
       isLinked: z.boolean(),

@@ -1,9 +1,12 @@
-import { emergencyRoutes, type Emergency } from '@watchround/core/routes/emergencies';
+import { dispatchRoutes } from '@watchround/core/routes/dispatch';
+import {
+  activeResponderStates,
+  emergencyRoutes,
+  type Emergency,
+} from '@watchround/core/routes/emergencies';
 import { AlertAttemptsCard } from '@/components/alarms/AlertAttemptsCard';
 import { createGuardMarkers } from '@/components/dispatch/guardMarkers';
 import { HistoryCard } from '@/components/history/HistoryCard';
-import { MapView } from '@/components/map/MapView';
-import { usePostFences } from '@/components/posts/usePostFences';
 import { Button } from '@/components/ui/Button';
 import { Column, Grid } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -22,17 +25,26 @@ import { NoteButton } from './NoteButton';
 import { OrdersCard } from './OrdersCard';
 import { ReportsCard } from './ReportsCard';
 import { ResolveButton } from './ResolveButton';
-import { LatestOrderCard, ResponseButtons } from './ResponderScreen';
 import { RespondersCard } from './RespondersCard';
+import { LatestOrderCard, ResponseButtons } from './ResponseControls';
 import { RollCallCard } from './RollCallCard';
+import { SceneCard } from './SceneCard';
 import { StepsCard } from './StepsCard';
 
-function CommandMap({ emergency: { id, postId, location, responders } }: { emergency: Emergency }) {
+/** Follows the responders and the staff on the roll call, who include the person in distress. */
+function LiveSceneCard({ emergency }: { emergency: Emergency }) {
   const now = useNow();
-  const fences = usePostFences(postId);
-  const markers = createGuardMarkers(useLivePositions(responders) ?? [], now);
-  if (location) markers.push({ id, location, kind: 'alert', symbol: '!' });
-  return markers.length > 0 && <MapView height={300} fences={fences} markers={markers} />;
+  const responders = emergency.responders.filter(({ state }) =>
+    activeResponderStates.includes(state),
+  );
+  const guardsOnDuty = useRead(dispatchRoutes.guards, {}).data ?? [];
+  const staffIds = new Set(emergency.rollCall.map(({ id }) => id));
+  for (const { id } of responders) staffIds.delete(id);
+  const people = useLivePositions([
+    ...responders,
+    ...guardsOnDuty.filter(({ id }) => staffIds.has(id)),
+  ]);
+  return <SceneCard emergency={emergency} personMarkers={createGuardMarkers(people ?? [], now)} />;
 }
 
 function CommandPanels({ emergency }: { emergency: Emergency }) {
@@ -66,23 +78,27 @@ function CommandPanels({ emergency }: { emergency: Emergency }) {
             }
           />
         )}
-        <CommandMap emergency={emergency} />
+        {emergency.resolvedAt ? (
+          <SceneCard emergency={emergency} personMarkers={[]} />
+        ) : (
+          <LiveSceneCard emergency={emergency} />
+        )}
         <RespondersCard {...cardProps} />
-        <ReportsCard emergency={emergency} />
       </Column>
       <Column>
         <OrdersCard {...cardProps} />
         <StepsCard {...cardProps} />
         <RollCallCard emergency={emergency} />
         {!emergency.resolvedAt && <CommandCard {...cardProps} />}
-        <FollowUpButtons emergency={emergency} />
         {cardProps.canCommand && <ResolveButton emergency={emergency} />}
       </Column>
       <Column>
+        <ReportsCard emergency={emergency} />
         <HistoryCard title={t('emergencies.timeline')} entries={emergency.timeline}>
           <NoteButton emergencyId={emergency.id} />
         </HistoryCard>
         {emergency.attempts.length > 0 && <AlertAttemptsCard attempts={emergency.attempts} />}
+        <FollowUpButtons emergency={emergency} />
       </Column>
     </Grid>
   );

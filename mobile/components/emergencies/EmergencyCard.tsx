@@ -58,7 +58,7 @@ export function EmergencyTimerCard({ emergency }: { emergency: EmergencySummary 
   ];
   const detailParts = [
     emergency.postName,
-    t('emergencies.log.commandPassed', { name: emergency.commanderName }),
+    t('emergencies.commanderName', { name: emergency.commanderName }),
   ];
   return (
     <TimerCard

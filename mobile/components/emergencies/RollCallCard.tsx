@@ -6,6 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
+import { OutcomeRow } from './OutcomeRow';
 
 export function RollCallCard({
   emergency: { id: emergencyId, rollCall, resolvedAt },
@@ -24,18 +25,27 @@ export function RollCallCard({
       {rollCall.length > 0 && !resolvedAt && (
         <Text colour="muted">{t('emergencies.rollCallHint')}</Text>
       )}
-      {rollCall.map(({ id, name, isVisitor, isAccounted }) => (
-        <CheckboxRow
-          key={id}
-          label={name}
-          hint={isVisitor ? t('emergencies.visitor') : undefined}
-          isChecked={isAccounted}
-          disabled={resolvedAt !== null}
-          onChange={(isChecked) =>
-            markPerson({ emergencyId, personId: id, isAccounted: isChecked })
-          }
-        />
-      ))}
+      {rollCall.map(({ id, name, isVisitor, isAccounted }) => {
+        const hint = isVisitor ? t('emergencies.visitor') : undefined;
+        return resolvedAt ? (
+          <OutcomeRow
+            key={id}
+            label={name}
+            hint={isAccounted ? hint : t('emergencies.unaccounted')}
+            isSuccess={isAccounted}
+          />
+        ) : (
+          <CheckboxRow
+            key={id}
+            label={name}
+            hint={hint}
+            isChecked={isAccounted}
+            onChange={(isChecked) =>
+              markPerson({ emergencyId, personId: id, isAccounted: isChecked })
+            }
+          />
+        );
+      })}
     </Card>
   );
 }

@@ -8,32 +8,45 @@ import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
 import { completeStep } from '@/lib/services/emergencyResponse';
 import { useRecentItems } from '@/lib/services/outbox/queue';
+import { OutcomeRow } from './OutcomeRow';
 
-export function StepRow({
-  step,
-  isActive,
-  children,
-}: {
-  step: EmergencyStep;
-  isActive: boolean;
-  children?: ReactNode;
-}) {
+function useStepDetails({ assigneeName, role, dueAt, doneAt }: EmergencyStep): string {
   const t = useText();
   const formats = useFormats();
-  const isDone = useRecentItems().some(({ id }) => id === step.id) || step.doneAt !== null;
-  const isOverdue = step.dueAt < useNow() && isActive && !isDone;
-  const hintParts = [
-    step.assigneeName ?? (step.role && t(`people.role.${step.role}`)),
-    t('tasks.dueAt', { time: formats.time(step.dueAt) }),
+  const parts = [
+    assigneeName ?? (role && t(`people.role.${role}`)),
+    doneAt
+      ? t('emergencies.doneAt', { time: formats.time(doneAt) })
+      : t('tasks.dueAt', { time: formats.time(dueAt) }),
   ];
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function ResolvedStepRow({ step }: { step: EmergencyStep }) {
+  const t = useText();
+  const details = useStepDetails(step);
+  const isDone = step.doneAt !== null;
+  return (
+    <OutcomeRow
+      label={step.text}
+      hint={isDone ? details : t('emergencies.notDone')}
+      isSuccess={isDone}
+    />
+  );
+}
+
+export function StepRow({ step, children }: { step: EmergencyStep; children?: ReactNode }) {
+  const t = useText();
+  const details = useStepDetails(step);
+  const isDone = useRecentItems().some(({ id }) => id === step.id) || step.doneAt !== null;
+  const isOverdue = step.dueAt < useNow() && !isDone;
   return (
     <Row>
       <Column gap="tight" grow>
         <CheckboxRow
           label={step.text}
-          hint={hintParts.filter(Boolean).join(' · ')}
+          hint={details}
           isChecked={isDone}
-          disabled={!isActive}
           onChange={() => !isDone && completeStep(step)}
         />
         {isOverdue && (

@@ -15,7 +15,7 @@ import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
 import type { CommandCardProps } from './RespondersCard';
-import { StepRow } from './StepRow';
+import { ResolvedStepRow, StepRow } from './StepRow';
 
 function AddStepDialog({ emergencyId, onClose }: { emergencyId: string; onClose(): void }) {
   const t = useText();
@@ -58,10 +58,21 @@ export function StepsCard({
   const addDialog = useDialog();
   const assignStep = useAction(useWrite(emergencyCommandRoutes.assignStep)).runAction;
   const [pickedStepId, setPickedStepId] = useState<string | null>(null);
+  const title = plan?.title ?? t('emergencies.noPlan');
+  if (resolvedAt)
+    return (
+      steps.length > 0 && (
+        <Card title={title}>
+          {steps.map((step) => (
+            <ResolvedStepRow key={step.id} step={step} />
+          ))}
+        </Card>
+      )
+    );
   return (
-    <Card title={plan?.title ?? t('emergencies.noPlan')}>
+    <Card title={title}>
       {steps.map((step) => (
-        <StepRow key={step.id} step={step} isActive={!resolvedAt}>
+        <StepRow key={step.id} step={step}>
           {canCommand && (
             <IconButton
               icon="assignment-ind"
@@ -73,7 +84,7 @@ export function StepsCard({
       ))}
       {canCommand && !plan && <PlanChoices emergencyId={emergencyId} />}
       {canCommand && <Button icon="add" label={t('plans.addStep')} onPress={addDialog.open} />}
-      {plan && !resolvedAt && <PlanResources plan={plan} emergencyId={emergencyId} />}
+      {plan && <PlanResources plan={plan} emergencyId={emergencyId} />}
       {addDialog.isOpen && <AddStepDialog emergencyId={emergencyId} onClose={addDialog.close} />}
       {!!pickedStepId && (
         <MemberPickerDialog

@@ -12,6 +12,9 @@ const RELATED_REPORT_WINDOW_MS = HOUR;
 // The `{{category, text}}` placeholder translates a text key and leaves a plain name unchanged.
 const categoryText =
   sql<TextKey>`coalesce(category_name, 'incidents.category.' || category.key)`.as('category');
+const reporterName = sql<string | null>`(select name from members where id = reporter_id)`.as(
+  'reporterName',
+);
 
 export const selectEmergencies = ({ db }: Context) =>
   db
@@ -20,18 +23,17 @@ export const selectEmergencies = ({ db }: Context) =>
     .innerJoin('incidentCategories as category', 'category.id', 'incidents.categoryId')
     .innerJoin('members as commander', 'commander.id', 'commanderId')
     .leftJoin('members as successor', 'successor.id', 'successorId')
-    .leftJoin('members as reporter', 'reporter.id', 'incidents.reporterId')
     .leftJoin('posts', 'posts.id', 'incidents.postId')
     .selectAll('emergencies')
     .select([
       'incidents.postId',
       'incidents.place as location',
       'incidents.locationNote',
-      'reporter.name as reporterName',
       'posts.name as postName',
       'commander.name as commanderName',
       'successor.name as successorName',
       categoryText,
+      reporterName,
     ]);
 
 export const getEmergency = (ctx: Context, emergencyId: string) =>
@@ -109,7 +111,7 @@ export async function listRelatedIncidents(
   const incidents = db
     .selectFrom('incidents')
     .innerJoin('incidentCategories as category', 'category.id', 'categoryId')
-    .select(['incidents.id', 'note', 'reportedAt', categoryText])
+    .select(['incidents.id', 'note', 'reportedAt', categoryText, reporterName])
     .orderBy('reportedAt');
   const linked = await incidents.where('incidents.id', 'in', linkedIds).execute();
   const unlinked =
