@@ -2,6 +2,7 @@ import { cardRoutes } from '@watchround/core/routes/cards';
 import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { CopyButton } from '@/components/ui/CopyButton';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { QueryView } from '@/components/ui/QueryView';
@@ -11,7 +12,6 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
-import { ask } from '@/lib/stores/questionStore';
 
 function NewKeyCard({ gatewayKey }: { gatewayKey: string }) {
   const t = useText();
@@ -32,34 +32,21 @@ export function GatewayScreen() {
   const createKey = useWrite(cardRoutes.createKey);
   const revokeKey = useWrite(cardRoutes.revokeKey);
   const hasKey = Boolean(status.data?.createdAt);
-  const confirmKeyChange = (label: string) =>
-    ask({ title: label, text: t('cards.keyWarning'), yes: label });
-
-  async function issueKey(): Promise<void> {
-    if (!hasKey || (await confirmKeyChange(t('cards.replaceKey'))))
-      setNewKey((await createKey({})).key);
-  }
-
-  async function confirmRevocation(): Promise<void> {
-    if (!(await confirmKeyChange(t('cards.revokeKey')))) return;
-    await revokeKey({});
-    setNewKey('');
-  }
+  const issueKey = async () => setNewKey((await createKey({})).key);
+  const keyButton = hasKey ? (
+    <ConfirmButton
+      kind="main"
+      icon="vpn-key"
+      label={t('cards.replaceKey')}
+      question={{ text: t('cards.keyWarning') }}
+      onConfirm={issueKey}
+    />
+  ) : (
+    <Button kind="main" icon="vpn-key" label={t('cards.createKey')} onPress={issueKey} />
+  );
 
   return (
-    <Screen
-      title={t('cards.gateway')}
-      footer={
-        status.data && (
-          <Button
-            kind="main"
-            icon="vpn-key"
-            label={t(hasKey ? 'cards.replaceKey' : 'cards.createKey')}
-            onPress={issueKey}
-          />
-        )
-      }
-    >
+    <Screen title={t('cards.gateway')} footer={status.data && keyButton}>
       <QueryView query={status}>
         {({ url, createdAt }) => (
           <Card>
@@ -74,7 +61,12 @@ export function GatewayScreen() {
               }
             />
             {hasKey && (
-              <Button kind="danger" label={t('cards.revokeKey')} onPress={confirmRevocation} />
+              <ConfirmButton
+                kind="danger"
+                label={t('cards.revokeKey')}
+                question={{ text: t('cards.keyWarning') }}
+                onConfirm={() => revokeKey({}).then(() => setNewKey(''))}
+              />
             )}
           </Card>
         )}

@@ -1,9 +1,10 @@
-import { admins } from '@watchround/core/roles';
+import { admins, overseers } from '@watchround/core/roles';
 import { postRoutes, type Post } from '@watchround/core/routes/posts';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { NewPostButton } from '@/components/posts/NewPostButton';
 import { SectionTitle } from '@/components/ui/Card';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
@@ -44,6 +45,7 @@ function useGatePost(posts: Post[]) {
 export function GateScreen() {
   const t = useText();
   const isAdmin = useHasRole(admins);
+  const canAddPost = useHasRole(overseers);
   const isDesktop = useIsDesktop();
   const [tab, setTab] = useState('checkIn');
   const postsQuery = useRead(postRoutes.list, {});
@@ -82,6 +84,7 @@ export function GateScreen() {
           />
         )
       }
+      footer={canAddPost && postsQuery.data?.length === 0 && <NewPostButton />}
       tabs={
         post && (
           <TopTabs label={t('gate.title')} options={tabOptions} value={tab} onChange={setTab} />
@@ -92,7 +95,7 @@ export function GateScreen() {
         <List
           query={postsQuery}
           header={posts.length > 0 && <SectionTitle title={t('gate.choosePost')} />}
-          empty={{ icon: 'door-front', title: t('posts.addFirst') }}
+          empty={{ icon: 'door-front', title: t('posts.empty'), hint: t('gate.noPostHint') }}
           renderItem={({ id, name }) => (
             <ListCard icon="door-front" title={name} onPress={() => selectPost(id)} />
           )}

@@ -46,24 +46,15 @@ function PlanDetails({ plan }: { plan: Plan }) {
         <PlanResources plan={plan} />
       </Card>
       {canEdit && (
-        <Row>
-          <ConfirmButton
-            grow
-            icon="delete"
-            label={t('common.remove')}
-            question={{
-              title: t('common.removeNamed', { name: plan.title }),
-              text: t('plans.removeText'),
-            }}
-            onConfirm={() => removePlan({ planId: plan.id })}
-          />
-          <Button
-            grow
-            icon="edit"
-            label={t('plans.edit')}
-            onPress={() => router.push(`/plans/${plan.id}/edit`)}
-          />
-        </Row>
+        <ConfirmButton
+          icon="delete"
+          label={t('common.remove')}
+          question={{
+            title: t('common.removeNamed', { name: plan.title }),
+            text: t('plans.removeText'),
+          }}
+          onConfirm={() => removePlan({ planId: plan.id })}
+        />
       )}
     </>
   );
@@ -72,10 +63,24 @@ function PlanDetails({ plan }: { plan: Plan }) {
 /** Reads from the list, which is cached for offline use. */
 export function PlanScreen({ planId }: { planId: string }) {
   const t = useText();
+  const canEdit = useHasRole(overseers);
   const query = useRead(planRoutes.list, {});
   const plan = query.data?.find(({ id }) => id === planId);
   return (
-    <Screen title={t('plans.plan')}>
+    <Screen
+      title={t('plans.plan')}
+      footer={
+        canEdit &&
+        plan && (
+          <Button
+            kind="main"
+            icon="edit"
+            label={t('plans.edit')}
+            onPress={() => router.push(`/plans/${planId}/edit`)}
+          />
+        )
+      }
+    >
       <QueryView query={query}>
         {() =>
           plan ? (

@@ -1,7 +1,5 @@
 import { postRoutes } from '@watchround/core/routes/posts';
-import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
 import { SearchInput } from '@/components/ui/SearchInput';
@@ -9,6 +7,7 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { filterByName } from '@/lib/utils/filterByName';
+import { NewPostButton } from './NewPostButton';
 import { PostScreen } from './PostScreen';
 
 export function PostsScreen() {
@@ -35,14 +34,7 @@ export function PostsScreen() {
         />
       )}
       renderDetail={(id) => <PostScreen postId={id} />}
-      footer={
-        <Button
-          kind="main"
-          icon="add"
-          label={t('posts.new')}
-          onPress={() => router.push('/posts/new')}
-        />
-      }
+      footer={<NewPostButton />}
     />
   );
 }

@@ -2,6 +2,7 @@ import { postRoutes } from '@watchround/core/routes/posts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useDutyDay } from '@/components/dispatch/useDutyDay';
+import { NewPostButton } from '@/components/posts/NewPostButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { HeaderButton } from '@/components/ui/IconButton';
@@ -43,17 +44,21 @@ export function ShiftsScreen(initialView: { tab?: string; day?: string; postId?:
         />
       }
       footer={
-        <Button
-          kind="main"
-          icon="add"
-          label={t('shifts.new')}
-          onPress={() =>
-            router.push({
-              pathname: '/shifts/new',
-              params: { day: day > today ? day : today, postId },
-            })
-          }
-        />
+        postsQuery.data?.length === 0 ? (
+          <NewPostButton />
+        ) : (
+          <Button
+            kind="main"
+            icon="add"
+            label={t('shifts.new')}
+            onPress={() =>
+              router.push({
+                pathname: '/shifts/new',
+                params: { day: day > today ? day : today, postId },
+              })
+            }
+          />
+        )
       }
     >
       {tab === 'week' && (

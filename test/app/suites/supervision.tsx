@@ -12,6 +12,7 @@ import { taskRoutes } from '@watchround/core/routes/tasks';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { HOUR, SECOND, toInstant } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
+import { MapView } from '@/components/map/MapView';
 import { createExampleOutput } from '../../support/app/memoryServer';
 import { advanceTime, pressButton, remountApp, renderApp } from '../../support/app/renderApp';
 
@@ -75,7 +76,8 @@ test("a resolved emergency's roll call is read-only", async () => {
     resolvedAt: toInstant(Date.now()),
     rollCall: [{ id: randomUUID(), name: 'Wei Chen', isVisitor: true, isAccounted: false }],
   });
-  expect(screen.getByRole('checkbox', { name: 'Wei Chen' })).toBeDisabled();
+  expect(screen.getByText('Not accounted for')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox', { name: 'Wei Chen' })).toBeNull();
 });
 
 test("a supervisor can finish a guard's task without starting it", async () => {
@@ -167,3 +169,30 @@ test("a plan's step can be moved up", async () => {
   await pressButton('Save');
   expect(server.listInputs(planRoutes.update)).toMatchObject([{ steps: steps.toReversed() }]);
 });
+
+test('the command map shows staff on the roll call, and no others on duty', async () => {
+  const [caller] = createExampleOutput(dispatchRoutes.guards);
+  const [otherGuard] = createExampleOutput(dispatchRoutes.guards);
+  const emergency = {
+    ...createExampleOutput(emergencyRoutes.get),
+    resolvedAt: null,
+    responders: [],
+    rollCall: [{ ...caller, isVisitor: false, isAccounted: false }],
+  };
+  await renderAsSupervisor(
+    `/emergencies/${emergency.id}`,
+    [emergencyRoutes.get, emergency],
+    [dispatchRoutes.guards, [caller, otherGuard]],
+  );
+  const { markers } = screen.UNSAFE_getByType(MapView).props;
+  expect(markers.map(({ id }) => id)).toEqual([caller.id, emergency.id]);
+});
+
+test.each(['/gate', '/shifts'])(
+  '%s leads a company without posts to its first one',
+  async (path) => {
+    await renderAsSupervisor(path, [postRoutes.list, []]);
+    await pressButton('New post');
+    expect(screen.getPathname()).toBe('/posts/new');
+  },
+);

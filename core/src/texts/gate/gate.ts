@@ -39,6 +39,10 @@ export const gate = {
   'match.staff': ['Looks like {{name}}, a member of staff', '疑似员工{{name}}'],
   'match.visitor': ['Looks like {{name}}, an earlier visitor', '疑似以往访客{{name}}'],
   name: ['Full name', '姓名'],
+  noPostHint: [
+    'Visitors are registered at a post. A supervisor or admin adds the first one.',
+    '访客需在岗点登记，请由主管或管理员先添加岗点。',
+  ],
   openVisit: ['Details of {{name}}', '查看{{name}}的来访详情'],
   operator: ['Registered by', '登记人'],
   photo: ['Face photo', '人脸照片'],
