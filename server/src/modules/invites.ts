@@ -22,8 +22,8 @@ import {
 } from './members/directory';
 
 const LIFETIME_MS = 7 * DAY;
-const TRIES_PER_HOUR = 20;
-const badCode = () => invalid('code', 'people.badInvite');
+const MAX_ATTEMPTS_PER_HOUR = 20;
+const createCodeError = () => invalid('code', 'people.badInvite');
 
 type Account = Awaited<ReturnType<typeof newcomerOf>>['account'];
 
@@ -51,7 +51,7 @@ async function joinRecord(ctx: Context, memberId: string, role: Role, account: A
   }
 }
 
-async function redeem(ctx: Context, caller: Caller, codeHash: string) {
+async function redeemInvite(ctx: Context, caller: Caller, codeHash: string) {
   const { session, account } = await newcomerOf(ctx, caller.claims);
   const invite = await ctx.db
     .deleteFrom('invites')
@@ -59,7 +59,7 @@ async function redeem(ctx: Context, caller: Caller, codeHash: string) {
     .where('expiresAt', '>', ctx.now)
     .returning(['name', 'role', 'memberId'])
     .executeTakeFirst();
-  if (!invite) throw badCode();
+  if (!invite) throw createCodeError();
   const { name, role, memberId } = invite;
   if (memberId) await joinRecord(ctx, memberId, role, account);
   else await addMember(ctx, { ...account, name, role, language: caller.language });
@@ -105,12 +105,12 @@ export const inviteHandlers: Handlers<typeof inviteRoutes> = {
     found(db.deleteFrom('invites').where('id', '=', inviteId).returning('id')),
 
   async accept({ runtime, caller }, { code }) {
-    await throttle(runtime, `invites of ${caller.claims?.sub}`, TRIES_PER_HOUR, HOUR);
+    await throttle(runtime, `invites of ${caller.claims?.sub}`, MAX_ATTEMPTS_PER_HOUR, HOUR);
     const codeHash = runtime.secrets.hash('invite', code);
     const { rows } = await outsideCompany(runtime, ({ db }) =>
       sql<{ id: string | null }>`select company_of_invite(${codeHash}) as id`.execute(db),
     );
-    if (!rows[0]?.id) throw badCode();
-    return inCompany(runtime, rows[0].id, (ctx) => redeem(ctx, caller, codeHash));
+    if (!rows[0]?.id) throw createCodeError();
+    return inCompany(runtime, rows[0].id, (ctx) => redeemInvite(ctx, caller, codeHash));
   },
 };

@@ -5,15 +5,16 @@ import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { conflict, found } from '../platform/refusal';
 
-const posts = ({ db }: Context) =>
+const selectPosts = ({ db }: Context) =>
   db.selectFrom('posts').select(['id', 'name', 'lat', 'lng', 'radiusM']);
 
-export const allPosts = (ctx: Context): Promise<Post[]> => posts(ctx).orderBy('name').execute();
+export const allPosts = (ctx: Context): Promise<Post[]> =>
+  selectPosts(ctx).orderBy('name').execute();
 export const postById = (ctx: Context, id: string): Promise<Post> =>
-  found(posts(ctx).where('id', '=', id));
+  found(selectPosts(ctx).where('id', '=', id));
 
 export const getPostWithOrders = (ctx: Context, id: string): Promise<Post & { orders: string }> =>
-  found(posts(ctx).select('orders').where('id', '=', id));
+  found(selectPosts(ctx).select('orders').where('id', '=', id));
 
 /** The members whose shift at the post overlaps the period, ends included. Omits those on leave. */
 export const listStaffOnShift = ({ db }: Context, postId: string, from: string, to = from) =>

@@ -3,11 +3,15 @@ import { onPostRoutes } from '@watchround/core/routes/onPost';
 import { HOUR, MINUTE, plus } from '@watchround/core/time';
 import { expect } from 'vitest';
 import { submitClocking } from '../../../../dev/actions/duty';
+import { raiseSos } from '../../../../dev/actions/emergency';
 import { startPatrol } from '../../../../test/support/patrolFixtures';
 import { START_TIME, test } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
 
 const listRinging = ({ supervisor }) => supervisor.call(alarmRoutes.listRinging, {});
+
+const getDueAt = async ({ guard }) =>
+  (await guard.call(alarmRoutes.getOwnStatus, {})).checkCallDueAt;
 
 const enableCheckCalls = ({ supervisor, post }) =>
   supervisor.call(alarmRoutes.setCheckCall, { postId: post.id, intervalMinutes: 30 });
@@ -49,6 +53,21 @@ test('a confirmation restarts the check-call interval', async ({ server, company
   expect(await listRinging(company)).toEqual([]);
   await server.advanceTime(MINUTE);
   expect(await listRinging(company)).toHaveLength(1);
+});
+
+test('after an SOS, the next interval starts 30 minutes later', async ({ server, company }) => {
+  await startCheckCalls(company);
+  await server.advanceTime(29 * MINUTE);
+  await raiseSos(company.guard);
+  expect(await getDueAt(company)).toBe(plus(server.getTime(), HOUR));
+});
+
+test('withdrawing an SOS starts the next interval', async ({ server, company }) => {
+  await startCheckCalls(company);
+  const alarmId = await raiseSos(company.guard);
+  await server.advanceTime(MINUTE);
+  await company.guard.call(alarmRoutes.withdraw, { alarmId });
+  expect(await getDueAt(company)).toBe(plus(server.getTime(), 30 * MINUTE));
 });
 
 test('check calls end at clock-out', async ({ server, company }) => {

@@ -12,6 +12,10 @@ import { enqueuePush } from '../push';
 import { findRecentPosition } from './positions';
 import { raiseAlarm } from './ringing';
 
+// A due check call sounds the phone, which would reveal a guard who has just raised a silent SOS.
+const sosQuietUntil = sql`(select coalesce(withdrawn_at, raised_at + interval '30 min') from alarms
+  where member_id = duty.member_id and kind = 'sos' order by raised_at desc limit 1)`;
+
 /** Everyone clocked in or on a run at a post with check calls, and when they must next confirm. */
 const selectCheckCalls = (ctx: Context) =>
   selectPostDuties(ctx)
@@ -20,9 +24,8 @@ const selectCheckCalls = (ctx: Context) =>
     .select(['duty.memberId', 'schedule.postId', 'remindedAt'])
     // The interval starts when the record arrived, so that a late sync raises no instant alarm.
     .select(
-      sql<string>`min(greatest(received_at, changed_at, restarted_at) + interval_minutes * interval '1 min')`.as(
-        'dueAt',
-      ),
+      sql<string>`min(greatest(received_at, changed_at, restarted_at, ${sosQuietUntil})
+        + interval_minutes * interval '1 min')`.as('dueAt'),
     )
     .where('startsAt', '<=', ctx.now)
     .where('endsAt', '>', ctx.now)
