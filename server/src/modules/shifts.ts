@@ -12,6 +12,7 @@ import { listApprovedLeave } from './approvals/periods';
 import { notify } from './inbox';
 import { activeMember, memberById } from './members/directory';
 import { postById } from './posts';
+import { scheduleAbsenceCheck } from './roster/absences';
 
 const standing = ({ db }: Context) => db.selectFrom('shifts').where('cancelledAt', 'is', null);
 
@@ -160,6 +161,14 @@ export async function setShiftMember(ctx: Context, shift: Shift, memberId: strin
   ctx.live.changed('shifts');
 }
 
+export type NewShift = Pick<Shift, 'postId' | 'memberId' | 'startsAt' | 'endsAt'>;
+
+/** The caller must hold the member's shift lock and have checked for conflicts. */
+export async function insertShift(ctx: Context, shift: NewShift): Promise<{ id: string }> {
+  await scheduleAbsenceCheck(ctx, shift.startsAt);
+  return ctx.db.insertInto('shifts').values(shift).returning('id').executeTakeFirstOrThrow();
+}
+
 export const shiftHandlers: Handlers<typeof shiftRoutes> = {
   list: (ctx, input) =>
     page(withNames(startingOn(ctx, input.day)), ['shifts.startsAt', 'asc'], input),
@@ -167,7 +176,7 @@ export const shiftHandlers: Handlers<typeof shiftRoutes> = {
   async create(ctx, input) {
     await assertAvailable(ctx, input.memberId, input);
     await notifyOfShift(ctx, 'shifts.plannedNotice', input);
-    return ctx.db.insertInto('shifts').values(input).returning('id').executeTakeFirstOrThrow();
+    return insertShift(ctx, input);
   },
 
   async cover(ctx, { shiftId, memberId }) {

@@ -2,6 +2,7 @@ import { selfieJob } from '../modules/attendance/clocking';
 import { attendanceHandlers } from '../modules/attendance/handlers';
 import { dispatchHandlers } from '../modules/dispatch';
 import { postHandlers } from '../modules/posts';
+import { absenceJob } from '../modules/roster/absences';
 import { rosterHandlers } from '../modules/roster/handlers';
 import { shiftHandlers } from '../modules/shifts';
 import { trackHandlers } from '../modules/tracks/ingest';
@@ -16,4 +17,4 @@ export const dutyAreaHandlers = {
   tracks: trackHandlers,
 };
 
-export const dutyAreaJobs: Job[] = [selfieJob];
+export const dutyAreaJobs: Job[] = [absenceJob, selfieJob];

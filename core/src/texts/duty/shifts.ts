@@ -1,10 +1,18 @@
 import type { TextTable } from '../textTable';
 
 export const shifts = {
+  absenceNotice: [
+    'Not clocked in for the {{time}} shift: {{count}}',
+    '{{time}} 的班次有 {{count}} 人未打卡',
+  ],
   cancelled: ['Shift removed', '班次已取消'],
   cancelledNotice: [
     'Your shift at {{post}} on {{time}} is cancelled',
     '您 {{time}} 在{{post}}的班次已取消',
+  ],
+  clockInReminder: [
+    'No clock-in has arrived for your {{time}} shift',
+    '尚未收到您 {{time}} 班次的上班打卡',
   ],
   cover: ['Assign cover', '安排补位'],
   empty: ['No shifts on this day', '当天没有班次'],

@@ -1,7 +1,6 @@
 import { getWeekday, listDays, WEEK_LENGTH } from '@watchround/core/calendar';
 import type { Parsed } from '@watchround/core/route';
 import type { CopyResult, rosterRoutes } from '@watchround/core/routes/roster';
-import type { Shift } from '@watchround/core/routes/shifts';
 import { getShiftPeriod } from '@watchround/core/rules/roster';
 import { dayOf, plusDays, timeFormats, timeOf } from '@watchround/core/time';
 import { translator } from '@watchround/core/translate';
@@ -9,10 +8,14 @@ import type { Context, MemberContext } from '../../platform/context';
 import { invalid } from '../../platform/refusal';
 import { memberById } from '../members/directory';
 import { postById } from '../posts';
-import { findScheduleConflict, lockMemberShifts, notifyOfShift } from '../shifts';
+import {
+  findScheduleConflict,
+  insertShift,
+  lockMemberShifts,
+  notifyOfShift,
+  type NewShift,
+} from '../shifts';
 import { listWeekShifts } from './queries';
-
-type NewShift = Pick<Shift, 'postId' | 'memberId' | 'startsAt' | 'endsAt'>;
 
 /** One notice per member, which names the first of their `shifts`. */
 async function notifyMembers(ctx: Context, shifts: NewShift[]): Promise<void> {
@@ -54,7 +57,7 @@ export async function createSeries(
         reason: translator(language)(scheduleConflict.text, scheduleConflict.params),
       });
   }
-  await ctx.db.insertInto('shifts').values(shifts).execute();
+  for (const shift of shifts) await insertShift(ctx, shift);
   await notifyMembers(ctx, shifts);
   return { shiftCount: shifts.length };
 }
@@ -108,7 +111,7 @@ export async function copyLastWeek(
       skipped.push({ ...copyConflict, startsAt: shift.startsAt });
       continue;
     }
-    await ctx.db.insertInto('shifts').values(shift).execute();
+    await insertShift(ctx, shift);
     copies.push(shift);
   }
   await notifyMembers(ctx, copies);
