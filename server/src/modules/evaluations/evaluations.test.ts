@@ -1,3 +1,4 @@
+import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
 import { evaluationRoutes } from '@watchround/core/routes/evaluations';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { inspectionRoutes } from '@watchround/core/routes/inspections';
@@ -8,8 +9,10 @@ import { expect } from 'vitest';
 import { decideRequest, requestLeave, submitRequest } from '../../../../dev/actions/approvals';
 import { getScore } from '../../../../dev/actions/credit';
 import { submitClocking } from '../../../../dev/actions/duty';
+import { raiseSos, startEmergency } from '../../../../dev/actions/emergency';
 import { completeInspection } from '../../../../dev/actions/inspections';
 import { listPrintedCodes, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
+import { createScheduledRoute } from '../../../../test/support/patrolFixtures';
 import { START_TIME, test } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
 
@@ -98,6 +101,42 @@ test('patrol completion is the share of checkpoints that were not missed', async
   await scanCheckpoint(guard, runId, (await listPrintedCodes(server, route.id))[0]);
   await guard.call(runRoutes.end, { runId, at: server.getTime() });
   expect(await calculateDrafts(company)).toMatchObject([{ rates: { patrol: 0.5 } }]);
+});
+
+test('an unstarted round lowers the patrol completion of each guard on shift', async ({
+  server,
+  company,
+}) => {
+  const { guard, secondGuard, post } = company;
+  const { routeId, codes } = await createScheduledRoute(company, { times: ['09:00', '11:00'] });
+  for (const member of [guard, secondGuard]) {
+    await createShift(company, { member });
+    await submitClocking(member, 'in', post);
+  }
+  server.setTime(plus(START_TIME, HOUR));
+  const runId = await startRun(guard, routeId);
+  for (const checkpoint of codes) await scanCheckpoint(guard, runId, checkpoint);
+  await guard.call(runRoutes.end, { runId, at: server.getTime() });
+  expect(await calculateDrafts(company)).toMatchObject([
+    { rates: { patrol: 0.5 } },
+    { rates: { patrol: 0.5 } },
+  ]);
+});
+
+test('the rounds of an absent guard do not count as patrol data', async ({ company }) => {
+  await createScheduledRoute(company);
+  await createShift(company);
+  expect(await calculateDrafts(company)).toMatchObject([{ rates: { patrol: null } }]);
+});
+
+test('rounds after a call to an emergency do not count as patrol data', async ({ company }) => {
+  const { supervisor, guard, secondGuard, post } = company;
+  await createScheduledRoute(company);
+  await createShift(company);
+  await submitClocking(guard, 'in', post);
+  const emergencyId = await startEmergency(supervisor, await raiseSos(secondGuard));
+  await supervisor.call(emergencyCommandRoutes.callResponder, { emergencyId, memberId: guard.id });
+  expect(await calculateDrafts(company)).toMatchObject([{ rates: { patrol: null } }]);
 });
 
 test('the inspection rate is the mean score while on duty', async ({ company }) => {

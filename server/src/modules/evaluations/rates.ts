@@ -1,4 +1,5 @@
 import { getNextMonth } from '@watchround/core/calendar';
+import { patrollers } from '@watchround/core/roles';
 import { LATE_AFTER_MINUTES } from '@watchround/core/rules/attendance';
 import { type EvaluationRates } from '@watchround/core/rules/evaluation';
 import { plusDays } from '@watchround/core/time';
@@ -15,7 +16,8 @@ export async function measureRates(ctx: Context, month: string): Promise<Measure
   const { from, to } = getPeriodBounds(ctx, { from: month, to: lastDay });
 
   const arrivals = sql`
-    select shift.member_id, shift.post_id, shift.starts_at, coalesce(correction.at, clock_in.at) as arrived_at
+    select shift.member_id, shift.post_id, shift.starts_at, shift.ends_at,
+      coalesce(correction.at, clock_in.at) as arrived_at
     from shifts shift
       left join ${selectApprovedCorrections(ctx, { from, to })} correction
         on correction.shift_id = shift.id and correction.type = 'in'
@@ -31,16 +33,36 @@ export async function measureRates(ctx: Context, month: string): Promise<Measure
     select member_id, mode() within group (order by post_id) as post_id,
       avg((arrived_at is not null)::int) as attendance,
       avg((arrived_at <= starts_at + make_interval(mins => ${LATE_AFTER_MINUTES}))::int) as punctuality
-    from (${arrivals}) arrival group by member_id`;
+    from arrival group by member_id`;
 
   // A missed point whose deduction was reversed, by an excuse or an appeal, counts as completed.
-  const patrolRates = sql`
-    select member_id, 1 - coalesce(sum(missed_count), 0) / nullif(sum(point_count), 0) as patrol
+  const ownRunPoints = sql`
+    select member_id, point_count, missed_count
     from runs left join (
       select link, sum(case when is_reversal then -1 else 1 end) as missed_count
       from credit_events where kind = 'patrol' and at >= ${from} group by link
     ) deduction on deduction.link = '/runs/' || runs.id
-    where started_at >= ${from} and started_at < ${to} and ended_at is not null group by member_id`;
+    where started_at >= ${from} and started_at < ${to} and ended_at is not null`;
+
+  // Any guard's run satisfies a round, so a colleague's round is completed and an unstarted one is
+  // missed. A call to an emergency exempts the member from the shift's remaining rounds.
+  const otherRoundPoints = sql`
+    select arrival.member_id, rounds.point_count, case when run_id is null then rounds.point_count end
+    from arrival
+      join members on members.id = arrival.member_id and members.role = any(${patrollers})
+      cross join lateral (
+        select point_count, run_id, closes_at from rounds
+        where post_id = arrival.post_id and due_at >= greatest(arrival.starts_at, arrived_at)
+          and due_at < arrival.ends_at and closes_at <= ${ctx.now} offset 0) rounds
+      left join runs on runs.id = rounds.run_id
+    where arrived_at is not null and runs.member_id is distinct from arrival.member_id
+      and not exists (
+        select from patrol_releases where member_id = arrival.member_id
+          and at >= arrived_at and at < rounds.closes_at)`;
+
+  const patrolRates = sql`
+    select member_id, 1 - coalesce(sum(missed_count), 0) / nullif(sum(point_count), 0) as patrol
+    from (${ownRunPoints} union all ${otherRoundPoints}) points group by member_id`;
 
   // An inspection against which the guard appealed with success is left out.
   const inspectionRates = sql`
@@ -52,6 +74,7 @@ export async function measureRates(ctx: Context, month: string): Promise<Measure
     group by member_id`;
 
   const { rows } = await sql<MeasuredRates>`
+    with arrival as (${arrivals})
     select member_id, post_id, attendance, punctuality, patrol, inspections
     from (${shiftRates}) shift_rates
       full join (${patrolRates}) patrol_rates using (member_id)
