@@ -49,7 +49,7 @@ function OwnAlarmBanner() {
   if (!alarm) return null;
   return (
     <AlertBar icon="sos" title={alarm.statusText} onPress={() => router.navigate('/sos')}>
-      {!alarm.isDelivered && contact && <PhoneButton contact={contact} />}
+      {!alarm.isAcknowledged && contact && <PhoneButton contact={contact} />}
     </AlertBar>
   );
 }

@@ -12,7 +12,7 @@ export const useAlarmStatus = () =>
 export function useOwnAlarm(): {
   id: string;
   statusText: string;
-  isDelivered: boolean;
+  isAcknowledged: boolean;
   isWithdrawing: boolean;
 } | null {
   const t = useText();
@@ -33,5 +33,10 @@ export function useOwnAlarm(): {
       ? t('alarms.acknowledgedBy', { name: alarm.acknowledgerName })
       : t('sos.delivered');
   }
-  return { id, isDelivered, isWithdrawing, statusText: getStatusText() };
+  return {
+    id,
+    isAcknowledged: alarm?.state === 'acknowledged',
+    isWithdrawing,
+    statusText: getStatusText(),
+  };
 }

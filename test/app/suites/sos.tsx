@@ -80,3 +80,10 @@ test('turning up a playing video raises no SOS', async () => {
   await advanceTime(5 * SECOND);
   expect(server.listInputs(alarmRoutes.raiseSos)).toEqual([]);
 });
+
+test('a delivered SOS offers the phone while it is unacknowledged', async () => {
+  const status = createExampleOutput(alarmRoutes.getOwnStatus);
+  const alarm = { ...status.alarm, state: 'ringing', acknowledgerName: null };
+  await renderApp('/sync', { outputs: [[alarmRoutes.getOwnStatus, { ...status, alarm }]] });
+  expect(screen.getByRole('button', { name: /^Phone / })).toBeOnTheScreen();
+});

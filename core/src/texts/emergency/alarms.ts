@@ -43,6 +43,10 @@ export const alarms = {
   moreRinging: ['+{{count}} more', '另有 {{count}} 条'],
   noAttempts: ['No message has been needed.', '尚无需发送消息。'],
   notice: ['ALARM: {{kind, text}}, {{name}}', '警报：{{kind, text}}，{{name}}'],
+  noticeAtPost: [
+    'ALARM: {{kind, text}}, {{name}}, {{post}}',
+    '警报：{{kind, text}}，{{name}}，{{post}}',
+  ],
   openIncident: ['Open incident', '查看事件'],
   record: ['Alarm', '警报'],
   sent: ['Sent', '已发送'],

@@ -9,6 +9,7 @@ import { reportIncident } from '../../../../dev/actions/patrol';
 import { createControlledServer } from '../../../../dev/server/controlledServer';
 import { takeRecipients } from '../../../../test/support/messages';
 import { test } from '../../../../test/support/serverTest';
+import { createShift } from '../../../../test/support/testServer';
 
 const listRinging = (member) => member.call(alarmRoutes.listRinging, {});
 
@@ -54,6 +55,13 @@ test('escalation goes to supervisors, then admins, and repeats across a restart'
   expect(await takeRecipients(restarted, MINUTE)).toEqual(['mail Anna Admin']);
   expect(await takeRecipients(restarted, MINUTE)).toEqual(['mail Sam Supervisor', 'sms Pia Phone']);
   await restarted.stop();
+});
+
+test('an escalation message names the post', async ({ server, company }) => {
+  await createShift(company);
+  await raiseSos(company.guard);
+  await server.advanceTime(MINUTE);
+  expect(server.messages.at(-1).text).toContain('ALARM: SOS, Gia Guard, North Gate');
 });
 
 test("escalation uses the company's wait", async ({ server, company: { admin, guard } }) => {

@@ -47,9 +47,15 @@ async function listEscalationSteps({ db, runtime }: Context, alarm: Alarm) {
 
 async function createAlarmMessage(ctx: Context, { id, kind, memberId }: Alarm): Promise<Message> {
   const name = memberId ? (await memberById(ctx, memberId)).name : ctx.company.name;
+  const post = await ctx.db
+    .selectFrom('incidents')
+    .innerJoin('posts', 'posts.id', 'incidents.postId')
+    .select('posts.name')
+    .where('incidents.id', '=', id)
+    .executeTakeFirst();
   return {
-    text: 'alarms.notice',
-    params: { kind: `alarms.kind.${kind}`, name },
+    text: post ? 'alarms.noticeAtPost' : 'alarms.notice',
+    params: { kind: `alarms.kind.${kind}`, name, post: post?.name ?? '' },
     link: `/alarms/${id}`,
   };
 }
