@@ -15,6 +15,7 @@ import { useMe } from '@/lib/hooks/useMe';
 import { useUnreadCounts } from '@/lib/hooks/useNotices';
 import { useText } from '@/lib/hooks/useText';
 import { DutySummaryCard } from './DutySummaryCard';
+import { PatrolSummaryCard } from './PatrolSummaryCard';
 import { SetupCard } from './SetupCard';
 
 function SectionTile({ section, unreadCount = 0 }: { section: Section; unreadCount?: number }) {
@@ -52,6 +53,7 @@ export function HomeScreen() {
     >
       {me.role === 'admin' && <SetupCard />}
       {(me.role === 'guard' || me.role === 'gate') && <DutySummaryCard />}
+      <PatrolSummaryCard />
       {groupsOf(me.role).map((group) => (
         <Column key={group.title} gap="small">
           <SectionTitle title={t(group.title)} />

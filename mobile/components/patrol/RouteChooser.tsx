@@ -1,7 +1,6 @@
-import { patrolRouteRoutes, type PatrolRoute } from '@watchround/core/routes/patrolRoutes';
-import type { Round } from '@watchround/core/routes/rounds';
+import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { canStartRound, getRoundState } from '@watchround/core/rules/schedule';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
@@ -11,12 +10,12 @@ import { usePages, useRead } from '@/lib/hooks/useRead';
 import { useRounds } from '@/lib/hooks/useRounds';
 import { useText } from '@/lib/hooks/useText';
 import { startRun } from '@/lib/services/runs';
-import { RoundCard } from './RoundCard';
+import { OwnRoundCard } from './OwnRoundCard';
 
 const COLLAPSED_PLANNED_COUNT = 2;
 
 /** The open rounds and the next planned ones. */
-function PlannedRounds({ routes }: { routes: PatrolRoute[] }) {
+function PlannedRounds() {
   const t = useText();
   const { rounds, now } = useRounds();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -28,26 +27,14 @@ function PlannedRounds({ routes }: { routes: PatrolRoute[] }) {
         .slice(COLLAPSED_PLANNED_COUNT);
   if (openRounds.length === 0) return null;
 
-  function renderRound(round: Round): ReactNode {
-    const route = routes.find(({ id }) => id === round.routeId);
-    return (
-      <RoundCard key={round.id} round={round} now={now}>
-        {route && canStartRound(round, now) && (
-          <Button
-            kind="main"
-            icon="play-arrow"
-            label={t('rounds.start')}
-            onPress={() => startRun(route, round.id)}
-          />
-        )}
-      </RoundCard>
-    );
-  }
-
   return (
     <>
       <SectionTitle title={t('rounds.planned')} />
-      {openRounds.filter((round) => !hiddenRounds.includes(round)).map(renderRound)}
+      {openRounds
+        .filter((round) => !hiddenRounds.includes(round))
+        .map((round) => (
+          <OwnRoundCard key={round.id} round={round} now={now} />
+        ))}
       {hiddenRounds.length > 0 && (
         <Button
           kind="plain"
@@ -74,7 +61,7 @@ export function RouteChooser() {
       query={search || ownRoutes.data?.length === 0 ? companyRoutes : ownRoutes}
       header={
         <>
-          <PlannedRounds routes={ownRoutes.data ?? []} />
+          <PlannedRounds />
           <SearchInput label={t('routes.search')} onSearch={setSearch} />
         </>
       }

@@ -6,10 +6,16 @@ import { hashCode } from '@watchround/core/rules/checkpoint';
 import { MINUTE, plus, SECOND, toInstant } from '@watchround/core/time';
 import { Vibration } from 'react-native';
 import { useFeedDown } from '@/lib/services/feed';
-import { captureCodeScan, recordScan, startRun } from '@/lib/services/runs';
+import { captureCodeScan, endRun, recordScan, startRun } from '@/lib/services/runs';
 import { localRun } from '@/lib/stores/dutyStore';
 import { createExampleOutput } from '../../support/app/memoryServer';
-import { advanceTime, emitFix, flushUpdates, renderApp } from '../../support/app/renderApp';
+import {
+  advanceTime,
+  emitFix,
+  flushUpdates,
+  pressButton,
+  renderApp,
+} from '../../support/app/renderApp';
 
 const position = { lat: 60.17, lng: 24.94, accuracyM: 5, mocked: false };
 
@@ -73,4 +79,39 @@ test('an offline phone gives the reminder of a round itself', async () => {
   await advanceTime(31 * SECOND);
   expect(vibrate).toHaveBeenCalledTimes(1);
   expect(screen.getByText(/is due at/)).toBeOnTheScreen();
+});
+
+async function renderWithDueRound(path) {
+  const [route] = createExampleOutput(patrolRouteRoutes.mine);
+  const { server } = await renderApp(path, { outputs: [[patrolRouteRoutes.mine, [route]]] });
+  const dueAt = toInstant(Date.now());
+  const lateAt = plus(dueAt, 15 * MINUTE);
+  const [round] = createExampleOutput(roundRoutes.listMine);
+  server.outputs.set(roundRoutes.listMine, [
+    { ...round, routeId: route.id, dueAt, lateAt, closesAt: lateAt, startedAt: null },
+  ]);
+  act(() => server.emitEvent({ type: 'changed', topics: ['rounds'] }));
+  await flushUpdates();
+  return { server, route };
+}
+
+test('a due round starts in two taps from Home', async () => {
+  const { server } = await renderWithDueRound('/');
+  await pressButton(/Due/);
+  await pressButton('Start round');
+  expect(server.listInputs(runRoutes.start)).toHaveLength(1);
+});
+
+test('Home shows an unfinished run', async () => {
+  const { route } = await renderWithDueRound('/');
+  await act(() => startRun(route, undefined));
+  expect(screen.getByText('Under way')).toBeOnTheScreen();
+});
+
+test("a due round starts from the previous run's summary", async () => {
+  const { server, route } = await renderWithDueRound('/patrol');
+  await act(() => startRun(route, undefined));
+  await act(() => endRun(localRun.get()));
+  await pressButton('Start round');
+  expect(server.listInputs(runRoutes.start)).toHaveLength(2);
 });

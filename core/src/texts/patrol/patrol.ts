@@ -1,6 +1,10 @@
 import type { TextTable } from '../textTable';
 
 export const patrol = {
+  abandonedNotice: [
+    'Your patrol of {{route}} was not finished in time',
+    '您的“{{route}}”巡逻未在时限内完成',
+  ],
   abandonedSummary: ['This patrol was not finished in time', '本次巡逻未在时限内完成'],
   attempts: ['Attempts that did not count', '未计入的尝试'],
   awaitingFace: ['Awaiting face check', '等待人脸核验'],

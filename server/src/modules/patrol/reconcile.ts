@@ -47,6 +47,16 @@ async function notifySupervisors(
     });
 }
 
+/** A guard sees the deductions of a run that they end, but not those made by the deadline job. */
+async function notifyGuard(ctx: Context, run: RunRow, { state }: RunEvidence): Promise<void> {
+  if (state !== 'abandoned' || run.state !== 'running') return;
+  await notify(ctx, [run.memberId], {
+    text: 'patrol.abandonedNotice',
+    params: { route: run.routeName },
+    link: `/runs/${run.id}`,
+  });
+}
+
 /** Updates a run's derived columns, duty span and credit from its evidence. Call after any change to that. */
 export async function reconcileRun(ctx: Context, runId: string): Promise<RunEvidence> {
   const run = await lockRun(ctx, runId);
@@ -68,6 +78,7 @@ export async function reconcileRun(ctx: Context, runId: string): Promise<RunEvid
     await reconcileCredit(ctx, run, evidence);
   }
   await notifySupervisors(ctx, run, evidence);
+  await notifyGuard(ctx, run, evidence);
   ctx.live.changed('runs');
   ctx.live.involve(run.memberId);
   return evidence;

@@ -9,7 +9,11 @@ import { expect } from 'vitest';
 import { getScore, listLedger } from '../../../../dev/actions/credit';
 import { createPosition } from '../../../../dev/actions/duty';
 import { scanCheckpoint } from '../../../../dev/actions/patrol';
-import { createPatrolRoute, startPatrol } from '../../../../test/support/patrolFixtures';
+import {
+  createPatrolRoute,
+  listNoticesByText,
+  startPatrol,
+} from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
 import { inCompany } from '../../platform/context';
 import { releaseFromPatrol } from './release';
@@ -74,6 +78,14 @@ test('an unfinished run is abandoned after four hours, and its missed points are
     { state: 'abandoned' },
   ]);
   expect(await getScore(company.guard)).toBe(98);
+});
+
+test('a guard is notified of their abandoned run', async ({ server, company }) => {
+  const { runId } = await startPatrol(company);
+  await server.advanceTime(4 * HOUR);
+  expect(await listNoticesByText(company.guard, 'patrol.abandonedNotice')).toMatchObject([
+    { link: `/runs/${runId}` },
+  ]);
 });
 
 test.for([
