@@ -10,7 +10,7 @@ const postBriefing = z.object({
   name: z.string(),
   orders: z.string(),
   handoverNotes: z.array(
-    z.object({ id, note: z.string(), authorName: z.string(), at: z.string() }),
+    z.object({ id, note: z.string(), authorId: id, authorName: z.string(), at: z.string() }),
   ),
 });
 export type PostBriefing = z.infer<typeof postBriefing>;

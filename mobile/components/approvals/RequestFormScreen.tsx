@@ -76,7 +76,7 @@ function RequestForm({ title, defaults: { details, reason }, onSubmit, children 
   );
 }
 
-export function NewRequestScreen() {
+export function NewRequestScreen({ details }: { details?: ApprovalRequest['details'] }) {
   const t = useText();
   const tomorrow = plusDays(useToday(), 1);
   const createApproval = useWrite(approvalRoutes.create, 'approvals.submitted');
@@ -84,13 +84,30 @@ export function NewRequestScreen() {
     <RequestForm
       title={t('approvals.new')}
       defaults={{
-        details: { kind: 'leave', leaveType: 'annual', from: tomorrow, to: tomorrow },
+        details: details ?? { kind: 'leave', leaveType: 'annual', from: tomorrow, to: tomorrow },
         reason: '',
       }}
       onSubmit={async (request) =>
         router.replace(`/requests/${(await createApproval(request)).id}`)
       }
     />
+  );
+}
+
+/** A new request that corrects one record of `shiftId`, by default to the planned time. */
+export function NewCorrectionScreen({ shiftId, type }: { shiftId: string; type: 'in' | 'out' }) {
+  const t = useText();
+  const query = useRead(approvalRoutes.listShiftOptions, { memberId: useMe().id });
+  return (
+    <QueryScreen title={t('approvals.new')} query={query}>
+      {(shifts) => {
+        const shift = shifts.find(({ id }) => id === shiftId);
+        const plannedAt = type === 'in' ? shift?.startsAt : shift?.endsAt;
+        return (
+          <NewRequestScreen details={{ kind: 'correction', shiftId, type, at: plannedAt ?? '' }} />
+        );
+      }}
+    </QueryScreen>
   );
 }
 

@@ -12,6 +12,7 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { AttendanceCard } from './AttendanceCard';
+import { CorrectionButton } from './CorrectionButton';
 import { ReviewButtons } from './ReviewButtons';
 
 export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
@@ -34,6 +35,7 @@ export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
                 onPress={() => router.push(`/requests/${record.correction?.approvalId}`)}
               />
             )}
+            <CorrectionButton record={record} />
             {record.history.length > 0 && <HistoryCard entries={record.history} />}
             <Card title={t('attendance.evidence')}>
               <AttachmentList attachments={selfie ? [selfie] : []} />

@@ -26,7 +26,7 @@ function DutyStatus() {
   const t = useText();
   const formats = useFormats();
   const fix = useFix();
-  const { clockIn, currentShift, shift, shiftEnd } = useDuty();
+  const { clockIn, consecutiveShift, currentShift, shift, shiftEnd } = useDuty();
   const posts = useRead(postRoutes.list, {}).data ?? [];
   const post =
     posts.find(({ id }) => id === currentShift?.postId) ?? (fix ? nearest(posts, fix) : undefined);
@@ -51,10 +51,16 @@ function DutyStatus() {
           </Text>
         </HeroCard>
       )}
-      {clockIn && !!shiftEnd && <OvertimePrompt clockInId={clockIn.id} shiftEnd={shiftEnd} />}
+      {clockIn && !!shiftEnd && (
+        <OvertimePrompt
+          clockInId={clockIn.id}
+          shiftEnd={shiftEnd}
+          nextShiftStart={consecutiveShift?.startsAt}
+        />
+      )}
       <PositionRow fix={fix} post={post} />
       {clockIn && <TrackingRow />}
-      <PostBriefingCards postId={clockIn ? post?.id : shift?.postId} clockInId={clockIn?.id} />
+      <PostBriefingCards postId={clockIn ? post?.id : shift?.postId} isOnDuty={!!clockIn} />
     </>
   );
 }
@@ -62,8 +68,7 @@ function DutyStatus() {
 function DutyHistory() {
   const t = useText();
   const formats = useFormats();
-  const { query, shifts, currentShift } = useDuty();
-  const upcomingShifts = shifts.filter((shift) => shift !== currentShift);
+  const { query, upcomingShifts } = useDuty();
   return (
     <QueryView query={query}>
       {({ records }) => (

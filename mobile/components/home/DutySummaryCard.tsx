@@ -7,7 +7,7 @@ import { useText } from '@/lib/hooks/useText';
 export function DutySummaryCard() {
   const t = useText();
   const formats = useFormats();
-  const { clockIn, shift } = useDuty();
+  const { clockIn, hasShiftEnded, shift } = useDuty();
   return (
     <ListCard
       icon={clockIn ? 'verified-user' : 'bedtime'}
@@ -19,7 +19,7 @@ export function DutySummaryCard() {
       details={
         shift
           ? [shift.postName, formats.period(shift.startsAt, shift.endsAt)]
-          : [t('attendance.noShift')]
+          : [t(hasShiftEnded ? 'onPost.shiftEnded' : 'attendance.noShift')]
       }
       onPress={() => router.navigate('/duty')}
     />

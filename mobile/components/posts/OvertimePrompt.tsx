@@ -10,12 +10,27 @@ import { announceSuccess } from '@/lib/services/outcome';
 
 const PROMPT_LEAD_MS = 15 * MINUTE;
 
+interface Props {
+  clockInId: string;
+  shiftEnd: string;
+  /** Set if another shift follows without a break, which rules out overtime. */
+  nextShiftStart: string | undefined;
+}
+
 /** Shown from shortly before `shiftEnd`. */
-export function OvertimePrompt({ clockInId, shiftEnd }: { clockInId: string; shiftEnd: string }) {
+export function OvertimePrompt({ clockInId, shiftEnd, nextShiftStart }: Props) {
   const t = useText();
   const formats = useFormats();
   const remainingMs = between(useNow(), shiftEnd);
   if (remainingMs > PROMPT_LEAD_MS) return null;
+  if (nextShiftStart)
+    return (
+      <Card>
+        <Text variant="strong">
+          {t('onPost.nextShift', { time: formats.time(nextShiftStart) })}
+        </Text>
+      </Card>
+    );
 
   async function submitOvertime(): Promise<void> {
     await confirmOvertime({ clockInId, at: shiftEnd });

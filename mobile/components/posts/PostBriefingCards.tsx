@@ -5,12 +5,14 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { Timeline } from '@/components/ui/Timeline';
 import { useFormats } from '@/lib/hooks/useFormats';
+import { useMe } from '@/lib/hooks/useMe';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { memberStore } from '@/lib/stores/memberStore';
 
-/** The clock-in whose handover notes have been read. */
-const briefedClockInId = memberStore<string | null>('briefedClockIn', null);
+const MAX_READ_NOTE_COUNT = 100;
+
+const readNoteIds = memberStore<string[]>('readHandoverNotes', []);
 
 function HandoverNotes({ notes }: { notes: PostBriefing['handoverNotes'] }) {
   const formats = useFormats();
@@ -27,20 +29,25 @@ function HandoverNotes({ notes }: { notes: PostBriefing['handoverNotes'] }) {
   );
 }
 
-/** A post's orders and handover notes. The notes also open in a dialog once per clock-in. */
+/** A post's orders and handover notes. On duty, colleagues' unread notes also open in a dialog. */
 export function PostBriefingCards({
   postId,
-  clockInId,
+  isOnDuty,
 }: {
   postId: string | undefined;
-  clockInId: string | undefined;
+  isOnDuty: boolean;
 }) {
   const t = useText();
   const post = useRead(onPostRoutes.getBriefing, {}).data?.posts.find(({ id }) => id === postId);
-  const isBriefed = briefedClockInId.useValue() === clockInId;
+  const me = useMe();
+  const readIds = readNoteIds.useValue();
   if (!post) return null;
   const hasNotes = post.handoverNotes.length > 0;
-  const markRead = () => briefedClockInId.set(clockInId ?? null);
+  const unreadNotes = post.handoverNotes.filter(
+    ({ id, authorId }) => authorId !== me.id && !readIds.includes(id),
+  );
+  const markRead = () =>
+    readNoteIds.set([...readIds, ...unreadNotes.map(({ id }) => id)].slice(-MAX_READ_NOTE_COUNT));
   return (
     <>
       {hasNotes && (
@@ -53,13 +60,13 @@ export function PostBriefingCards({
           <Text selectable>{post.orders}</Text>
         </Card>
       )}
-      {hasNotes && !!clockInId && !isBriefed && (
+      {isOnDuty && unreadNotes.length > 0 && (
         <Dialog
           title={t('onPost.handoverNotes')}
           onClose={markRead}
           buttons={<Button grow kind="filled" label={t('onPost.markRead')} onPress={markRead} />}
         >
-          <HandoverNotes notes={post.handoverNotes} />
+          <HandoverNotes notes={unreadNotes} />
         </Dialog>
       )}
     </>

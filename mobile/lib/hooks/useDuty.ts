@@ -5,23 +5,33 @@ import { dutyEnd, findOpenClockIn, findShiftEnd, lastClocking } from '@/lib/stor
 import { useNow } from './useNow';
 import { useRead } from './useRead';
 
-/** `currentShift` is the one that a clock-in now would belong to; `shift` falls back to the next one. */
 export function useDuty() {
   const now = useNow(MINUTE);
   const query = useRead(attendanceRoutes.mine, {});
   const shifts = query.data?.shifts.filter(({ endsAt }) => endsAt > now) ?? [];
-  const currentShift = shiftFor(shifts, now);
   const end = dutyEnd.useValue();
   const clockIn = findOpenClockIn(lastClocking.useValue(), end, now);
   const shiftEnd = clockIn && findShiftEnd(clockIn, end);
-  const isNextShiftDue = Boolean(currentShift && shiftEnd && shiftEnd <= now);
+  const hasShiftEnded = Boolean(shiftEnd && shiftEnd <= now);
+  const shiftsWithinDuty = shifts.filter(({ endsAt }) => !shiftEnd || endsAt <= shiftEnd);
+  const currentShift = shiftFor(shiftsWithinDuty, clockIn?.at ?? now);
+  const upcomingShifts = shifts.filter((shift) => shift !== currentShift);
+  const dueShift = shiftFor(upcomingShifts, now);
+  const consecutiveShift =
+    dueShift && shiftEnd && dueShift.startsAt <= shiftEnd ? dueShift : undefined;
   return {
     query,
-    shifts,
+    /** The unfinished shift of the open clock-in or, off duty, of a clock-in made now. */
     currentShift,
-    shift: currentShift ?? shifts[0],
+    upcomingShifts,
+    /** Off duty, falls back to the next shift. */
+    shift: clockIn ? currentShift : (currentShift ?? shifts[0]),
+    /** A due shift that follows the open clock-in's duty without a break. */
+    consecutiveShift,
     clockIn,
     shiftEnd,
-    canClockIn: !clockIn || isNextShiftDue,
+    hasShiftEnded,
+    // A second clock-in leaves the first without hours, which is right only for a forgotten clock-out.
+    canClockIn: !clockIn || (hasShiftEnded && !!dueShift && !consecutiveShift),
   };
 }

@@ -8,8 +8,13 @@ export const onPost = {
     '选填。下一班人员上班打卡时会看到。',
   ],
   handoverNotes: ['Handover notes', '交接留言'],
+  handoverNotice: ['{{name}} left a handover note', '{{name}}写了交接留言'],
   handoverQuestion: ['What should the next guard know?', '有什么需要告诉下一班？'],
   markRead: ['I have read this', '我已阅读'],
+  nextShift: [
+    'Your next shift runs from {{time}}. Clock out, then clock in for it.',
+    '您的下一班次从 {{time}} 开始。请先下班打卡，再为该班次上班打卡。',
+  ],
   noPost: [
     'This clock-out belongs to no post, so nobody would see the note',
     '该下班卡不属于任何岗点，留言无人可见',

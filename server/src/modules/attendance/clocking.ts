@@ -13,11 +13,13 @@ import type { FaceVerdict } from '@watchround/core/rules/face';
 import { distanceM, isInsideFence, nearest } from '@watchround/core/rules/geo';
 import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
 import { between, dayOf, plus } from '@watchround/core/time';
+import { randomUUID } from 'node:crypto';
 import { correctedTime, type Context, type MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import type { Job } from '../../platform/jobs';
 import { found } from '../../platform/refusal';
 import { checkFace } from '../faces';
+import { addHistoryEntry } from '../history';
 import { claimMedia, whenStored } from '../media/attachments';
 import { memberById } from '../members/directory';
 import { allPosts, postById } from '../posts';
@@ -196,4 +198,19 @@ export async function clockByFingerprint(ctx: Context, clocking: Clocking): Prom
   });
   ctx.live.changed('attendance');
   ctx.live.involve(clocking.memberId);
+}
+
+/** A leaver can neither clock out nor request a correction. The record has no evidence, so it needs review. */
+export async function clockOutLeaver(ctx: MemberContext, memberId: string): Promise<void> {
+  await lockAttendance(ctx, memberId);
+  const clockIn = await openClockIn(ctx, memberId, ctx.now);
+  if (!clockIn || (await isClockOutOverdue(ctx, clockIn, ctx.now))) return;
+  const id = randomUUID();
+  await insertClocking(
+    ctx,
+    { id, memberId, type: 'out', at: ctx.now, deviceAt: ctx.now, position: null },
+    { source: 'app', selfieId: null, face: null, clockOffsetMs: 0, hasConsent: true },
+  );
+  await addHistoryEntry(ctx, id, { text: 'attendance.leaverClockOut' });
+  ctx.live.changed('attendance');
 }

@@ -42,7 +42,14 @@ export async function setMissingClockOut(
     })
     .where('id', '=', clockIn.id)
     .execute();
-  if (isMissing) await raiseFlags(ctx, clockIn, ['no_clock_out']);
+  if (isMissing) {
+    await raiseFlags(ctx, clockIn, ['no_clock_out']);
+    await notify(ctx, [clockIn.memberId], {
+      text: 'attendance.missingClockOutNotice',
+      params: {},
+      link: `/duty/${clockIn.id}`,
+    });
+  }
   ctx.live.changed('attendance');
   ctx.live.involve(clockIn.memberId);
 }

@@ -5,6 +5,7 @@ import { between, HOUR, plus } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createPosition, sendPosition, submitClocking } from '../../../../dev/actions/duty';
+import { listNoticesByText } from '../../../../test/support/patrolFixtures';
 import { START_TIME, test as serverTest } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
 
@@ -57,6 +58,15 @@ test('the next guard gets a repeated handover note once', async ({ company }) =>
   ).toMatchObject([{ note: input.note, authorName: 'Gia Guard' }]);
 });
 
+test('a guard who is already on duty is notified of a handover note once', async ({ company }) => {
+  const { guard, secondGuard, post } = company;
+  await submitClocking(secondGuard, 'in', post);
+  const input = { attendanceId: await submitClocking(guard, 'out', post), note: 'Gate 2 is open' };
+  await guard.call(onPostRoutes.addHandoverNote, input);
+  await guard.call(onPostRoutes.addHandoverNote, input);
+  expect(await listNoticesByText(secondGuard, 'onPost.handoverNotice')).toHaveLength(1);
+});
+
 test('tracking stops at the end of the shift', async ({ company, clockInId }) => {
   expect((await company.guard.call(onPostRoutes.getBriefing, {})).dutyEnd).toEqual({
     clockInId,
@@ -91,6 +101,17 @@ test('a forgotten clock-out is flagged', async ({ server, company, clockInId }) 
   await server.advanceTime(12 * HOUR);
   expect((await company.guard.call(attendanceRoutes.mine, {})).records).toMatchObject([
     { id: clockInId, flags: ['no_clock_out'] },
+  ]);
+});
+
+test('a member is notified of their forgotten clock-out', async ({
+  server,
+  company,
+  clockInId,
+}) => {
+  await server.advanceTime(12 * HOUR);
+  expect(await listNoticesByText(company.guard, 'attendance.missingClockOutNotice')).toMatchObject([
+    { link: `/duty/${clockInId}` },
   ]);
 });
 

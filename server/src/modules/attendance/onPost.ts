@@ -4,10 +4,12 @@ import type { Context, MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { conflict, found } from '../../platform/refusal';
 import { restartCheckCall } from '../alarms/checkCalls';
+import { notify } from '../inbox';
 import { getPostWithOrders, listStaffOnShift } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { openClockIn } from './clocking';
 import { extendShiftDuty, getDutyEnd } from './dutyEnd';
+import { selectPostDuties } from './postDuties';
 
 const MAX_HANDOVER_NOTES = 5;
 const MAX_HANDOVER_AGE_MS = 7 * DAY;
@@ -26,13 +28,29 @@ async function getPostBriefing(ctx: Context, postId: string): Promise<PostBriefi
   const handoverNotes = await ctx.db
     .selectFrom('handoverNotes')
     .innerJoin('members', 'members.id', 'authorId')
-    .select(['handoverNotes.id', 'note', 'at', 'members.name as authorName'])
+    .select(['handoverNotes.id', 'note', 'at', 'authorId', 'members.name as authorName'])
     .where('postId', '=', postId)
     .where('at', '>', plus(ctx.now, -MAX_HANDOVER_AGE_MS))
     .orderBy('at', 'desc')
     .limit(MAX_HANDOVER_NOTES)
     .execute();
   return { ...(await getPostWithOrders(ctx, postId)), handoverNotes };
+}
+
+/** The incoming guard usually clocks in before the outgoing one has written the note. */
+async function notifyStaffOnDuty(ctx: MemberContext, postId: string): Promise<void> {
+  const duties = await selectPostDuties(ctx)
+    .select('memberId')
+    .where('postId', '=', postId)
+    .where('endsAt', '>', ctx.now)
+    .where('memberId', '!=', ctx.me.id)
+    .execute();
+  const memberIds = duties.map(({ memberId }) => memberId);
+  await notify(ctx, memberIds, {
+    text: 'onPost.handoverNotice',
+    params: { name: ctx.me.name },
+    link: '/duty',
+  });
 }
 
 export const onPostHandlers: Handlers<typeof onPostRoutes> = {
@@ -51,11 +69,13 @@ export const onPostHandlers: Handlers<typeof onPostRoutes> = {
   async addHandoverNote(ctx, { attendanceId, note }) {
     const { id, postId, at } = await getOwnRecord(ctx, attendanceId, 'out');
     if (!postId) throw conflict('onPost.noPost');
-    await ctx.db
+    const insertedNote = await ctx.db
       .insertInto('handoverNotes')
       .values({ id, postId, at, note, authorId: ctx.me.id })
       .onConflict((row) => row.doNothing())
-      .execute();
+      .returning('id')
+      .executeTakeFirst();
+    if (insertedNote) await notifyStaffOnDuty(ctx, postId);
     const nextStaff = await listStaffOnShift(ctx, postId, ctx.now, plus(ctx.now, DAY));
     ctx.live.involve(...nextStaff.map((member) => member.id));
   },

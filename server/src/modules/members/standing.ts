@@ -2,6 +2,7 @@ import { hasRole, overseers, type Role } from '@watchround/core/roles';
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { conflict } from '../../platform/refusal';
+import { clockOutLeaver } from '../attendance/clocking';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
 import { unbindCardOfMember } from '../cards/binding';
@@ -47,6 +48,7 @@ async function reassignOpenWork(
   leaver: { id: string; name: string },
 ): Promise<void> {
   await unbindCardOfMember(ctx, leaver.id);
+  await clockOutLeaver(ctx, leaver.id);
   await endAllDuty(ctx, leaver.id);
   await reassignEmergencies(ctx, leaver.id);
   await reassignOpenTasks(ctx, leaver.id);

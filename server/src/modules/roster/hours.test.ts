@@ -1,4 +1,5 @@
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
+import { memberRoutes } from '@watchround/core/routes/members';
 import { rosterRoutes } from '@watchround/core/routes/roster';
 import { moved } from '@watchround/core/rules/geo';
 import { HOUR, plus } from '@watchround/core/time';
@@ -100,5 +101,18 @@ test('overtime and leave count only inside the period', async ({ company }) => {
   );
   expect(await exportHours(company, '2027-02-03')).toMatchObject([
     { 'Approved overtime hours': 1.5, 'Leave days': 2 },
+  ]);
+});
+
+test('the time of a member who leaves during a shift awaits review', async ({
+  server,
+  company,
+}) => {
+  await createShift(company);
+  await clockAfter(company, 0, 'in');
+  server.setTime(getTimeAfter(3));
+  await company.admin.call(memberRoutes.remove, { memberId: company.guard.id });
+  expect(await exportHours(company)).toMatchObject([
+    { 'Hours awaiting review': 3, 'Clock-ins without a clock-out': 0 },
   ]);
 });
