@@ -1,7 +1,6 @@
 import { postRoutes, type Post } from '@watchround/core/routes/posts';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/ui/Button';
+import { NewPostButton } from '@/components/posts/NewPostButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryScreen } from '@/components/ui/QueryScreen';
 import { Screen } from '@/components/ui/Screen';
@@ -24,17 +23,7 @@ export function PostsRequiredScreen({ title, children }: Props) {
       </QueryScreen>
     );
   return (
-    <Screen
-      title={title}
-      footer={
-        <Button
-          kind="main"
-          icon="add"
-          label={t('posts.new')}
-          onPress={() => router.push('/posts/new')}
-        />
-      }
-    >
+    <Screen title={title} footer={<NewPostButton />}>
       <EmptyState
         icon="location-city"
         title={t('posts.empty')}
