@@ -1,4 +1,4 @@
-import { creditHandlers } from '../modules/scoring/handlers';
+import { creditHandlers } from '../modules/credit/handlers';
 import { approvalHandlers } from '../modules/approvals/handlers';
 import { waitingHandlers } from '../modules/office/waiting';
 import { leaveStartJob } from '../modules/approvals/assignment';

@@ -1,10 +1,10 @@
 import type { MemberContext } from '../../platform/context';
 import { reassignApprovals } from '../approvals/assignment';
 import { withdrawLeaverRequests } from '../approvals/workflow';
+import { reassignAppeals } from '../credit/appeals';
 import { reassignFeedback } from '../feedback';
 import { reassignInspections } from '../inspections/planning';
 import { reassignIssues } from '../issues/lifecycle';
-import { reassignAppeals } from '../scoring/appeals';
 
 /** For a member who is no longer a supervisor or admin. */
 export async function reassignReviews(ctx: MemberContext, reviewerId: string): Promise<void> {

@@ -9,8 +9,8 @@ import type { MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { listSubmissionsToReview } from '../archive/waiting';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
+import { selectCreditEvents } from '../credit/queries';
 import { listPendingInvitations } from '../meetings/queries';
-import { selectCreditEvents } from '../scoring/queries';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
 

@@ -3,10 +3,10 @@ import { getCreditEventLink, type creditRoutes } from '@watchround/core/routes/c
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { conflict, forbidden, found } from '../../platform/refusal';
-import { reverseCredit } from '../credit';
 import { addHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { canReview, chooseReviewer } from '../office/reviewers';
+import { reverseCredit } from './index';
 import { getCreditEvent, selectCreditEvents, type CreditEventRow } from './queries';
 
 type AppealedEvent = Pick<CreditEventRow, 'id' | 'memberId' | 'memberName' | 'issuerId'>;

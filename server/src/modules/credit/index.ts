@@ -2,9 +2,9 @@ import { getCreditEventLink, type CreditEvent } from '@watchround/core/routes/cr
 import { creditScore } from '@watchround/core/rules/credit';
 import type { TextKey } from '@watchround/core/translate';
 import { randomUUID } from 'node:crypto';
-import type { Context, MemberContext } from '../platform/context';
-import { found } from '../platform/refusal';
-import { notify } from './inbox';
+import type { Context, MemberContext } from '../../platform/context';
+import { found } from '../../platform/refusal';
+import { notify } from '../inbox';
 
 /** `cause` names what an entry is for, such as one point of one run. */
 interface Cause {

@@ -6,7 +6,6 @@ import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { invalid } from '../../platform/refusal';
 import { audit } from '../audit';
-import { getCreditScore, issueCredit } from '../credit';
 import { csvExport } from '../csvExport';
 import { addHistoryEntry, listHistory } from '../history';
 import { attachmentsOf, claimMedia } from '../media/attachments';
@@ -20,6 +19,7 @@ import {
   createAppeal,
   decideAppeal,
 } from './appeals';
+import { getCreditScore, issueCredit } from './index';
 import { getCreditEvent, getScoreTrend, listCreditEvents, selectCreditEvents } from './queries';
 
 async function assertMayReadLedger(ctx: MemberContext, memberId: string): Promise<void> {
