@@ -3,6 +3,7 @@ import './suites/alarms';
 import './suites/audio';
 import './suites/calls';
 import './suites/dialogs';
+import './suites/duty';
 import './suites/fileField';
 import './suites/media';
 import './suites/office';

@@ -30,5 +30,6 @@ export function PatrolSummaryCard() {
     );
   }
   const dueRound = rounds.find((round) => canStartRound(round, now));
-  return dueRound ? <RoundCard round={dueRound} now={now} onPress={openPatrol} /> : null;
+  if (!dueRound) return null;
+  return <RoundCard icon="directions-walk" round={dueRound} now={now} onPress={openPatrol} />;
 }

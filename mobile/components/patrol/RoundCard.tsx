@@ -3,7 +3,7 @@ import { getRoundState, type RoundState } from '@watchround/core/rules/schedule'
 import type { ReactNode } from 'react';
 import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
 import { StatePill } from '@/components/ui/Pill';
-import type { StateLook } from '@/constants/states';
+import type { IconName, StateLook } from '@/constants/states';
 import { useFormats } from '@/lib/hooks/useFormats';
 
 const roundStateStyles: Record<RoundState, StateLook> = {
@@ -19,7 +19,7 @@ export function RoundCard({
   round,
   now,
   ...card
-}: SelectionProps & { round: Round; now: string; children?: ReactNode }) {
+}: SelectionProps & { round: Round; now: string; icon?: IconName; children?: ReactNode }) {
   const formats = useFormats();
   return (
     <ListCard

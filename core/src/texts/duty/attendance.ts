@@ -56,8 +56,8 @@ export const attendance = {
   latest: ['Latest records', '最近记录'],
   leaverClockOut: ['Clocked out automatically on leaving the company', '因离职自动下班打卡'],
   missingClockOutNotice: [
-    'Your clock-out is missing, so those hours are not counted',
-    '您漏打了下班卡，该段工时未计入',
+    'Your clock-out has not arrived, so those hours are not counted yet',
+    '尚未收到您的下班打卡，该段工时暂未计入',
   ],
   noShift: ['No shift planned', '暂无排班'],
   offDuty: ['Off duty', '未上岗'],
