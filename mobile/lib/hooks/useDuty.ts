@@ -14,14 +14,14 @@ export function useDuty() {
   const shiftEnd = clockIn && findShiftEnd(clockIn, end);
   const hasShiftEnded = Boolean(shiftEnd && shiftEnd <= now);
   const shiftsWithinDuty = shifts.filter(({ endsAt }) => !shiftEnd || endsAt <= shiftEnd);
-  const currentShift = shiftFor(shiftsWithinDuty, clockIn?.at ?? now);
+  const currentShift = shiftFor(shiftsWithinDuty, now);
   const upcomingShifts = shifts.filter((shift) => shift !== currentShift);
   const dueShift = shiftFor(upcomingShifts, now);
   const consecutiveShift =
     dueShift && shiftEnd && dueShift.startsAt <= shiftEnd ? dueShift : undefined;
   return {
     query,
-    /** The unfinished shift of the open clock-in or, off duty, of a clock-in made now. */
+    /** The shift that is under way or due. On duty, only one that ends by `shiftEnd`. */
     currentShift,
     upcomingShifts,
     /** Off duty, falls back to the next shift. */
