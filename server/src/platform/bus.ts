@@ -90,12 +90,11 @@ export class Bus extends EventEmitter<{ envelope: [Envelope]; gap: [] }> {
     this.isSending = true;
     await new Promise(setImmediate);
     while (this.outgoing.length > 0) {
+      // Dequeued outside the optional call, whose arguments are not evaluated when `client` is null.
+      const parts = toParts(this.origin, this.outgoing.splice(0));
       // One statement, so that no other sender's parts come between ours.
       await this.client
-        ?.query('select pg_notify($1, part) from unnest($2::text[]) part', [
-          CHANNEL,
-          toParts(this.origin, this.outgoing.splice(0)),
-        ])
+        ?.query('select pg_notify($1, part) from unnest($2::text[]) part', [CHANNEL, parts])
         .catch((error: Error) => this.log.warn({ reason: error.message }, 'events not sent'));
     }
     this.isSending = false;
