@@ -15,7 +15,7 @@ export const shift = z.object({
   memberName: z.string(),
   startsAt: z.string(),
   endsAt: z.string(),
-  /** Its member has approved leave or has left, and nobody has taken it over. */
+  /** Its member has approved leave or no longer works shifts, and nobody has taken it over. */
   isUncovered: z.boolean(),
 });
 export type Shift = z.infer<typeof shift>;

@@ -70,10 +70,12 @@ function CheckCallBanner() {
   );
 }
 
-function EmergencyCallBanner() {
+function EmergencyCallBanner({ isUnansweredOnly }: { isUnansweredOnly?: boolean }) {
   const t = useText();
   const pathname = usePathname();
-  const assignment = useAssignments().data?.find(({ id }) => pathname !== `/emergencies/${id}`);
+  const assignments = useAssignments().data?.filter(({ id }) => pathname !== `/emergencies/${id}`);
+  const unanswered = assignments?.find(({ state }) => state === 'called');
+  const assignment = isUnansweredOnly ? unanswered : (unanswered ?? assignments?.[0]);
   if (!assignment) return null;
   return (
     <AlertBar
@@ -104,6 +106,7 @@ export function AlarmOverlay() {
     <SafeAreaView edges={['top']} style={styles.overlay}>
       <RingingAlarmBanner />
       <CheckCallBanner />
+      <EmergencyCallBanner isUnansweredOnly />
     </SafeAreaView>
   );
 }

@@ -68,7 +68,7 @@ async function redeemInvite(ctx: Context, caller: Caller, codeHash: string) {
 }
 
 /** An unused code for a record would let its holder take the record over, or rehire a leaver. */
-async function revokeInvitesOfMember(ctx: Context, memberId: string): Promise<void> {
+export async function revokeInvitesOfMember(ctx: Context, memberId: string): Promise<void> {
   await ctx.db.deleteFrom('invites').where('memberId', '=', memberId).execute();
   ctx.live.changed('invites');
 }

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { queryClient } from '@/lib/api/cache';
 import { services } from '@/lib/appServices';
 import { createExampleOutput } from '../../support/app/memoryServer';
-import { flushUpdates, renderApp } from '../../support/app/renderApp';
+import { flushUpdates, pressButton, renderApp } from '../../support/app/renderApp';
 
 test('an alarm whose refetch failed rings after the next heartbeat', async () => {
   const { server } = await renderApp('/sync', {
@@ -57,4 +57,10 @@ test('blocked push registers again, without a prompt, after a return from Settin
   act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
   await flushUpdates();
   expect(services.push.register).toHaveBeenLastCalledWith({ mayPrompt: false });
+});
+
+test('an unanswered call to an emergency is repeated above an open dialog', async () => {
+  await renderApp('/my-details');
+  await pressButton('Update my details');
+  expect(screen.getAllByText(/You are called/, { includeHiddenElements: true })).toHaveLength(2);
 });

@@ -54,7 +54,7 @@ export const attendance = {
     '您确认打卡人为{{name}}本人，以代替人脸核验。',
   ],
   latest: ['Latest records', '最近记录'],
-  leaverClockOut: ['Clocked out automatically on leaving the company', '因离职自动下班打卡'],
+  leaverClockOut: ['Clocked out automatically when taken off the roster', '因不再排班自动下班打卡'],
   missingClockOutNotice: [
     'Your clock-out has not arrived, so those hours are not counted yet',
     '尚未收到您的下班打卡，该段工时暂未计入',

@@ -15,7 +15,7 @@ export const roster = {
     '将把上一周的班次复制到本周，并通知相关保安员。',
   ],
   exportHours: ['Export hours', '导出工时'],
-  hasLeft: ['Has left', '已离职'],
+  hasLeft: ['Off the roster', '不再排班'],
   hours: ['Hours per guard', '保安员工时'],
   'hours.leaveDays': ['Leave days', '请假天数'],
   'hours.missingClockOuts': ['Clock-ins without a clock-out', '缺少下班卡次数'],

@@ -20,8 +20,8 @@ export const shifts = {
   ends: ['Ends', '结束'],
   endsHint: ['A time before the start means the next day.', '早于开始时间即表示次日。'],
   leaverNotice: [
-    '{{name}} has left. Coming shifts that now need cover: {{count}}',
-    '{{name}}已离职，有 {{count}} 个后续班次需要补位',
+    '{{name}} is off the roster. Coming shifts that now need cover: {{count}}',
+    '{{name}}已不再排班，有 {{count}} 个后续班次需要补位',
   ],
   new: ['Plan a shift', '安排班次'],
   notFieldStaff: ['This role does not work shifts', '该角色不参与排班'],

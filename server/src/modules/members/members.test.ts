@@ -51,6 +51,12 @@ test('a revoked invite is refused', async ({ server, company: { admin } }) => {
   await expect(acceptInvite(server, code)).rejects.toThrow('people.badInvite');
 });
 
+test('an invite from before a member left does not rehire them', async ({ server, company }) => {
+  const { code } = await reinviteGuard(company);
+  await company.admin.call(memberRoutes.remove, { memberId: company.guard.id });
+  await expect(acceptInvite(server, code)).rejects.toThrow('people.badInvite');
+});
+
 test('a new invite for a record revokes the previous one', async ({ server, company }) => {
   const { code } = await reinviteGuard(company);
   await reinviteGuard(company);

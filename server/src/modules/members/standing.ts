@@ -1,7 +1,8 @@
-import { hasRole, overseers, type Role } from '@watchround/core/roles';
+import { fieldStaff, hasRole, overseers, type Role } from '@watchround/core/roles';
 import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { conflict } from '../../platform/refusal';
+import { reassignApprovals } from '../approvals/assignment';
 import { clockOutLeaver } from '../attendance/clocking';
 import { audit } from '../audit';
 import { endAllSessions } from '../auth/sessions';
@@ -9,6 +10,7 @@ import { unbindCardOfMember } from '../cards/binding';
 import { withdrawLeaverFromContracts } from '../contracts/workflow';
 import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
+import { revokeInvitesOfMember } from '../invites';
 import { reassignMeetings } from '../meetings/leavers';
 import { reassignOfficeWork, reassignReviews } from '../office/leavers';
 import { cancelComingShifts } from '../shifts';
@@ -23,11 +25,31 @@ import {
   updateMember,
 } from './directory';
 
+interface MemberReference {
+  id: string;
+  name: string;
+}
+
 async function assertAnotherAdmin(ctx: Context, memberId: string): Promise<void> {
   // Two admins removing each other at the same moment must not both succeed.
   await takeTurn(ctx.db, `admins of ${ctx.company.id}`);
   const adminIds = await idsInRole(ctx, 'admin');
   if (adminIds.every((id) => id === memberId)) throw conflict('people.lastAdmin');
+}
+
+/** Frees the member's card, ends their duty and vacates their coming shifts. */
+async function endFieldWork(ctx: MemberContext, { id, name }: MemberReference): Promise<void> {
+  await unbindCardOfMember(ctx, id);
+  await clockOutLeaver(ctx, id);
+  await endAllDuty(ctx, id);
+  const count = await cancelComingShifts(ctx, id);
+  if (count === 0) return;
+  ctx.live.changed('shifts');
+  await notify(ctx, await supervisorIds(ctx), {
+    text: 'shifts.leaverNotice',
+    params: { name, count },
+    link: '/shifts/uncovered',
+  });
 }
 
 export async function changeRole(ctx: MemberContext, memberId: string, role: Role): Promise<void> {
@@ -36,37 +58,26 @@ export async function changeRole(ctx: MemberContext, memberId: string, role: Rol
   await assertRoleAllowed(ctx, role);
   await assertAnotherAdmin(ctx, memberId);
   await updateMember(ctx, memberId, { role });
+  if (!hasRole({ role }, fieldStaff)) await endFieldWork(ctx, member);
   await reassignEmergencies(ctx, memberId);
   if (!hasRole({ role }, overseers)) await reassignReviews(ctx, memberId);
+  else if (member.role === 'admin') await reassignApprovals(ctx, memberId);
   await audit(ctx, 'audit.roleChanged', { name: member.name, role: `people.role.${role}` });
   dropSockets(ctx, memberId);
 }
 
 /** Every module that assigns work reassigns or cancels the leaver's here. */
-async function reassignOpenWork(
-  ctx: MemberContext,
-  leaver: { id: string; name: string },
-): Promise<void> {
-  await unbindCardOfMember(ctx, leaver.id);
-  await clockOutLeaver(ctx, leaver.id);
-  await endAllDuty(ctx, leaver.id);
+async function reassignOpenWork(ctx: MemberContext, leaver: MemberReference): Promise<void> {
+  await endFieldWork(ctx, leaver);
   await reassignEmergencies(ctx, leaver.id);
   await reassignOpenTasks(ctx, leaver.id);
   await reassignOfficeWork(ctx, leaver.id);
   await reassignMeetings(ctx, leaver.id);
   await withdrawLeaverFromContracts(ctx, leaver.id);
-  const count = await cancelComingShifts(ctx, leaver.id);
-  if (count > 0) {
-    const params = { name: leaver.name, count };
-    await notify(ctx, await supervisorIds(ctx), {
-      text: 'shifts.leaverNotice',
-      params,
-      link: '/shifts/uncovered',
-    });
-  }
 }
 
 export async function markAsLeft(ctx: MemberContext, memberId: string): Promise<void> {
+  await revokeInvitesOfMember(ctx, memberId);
   const member = await activeMember(ctx, memberId);
   await assertAnotherAdmin(ctx, memberId);
   await updateMember(ctx, memberId, { status: 'left' });
