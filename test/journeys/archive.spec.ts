@@ -76,6 +76,7 @@ test('an admin stores a company document and downloads it', async ({ company, op
 
 test('an admin adds, edits and removes a transient entry', async ({ company, openApp }) => {
   const page = await openApp({ member: company.admin, device: 'desktop', path: '/transients' });
+  await expect(page.getByRole('link', { name: 'Temporary residents' })).toBeInViewport();
   await clickButton(page, 'Add an entry');
   await fillField(page, 'Full name', '刘洋');
   await fillField(page, 'Last 4 of ID', '203x');

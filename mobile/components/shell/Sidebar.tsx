@@ -1,5 +1,6 @@
 import { usePathname } from 'expo-router';
-import { ScrollView, View } from 'react-native';
+import { Fragment, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -19,21 +20,28 @@ export function Sidebar() {
   const styles = useStyles();
   const currentName = getSectionName(usePathname());
   const unreadCounts = useUnreadCounts();
+  const menuRef = useRef<ScrollView>(null);
+  const windowHeight = useWindowDimensions().height;
+
+  function centreLink({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    menuRef.current?.scrollTo({ y: Math.max(0, layout.y - windowHeight / 2), animated: false });
+  }
 
   const renderLink = ({ name, icon, title }: Section) => (
-    <Touchable
-      key={name}
-      role="link"
-      aria-label={t(title)}
-      onPress={() => switchSection(name)}
-      style={[styles.link, name === currentName && styles.current]}
-    >
-      <Icon name={icon} size="action" colour={name === currentName ? 'text' : 'muted'} />
-      <Text variant={name === currentName ? 'strong' : 'body'} grow>
-        {t(title)}
-      </Text>
-      <CountBadge count={unreadCounts[name]} />
-    </Touchable>
+    <View key={name} onLayout={(event) => name === currentName && centreLink(event)}>
+      <Touchable
+        role="link"
+        aria-label={t(title)}
+        onPress={() => switchSection(name)}
+        style={[styles.link, name === currentName && styles.current]}
+      >
+        <Icon name={icon} size="action" colour={name === currentName ? 'text' : 'muted'} />
+        <Text variant={name === currentName ? 'strong' : 'body'} grow>
+          {t(title)}
+        </Text>
+        <CountBadge count={unreadCounts[name]} />
+      </Touchable>
+    </View>
   );
 
   return (
@@ -44,15 +52,15 @@ export function Sidebar() {
           Watchround
         </Text>
       </Row>
-      <ScrollView style={styles.menu} contentContainerStyle={styles.menuContent}>
+      <ScrollView ref={menuRef} style={styles.menu} contentContainerStyle={styles.menuContent}>
         {renderLink(home)}
         {groupsOf(useMe().role).map((group) => (
-          <View key={group.title}>
+          <Fragment key={group.title}>
             <Text variant="label" colour="muted" style={styles.groupTitle}>
               {t(group.title)}
             </Text>
             {group.sections.map(renderLink)}
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
     </SafeAreaView>

@@ -13,6 +13,7 @@ import { Text } from './Text';
 
 // About as many characters as fit on one line of a phone.
 const PHONE_TITLE_LENGTH = 22;
+const PHONE_TITLE_LENGTH_WITH_ACTIONS = 15;
 // The header does not scroll, so enlarged text must leave room for the content.
 const MAX_FONT_SCALE = 1.3;
 
@@ -46,7 +47,8 @@ export function ScreenHeader({ title, subtitle, leading, actions, tabs }: Screen
   const styles = useStyles();
   const shell = useContext(ShellContext);
   const hasBackButton = useHasBackButton();
-  const isTitleLong = !useIsDesktop() && title.length > PHONE_TITLE_LENGTH;
+  const maxTitleLength = actions ? PHONE_TITLE_LENGTH_WITH_ACTIONS : PHONE_TITLE_LENGTH;
+  const isTitleLong = !useIsDesktop() && title.length > maxTitleLength;
   // Banners on covered screens would render again at every change of the outbox.
   const isFocused = useIsFocused();
   return (
