@@ -1,7 +1,7 @@
 import { overseers } from '@watchround/core/roles';
 import { alarmRoutes, type Alarm } from '@watchround/core/routes/alarms';
 import { useEffect } from 'react';
-import { useRecentItems } from '@/lib/services/outbox/queue';
+import { useOutboxItems, useRecentItems } from '@/lib/services/outbox/queue';
 import { startSiren } from '@/lib/services/siren';
 import { serverTime } from '@/lib/utils/clock';
 import { useAssignments } from './useAssignments';
@@ -26,6 +26,9 @@ export function useDueCheckCall(): string | null {
 export function useSiren(): void {
   const hasAlarm = useRingingAlarms().length > 0;
   const isCalled = useAssignments().data?.some(({ state }) => state === 'called');
-  const shouldSound = useDueCheckCall() !== null || hasAlarm || isCalled;
+  // An SOS is silent, and the server can pause check calls only once it has received it.
+  const hasQueuedSos = useOutboxItems().some(({ label }) => label === 'sos.title');
+  const hasCheckCall = useDueCheckCall() !== null && !hasQueuedSos;
+  const shouldSound = hasCheckCall || hasAlarm || isCalled;
   useEffect(() => (shouldSound ? startSiren() : undefined), [shouldSound]);
 }

@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { alarmRoutes } from '@watchround/core/routes/alarms';
 import { attendanceRoutes } from '@watchround/core/routes/attendance';
-import { SECOND } from '@watchround/core/time';
+import { emergencyResponseRoutes } from '@watchround/core/routes/emergencyResponse';
+import { SECOND, toInstant } from '@watchround/core/time';
+import { createAudioPlayer } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
 import { VolumeManager } from 'react-native-volume-manager';
 import { VideoTile } from '@/components/media/VideoTile';
@@ -43,6 +45,25 @@ test("an SOS is sent although the device's storage is full", async () => {
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('SQLITE_FULL'));
   await act(raiseSos);
   expect(server.listInputs(alarmRoutes.raiseSos)).toHaveLength(1);
+});
+
+test('an undelivered SOS silences a due check call', async () => {
+  const status = {
+    ...createExampleOutput(alarmRoutes.getOwnStatus),
+    alarm: null,
+    checkCallDueAt: toInstant(0),
+  };
+  const { server } = await renderApp('/sync', {
+    outputs: [
+      [alarmRoutes.getOwnStatus, status],
+      [emergencyResponseRoutes.listAssignments, []],
+    ],
+  });
+  const siren = createAudioPlayer.mock.results.at(-1).value;
+  siren.pause.mockClear();
+  server.isReachable = false;
+  await act(raiseSos);
+  expect(siren.pause).toHaveBeenCalledTimes(1);
 });
 
 test('the countdown can be cancelled', async () => {
