@@ -59,6 +59,9 @@ const profile = member.extend({
 });
 export type Profile = z.infer<typeof profile>;
 
+const roleFilter = z.enum([...roles, 'overseers']);
+export type RoleFilter = z.infer<typeof roleFilter>;
+
 export const memberRoutes = {
   me: {
     summary: 'Read my profile and company',
@@ -92,7 +95,7 @@ export const memberRoutes = {
     method: 'GET',
     path: '/colleagues',
     audience: roles,
-    input: z.object({ ...paging, ...searching, role: z.enum(roles).optional() }),
+    input: z.object({ ...paging, ...searching, role: roleFilter.optional() }),
     output: pageOf(colleague),
     reads: ['members'],
   },

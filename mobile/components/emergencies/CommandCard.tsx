@@ -34,6 +34,7 @@ function HandoverDialog({ emergencyId, onClose }: { emergencyId: string; onClose
       <MemberField
         control={form.control}
         name="memberId"
+        memberRole="overseers"
         label={t('emergencies.successorQuestion')}
         hint={t('emergencies.handoverHint')}
       />

@@ -1,5 +1,5 @@
 import type { Role } from '@watchround/core/roles';
-import { memberRoutes } from '@watchround/core/routes/members';
+import { memberRoutes, type RoleFilter } from '@watchround/core/routes/members';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { FullScreenDialog } from '@/components/ui/Dialog';
@@ -14,13 +14,13 @@ import { Field, type FieldProps } from './Field';
 
 interface DialogProps {
   title: string;
-  memberRole?: Role;
+  memberRole?: RoleFilter;
   onSelect(member: { id: string; name: string }): void;
   onClose(): void;
 }
 
 interface ListProps {
-  memberRole?: Role;
+  memberRole?: RoleFilter;
   renderItem(member: { id: string; name: string; role: Role }): ReactNode;
 }
 
@@ -61,7 +61,7 @@ export function MemberPickerDialog({ title, memberRole, onSelect, onClose }: Dia
 export function MemberField<Values extends FieldValues, Parsed>({
   memberRole,
   ...props
-}: FieldProps<Values, Parsed> & { memberRole?: Role }) {
+}: FieldProps<Values, Parsed> & { memberRole?: RoleFilter }) {
   const t = useText();
   const dialog = useDialog();
   const memberId: string | undefined = useWatch({ control: props.control, name: props.name });

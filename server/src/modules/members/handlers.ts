@@ -1,3 +1,4 @@
+import { overseers } from '@watchround/core/roles';
 import type { memberRoutes } from '@watchround/core/routes/members';
 import { contains } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
@@ -38,16 +39,14 @@ export const memberHandlers: Handlers<typeof memberRoutes> = {
   },
 
   colleagues(ctx, input) {
-    const named = ctx.db
+    let query = ctx.db
       .selectFrom('members')
       .selectAll()
       .where('status', '=', 'active')
       .where(contains(['name'], input.search));
-    return page(
-      input.role ? named.where('role', '=', input.role) : named,
-      ['members.name', 'asc'],
-      input,
-    );
+    if (input.role)
+      query = query.where('role', 'in', input.role === 'overseers' ? overseers : [input.role]);
+    return page(query, ['members.name', 'asc'], input);
   },
   colleague: (ctx, { memberId }) => memberById(ctx, memberId),
 

@@ -101,3 +101,8 @@ test('withdrawing consent deletes the face photos', async ({ company }) => {
   await company.guard.call(memberRoutes.consent, { faceConsent: false, trackConsent: true });
   expect(await company.admin.call(faceRoutes.list, { memberId: company.guard.id })).toEqual([]);
 });
+
+test('the colleague search can be limited to supervisors and admins', async ({ company }) => {
+  const { items } = await company.guard.call(memberRoutes.colleagues, { role: 'overseers' });
+  expect(items.map(({ role }) => role)).toEqual(['admin', 'supervisor']);
+});
