@@ -19,6 +19,7 @@ export const patrolReports = {
   lowestFirst: ['Lowest first', '由低到高'],
   missedPoint: ['{{name}} not visited', '{{name}}未到位'],
   mostMissed: ['Most missed checkpoints', '漏巡最多的巡逻点'],
+  noCover: ['Nobody covered this shift', '该班次无人顶班'],
   noClockIn: ['No clock-in for this shift', '该班次未打上班卡'],
   none: ['None', '无'],
   'pdf.en': ['PDF in English', '英文 PDF'],

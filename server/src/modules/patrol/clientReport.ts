@@ -104,12 +104,11 @@ function listExceptionRows(
   { attendance, rounds, runs, now }: ClientReport,
   t: Translate,
 ): TimedRow[] {
-  const rows: TimedRow[] = attendance.flatMap((entry) =>
-    listAttendanceExceptions(entry).map((key) => ({
-      at: entry.at,
-      cells: [entry.memberName, t(key)],
-    })),
-  );
+  const rows: TimedRow[] = attendance.flatMap((entry) => {
+    const { at, memberName, isUncovered, hasClockIn } = entry;
+    if (isUncovered && !hasClockIn) return { at, cells: ['–', t('patrolReports.noCover')] };
+    return listAttendanceExceptions(entry).map((key) => ({ at, cells: [memberName, t(key)] }));
+  });
   for (const { runId, dueAt, lateAt, routeName } of rounds)
     if (!runId && lateAt <= now)
       rows.push({ at: dueAt, cells: [routeName, t('rounds.state.missed')] });

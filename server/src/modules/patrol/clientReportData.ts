@@ -6,20 +6,17 @@ import { audit } from '../audit';
 import { selectDrillIncidentIds, selectIncidents } from '../incidents/queries';
 import { postById } from '../posts';
 import { listApprovedCorrections } from '../approvals/periods';
+import { selectShiftsWithVacated } from '../shifts';
 import { selectRounds } from './rounds';
 import { loadRunEvidence, selectRuns, type RunEvidence, type RunRow } from './runQueries';
 import { listPatrolGroups, sumPatrolCounts } from './statistics';
 
-const listStartedShifts = ({ db, now }: MemberContext, postId: string, from: string, to: string) =>
-  db
-    .selectFrom('shifts')
-    .innerJoin('members', 'members.id', 'memberId')
-    .select(['shifts.id', 'startsAt', 'members.name as memberName'])
+const listStartedShifts = (ctx: MemberContext, postId: string, from: string, to: string) =>
+  selectShiftsWithVacated(ctx)
     .where('postId', '=', postId)
-    .where('cancelledAt', 'is', null)
     .where('startsAt', '>=', from)
     .where('startsAt', '<', to)
-    .where('startsAt', '<', now)
+    .where('startsAt', '<', ctx.now)
     .execute();
 
 interface AttendanceEntry {
@@ -27,6 +24,7 @@ interface AttendanceEntry {
   /** The clock-in, or the start of a shift that has none. */
   at: string;
   hasClockIn: boolean;
+  isUncovered: boolean;
   clockOutAt: string | undefined;
   flags: AttendanceFlag[];
 }
@@ -48,15 +46,17 @@ async function listAttendance(
   const recordedEntries = clockIns.map((clockIn) => ({
     ...clockIn,
     hasClockIn: true,
+    isUncovered: false,
     clockOutAt: rows.find(({ clockInId }) => clockInId === clockIn.id)?.at,
   }));
   const unrecordedEntries = (await listStartedShifts(ctx, postId, from, to))
     .filter(({ id }) => !clockIns.some(({ shiftId }) => shiftId === id))
-    .map(({ id, startsAt, memberName }) => ({
+    .map(({ id, startsAt, isUncovered, memberName }) => ({
       shiftId: id,
       memberName,
       at: startsAt,
       hasClockIn: false,
+      isUncovered,
       flags: [],
       clockOutAt: rows.find(({ shiftId }) => shiftId === id)?.at,
     }));

@@ -3,7 +3,7 @@ import { patrolReportRoutes } from '@watchround/core/routes/patrolReports';
 import { runRoutes } from '@watchround/core/routes/runs';
 import { HOUR, plus } from '@watchround/core/time';
 import { expect } from 'vitest';
-import { decideRequest, submitRequest } from '../../../../dev/actions/approvals';
+import { decideRequest, requestLeave, submitRequest } from '../../../../dev/actions/approvals';
 import { submitClocking } from '../../../../dev/actions/duty';
 import { startEmergency } from '../../../../dev/actions/emergency';
 import { reportIncident, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
@@ -144,5 +144,17 @@ test.skipIf(isProgramMissing('pdftotext'))(
     expect(await getClientReportText(company)).toContain('Fire');
     await startEmergency(company.supervisor, incidentId, { isDrill: true });
     expect(await getClientReportText(company)).not.toContain('Fire');
+  },
+);
+
+test.skipIf(isProgramMissing('pdftotext'))(
+  'the client report shows an uncovered shift without naming the guard on leave',
+  async ({ server, company }) => {
+    await createShift(company, { startsAt: plus(server.getTime(), HOUR) });
+    await decideRequest(company.supervisor, await requestLeave(company.guard, MONDAY));
+    await server.advanceTime(2 * HOUR);
+    const pdfText = await getClientReportText(company);
+    expect(pdfText).toContain('Nobody covered this shift');
+    expect(pdfText).not.toContain('Gia Guard');
   },
 );
