@@ -53,6 +53,7 @@ export const inspections = {
   newChecklist: ['New checklist', '新建检查表'],
   noPosition: ['Position unknown', '位置未知'],
   noRecurring: ['No item failed twice at the same post.', '没有在同一岗点重复不合格的检查项。'],
+  noLongerInspects: ['{{name}} can no longer inspect', '{{name}}已无法执行检查'],
   notFieldStaff: ['{{name}} has a role that does not inspect', '{{name}}的角色不能执行检查'],
   nothingApplies: ['At least one item must apply', '至少须有一项适用'],
   'notice.cancelled': ['The inspection of {{post}} is cancelled', '{{post}}的检查已取消'],

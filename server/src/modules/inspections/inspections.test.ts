@@ -190,6 +190,16 @@ test("a leaver's inspection passes to someone else", async ({
   expect(await listAssigned(admin)).toMatchObject([{ id: inspectionId }]);
 });
 
+test("a new editor's inspection passes to someone else", async ({
+  server,
+  company: { admin, supervisor },
+  inspectionId,
+}) => {
+  await server.querySql('update companies set is_association = true');
+  await admin.call(memberRoutes.setRole, { memberId: supervisor.id, role: 'editor' });
+  expect(await listAssigned(admin)).toMatchObject([{ id: inspectionId }]);
+});
+
 test('statistics name an item that failed twice at a post', async ({ company }) => {
   for (const answers of [blockedExit, blockedExit, { 7: blockedExit[1] }])
     await completeInspection(company.supervisor, await planInspection(company), answers);

@@ -126,17 +126,17 @@ export async function cancelInspections(
   return inspections.length;
 }
 
-/** Passes a leaver's inspections to a supervisor or admin, or cancels those that none may do. */
-export async function reassignInspections(ctx: MemberContext, leaverId: string): Promise<void> {
+/** Passes a member's inspections to a supervisor or admin, or cancels those that none may do. */
+export async function reassignInspections(ctx: MemberContext, memberId: string): Promise<void> {
   const inspections = await ctx.db
     .selectFrom('inspections')
     .selectAll()
-    .where('inspectorId', '=', leaverId)
+    .where('inspectorId', '=', memberId)
     .where('state', '=', 'planned')
     .forUpdate()
     .execute();
-  const reason = translator(ctx.caller.language)('people.hasLeft', {
-    name: (await memberById(ctx, leaverId)).name,
+  const reason = translator(ctx.caller.language)('inspections.noLongerInspects', {
+    name: (await memberById(ctx, memberId)).name,
   });
   for (const inspection of inspections) {
     const partyIds = await listPostStaffIds(

@@ -11,6 +11,7 @@ import { withdrawLeaverFromContracts } from '../contracts/workflow';
 import { reassignEmergencies } from '../emergencies/command';
 import { notify } from '../inbox';
 import { revokeInvitesOfMember } from '../invites';
+import { reassignInspections } from '../inspections/planning';
 import { reassignMeetings } from '../meetings/leavers';
 import { reassignOfficeWork, reassignReviews } from '../office/leavers';
 import { cancelComingShifts } from '../shifts';
@@ -37,11 +38,12 @@ async function assertAnotherAdmin(ctx: Context, memberId: string): Promise<void>
   if (adminIds.every((id) => id === memberId)) throw conflict('people.lastAdmin');
 }
 
-/** Frees the member's card, ends their duty and vacates their coming shifts. */
+/** Frees the member's card, ends their duty, passes on their inspections and vacates their coming shifts. */
 async function endFieldWork(ctx: MemberContext, { id, name }: MemberReference): Promise<void> {
   await unbindCardOfMember(ctx, id);
   await clockOutLeaver(ctx, id);
   await endAllDuty(ctx, id);
+  await reassignInspections(ctx, id);
   const count = await cancelComingShifts(ctx, id);
   if (count === 0) return;
   ctx.live.changed('shifts');

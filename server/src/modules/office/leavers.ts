@@ -3,7 +3,6 @@ import { reassignApprovals } from '../approvals/assignment';
 import { withdrawLeaverRequests } from '../approvals/workflow';
 import { reassignAppeals } from '../credit/appeals';
 import { reassignFeedback } from '../feedback';
-import { reassignInspections } from '../inspections/planning';
 import { reassignIssues } from '../issues/lifecycle';
 
 /** For a member who is no longer a supervisor or admin. */
@@ -16,6 +15,5 @@ export async function reassignReviews(ctx: MemberContext, reviewerId: string): P
 export async function reassignOfficeWork(ctx: MemberContext, leaverId: string): Promise<void> {
   await withdrawLeaverRequests(ctx, leaverId);
   await reassignReviews(ctx, leaverId);
-  await reassignInspections(ctx, leaverId);
   await reassignIssues(ctx, leaverId);
 }
