@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { created, id, optionalText, place, text } from '../fields';
+import { created, id, optionalText, place, queryFlag, text } from '../fields';
 import { overseers, roles } from '../roles';
 import { nothing, type RouteTable } from '../route';
 
@@ -7,6 +7,8 @@ export const MAX_POSTS = 2000;
 
 export const post = place.extend({ id, name: z.string(), radiusM: z.number() });
 export type Post = z.infer<typeof post>;
+
+const postRecord = post.extend({ isRetired: z.boolean() });
 
 export const postDetails = z.object({
   name: text(80),
@@ -17,12 +19,12 @@ export const postDetails = z.object({
 
 export const postRoutes = {
   list: {
-    summary: 'List all posts',
+    summary: 'List the active posts, or all posts',
     method: 'GET',
     path: '/posts',
     audience: roles,
-    input: nothing,
-    output: z.array(post),
+    input: z.object({ includeRetired: queryFlag.default(false) }),
+    output: z.array(postRecord),
     reads: ['posts'],
   },
   get: {
@@ -31,7 +33,7 @@ export const postRoutes = {
     path: '/posts/:postId',
     audience: overseers,
     input: z.object({ postId: id }),
-    output: post.extend({ orders: z.string() }),
+    output: postRecord.extend({ orders: z.string() }),
     reads: ['posts'],
   },
   create: {
@@ -49,6 +51,15 @@ export const postRoutes = {
     path: '/posts/:postId',
     audience: overseers,
     input: postDetails.extend({ postId: id }),
+    output: nothing,
+    changes: ['posts'],
+  },
+  setRetired: {
+    summary: 'Retire a post that has no coming shift and no active route, or restore it',
+    method: 'PUT',
+    path: '/posts/:postId/retired',
+    audience: overseers,
+    input: z.object({ postId: id, isRetired: z.boolean() }),
     output: nothing,
     changes: ['posts'],
   },

@@ -46,6 +46,15 @@ export const taskRoutes = {
     output: created,
     changes: ['tasks'],
   },
+  update: {
+    summary: 'Edit or reassign an open task',
+    method: 'PUT',
+    path: '/tasks/:taskId',
+    audience: overseers,
+    input: taskDetails.extend({ taskId: id }),
+    output: nothing,
+    changes: ['tasks'],
+  },
   advance: {
     summary: 'Move a task forward. A state that it has already reached changes nothing',
     method: 'POST',

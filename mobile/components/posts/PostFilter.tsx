@@ -11,7 +11,7 @@ export function PostFilter({
   onChange(postId: string | undefined): void;
 }) {
   const t = useText();
-  const { data: posts = [] } = useRead(postRoutes.list, {});
+  const { data: posts = [] } = useRead(postRoutes.list, { includeRetired: true });
   return (
     <Select
       label={t('posts.post')}

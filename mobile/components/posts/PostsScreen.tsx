@@ -2,6 +2,7 @@ import { postRoutes } from '@watchround/core/routes/posts';
 import { useState } from 'react';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListDetailScreen } from '@/components/ui/ListDetailScreen';
+import { Pill } from '@/components/ui/Pill';
 import { SearchInput } from '@/components/ui/SearchInput';
 import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
@@ -18,7 +19,7 @@ export function PostsScreen() {
     <ListDetailScreen
       title={t('posts.title')}
       basePath="/posts"
-      query={filterByName(useRead(postRoutes.list, {}), search)}
+      query={filterByName(useRead(postRoutes.list, { includeRetired: true }), search)}
       header={<SearchInput label={t('posts.search')} onSearch={setSearch} />}
       empty={
         search
@@ -30,6 +31,7 @@ export function PostsScreen() {
           icon="location-city"
           title={post.name}
           details={[t('posts.geofence'), formats.distance(post.radiusM)]}
+          accessory={post.isRetired && <Pill tone="quiet" label={t('posts.retired')} />}
           {...selection}
         />
       )}

@@ -13,11 +13,12 @@ type TaskDetails = z.output<typeof taskDetails>;
 
 interface Props {
   defaults?: Partial<TaskDetails>;
+  isEditing?: boolean;
   onSubmit(details: TaskDetails): unknown;
   onClose(): void;
 }
 
-export function TaskDialog({ defaults, onSubmit, onClose }: Props) {
+export function TaskDialog({ defaults, isEditing, onSubmit, onClose }: Props) {
   const t = useText();
   const form = useSchemaForm(taskDetails, {
     title: '',
@@ -27,9 +28,9 @@ export function TaskDialog({ defaults, onSubmit, onClose }: Props) {
   });
   return (
     <FormDialog
-      title={t('tasks.assign')}
+      title={t(isEditing ? 'tasks.edit' : 'tasks.assign')}
       form={form}
-      submitLabel={t('tasks.submit')}
+      submitLabel={t(isEditing ? 'common.save' : 'tasks.submit')}
       onSubmit={onSubmit}
       onClose={onClose}
     >

@@ -6,6 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { EditTaskButton } from './EditTaskButton';
 import { AdvanceTaskButton, TaskCard } from './TaskCard';
 
 export function TaskScreen({ taskId }: { taskId: string }) {
@@ -17,6 +18,7 @@ export function TaskScreen({ taskId }: { taskId: string }) {
         {({ sourceLink, history, ...task }) => (
           <>
             <TaskCard task={task} />
+            <EditTaskButton task={task} />
             {!!sourceLink && (
               <Button
                 icon="link"

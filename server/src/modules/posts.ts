@@ -4,17 +4,28 @@ import { plus } from '@watchround/core/time';
 import type { Context } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { conflict, found } from '../platform/refusal';
+import { audit } from './audit';
 
 const selectPosts = ({ db }: Context) =>
-  db.selectFrom('posts').select(['id', 'name', 'lat', 'lng', 'radiusM']);
+  db.selectFrom('posts').select(['id', 'name', 'lat', 'lng', 'radiusM', 'isRetired']);
 
-export const allPosts = (ctx: Context): Promise<Post[]> =>
-  selectPosts(ctx).orderBy('name').execute();
+export const listPosts = (ctx: Context, { includeRetired = false } = {}) =>
+  selectPosts(ctx)
+    .$if(!includeRetired, (query) => query.where('isRetired', '=', false))
+    .orderBy('name')
+    .execute();
+
 export const postById = (ctx: Context, id: string): Promise<Post> =>
   found(selectPosts(ctx).where('id', '=', id));
 
-export const getPostWithOrders = (ctx: Context, id: string): Promise<Post & { orders: string }> =>
+export const getPostWithOrders = (ctx: Context, id: string) =>
   found(selectPosts(ctx).select('orders').where('id', '=', id));
+
+/** For new shifts and routes. It also keeps the post from being retired until the commit. */
+export async function assertPostActive(ctx: Context, id: string): Promise<void> {
+  const { isRetired } = await found(selectPosts(ctx).where('id', '=', id).forShare());
+  if (isRetired) throw conflict('posts.isRetired');
+}
 
 /** The members whose shift at the post overlaps the period, ends included. Omits those on leave. */
 export const listStaffOnShift = ({ db }: Context, postId: string, from: string, to = from) =>
@@ -32,12 +43,32 @@ export const listStaffOnShift = ({ db }: Context, postId: string, from: string, 
     .where('endsAt', '>=', from)
     .execute();
 
+async function assertPostUnused({ db, now }: Context, postId: string): Promise<void> {
+  const comingShift = await db
+    .selectFrom('shifts')
+    .select('id')
+    .where('postId', '=', postId)
+    .where((eb) => eb('cancelledAt', 'is', null).or('isVacated', '=', true))
+    .where('endsAt', '>', now)
+    .limit(1)
+    .executeTakeFirst();
+  if (comingShift) throw conflict('posts.hasShifts');
+  const activeRoute = await db
+    .selectFrom('routes')
+    .select('name')
+    .where('postId', '=', postId)
+    .where('isRetired', '=', false)
+    .limit(1)
+    .executeTakeFirst();
+  if (activeRoute) throw conflict('posts.hasRoute', activeRoute);
+}
+
 export const postHandlers: Handlers<typeof postRoutes> = {
-  list: allPosts,
+  list: listPosts,
   get: (ctx, { postId }) => getPostWithOrders(ctx, postId),
 
   async create(ctx, { place, ...details }) {
-    if ((await allPosts(ctx)).length >= MAX_POSTS)
+    if ((await listPosts(ctx, { includeRetired: true })).length >= MAX_POSTS)
       throw conflict('field.tooMany', { limit: MAX_POSTS });
     ctx.live.involveEveryone();
     return ctx.db
@@ -55,6 +86,15 @@ export const postHandlers: Handlers<typeof postRoutes> = {
         .where('id', '=', postId)
         .returning('id'),
     );
+    ctx.live.involveEveryone();
+  },
+
+  async setRetired(ctx, { postId, isRetired }) {
+    const { name } = await found(
+      ctx.db.updateTable('posts').set({ isRetired }).where('id', '=', postId).returning('name'),
+    );
+    if (isRetired) await assertPostUnused(ctx, postId);
+    await audit(ctx, isRetired ? 'posts.retiredAudit' : 'posts.restoredAudit', { name });
     ctx.live.involveEveryone();
   },
 };

@@ -11,7 +11,7 @@ import { found, invalid } from '../platform/refusal';
 import { listApprovedLeave } from './approvals/periods';
 import { notify } from './inbox';
 import { activeMember, memberById } from './members/directory';
-import { postById } from './posts';
+import { assertPostActive, postById } from './posts';
 import { scheduleAbsenceCheck } from './roster/absences';
 
 const standing = ({ db }: Context) => db.selectFrom('shifts').where('cancelledAt', 'is', null);
@@ -165,6 +165,7 @@ export type NewShift = Pick<Shift, 'postId' | 'memberId' | 'startsAt' | 'endsAt'
 
 /** The caller must hold the member's shift lock and have checked for conflicts. */
 export async function insertShift(ctx: Context, shift: NewShift): Promise<{ id: string }> {
+  await assertPostActive(ctx, shift.postId);
   await scheduleAbsenceCheck(ctx, shift.startsAt);
   return ctx.db.insertInto('shifts').values(shift).returning('id').executeTakeFirstOrThrow();
 }

@@ -1,8 +1,9 @@
+import type { Parsed } from '@watchround/core/route';
 import { taskStates, type Task, type taskRoutes } from '@watchround/core/routes/tasks';
 import { correctedTime, oversees, type Context, type MemberContext } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
-import { found } from '../platform/refusal';
+import { conflict, found } from '../platform/refusal';
 import { addHistoryEntry, listHistory, type NewHistoryEntry } from './history';
 import { notify } from './inbox';
 import { activeMember, memberById, supervisorIds } from './members/directory';
@@ -69,6 +70,36 @@ export async function createTask(ctx: MemberContext, details: NewTask): Promise<
   return task;
 }
 
+async function updateTask(
+  ctx: MemberContext,
+  { taskId, ...details }: Parsed<typeof taskRoutes.update>,
+): Promise<void> {
+  const previous = await found(selectVisibleTask(ctx, taskId).forUpdate('tasks'));
+  if (previous.state === 'done') throw conflict('tasks.alreadyDone');
+  await activeMember(ctx, details.assigneeId);
+  const isReassigned = details.assigneeId !== previous.assigneeId;
+  const task = await found(
+    ctx.db
+      .updateTable('tasks')
+      .set({ ...details, state: isReassigned ? 'todo' : previous.state })
+      .where('id', '=', taskId)
+      .returningAll(),
+  );
+  if (isReassigned) {
+    await announceAssignment(ctx, task);
+    const params = { title: previous.title };
+    await notify(ctx, [previous.assigneeId], {
+      text: 'tasks.reassignedNotice',
+      params,
+      link: '/tasks',
+    });
+    return;
+  }
+  const message = { text: 'tasks.step.changed', params: { title: task.title } } as const;
+  await recordTaskStep(ctx, task, message);
+  await notify(ctx, [task.assigneeId], { ...message, link: `/tasks/${taskId}` });
+}
+
 export async function listTasksOfSources(ctx: Context, sourceIds: string[]) {
   return sourceIds.length > 0
     ? selectTasks(ctx).where('sourceId', 'in', sourceIds).orderBy('dueAt').execute()
@@ -98,6 +129,7 @@ export async function reassignOpenTasks(ctx: Context, leaverId: string): Promise
 
 export const taskHandlers: Handlers<typeof taskRoutes> = {
   create: createTask,
+  update: updateTask,
 
   list(ctx, input) {
     const inState = selectTasks(ctx).where(

@@ -196,3 +196,21 @@ test.each(['/gate', '/shifts'])(
     expect(screen.getPathname()).toBe('/posts/new');
   },
 );
+
+test('a task is edited from its screen', async () => {
+  const task = createExampleOutput(taskRoutes.get);
+  const { server } = await renderAsSupervisor(`/tasks/${task.id}`, [taskRoutes.get, task]);
+  await pressButton('Edit task');
+  fireEvent.changeText(screen.getByLabelText('What needs doing?'), 'Lock the gate');
+  await pressButton('Save');
+  expect(server.listInputs(taskRoutes.update)).toMatchObject([
+    { taskId: task.id, title: 'Lock the gate', assigneeId: task.assigneeId },
+  ]);
+});
+
+test('a retired post is restored from its screen', async () => {
+  const post = { ...createExampleOutput(postRoutes.get), isRetired: true };
+  const { server } = await renderAsSupervisor(`/posts/${post.id}`, [postRoutes.get, post]);
+  await pressButton('Restore post');
+  expect(server.listInputs(postRoutes.setRetired)).toEqual([{ postId: post.id, isRetired: false }]);
+});

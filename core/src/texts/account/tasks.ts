@@ -1,12 +1,14 @@
 import type { TextTable } from '../textTable';
 
 export const tasks = {
+  alreadyDone: ['This task is already done', '该任务已完成'],
   assign: ['Assign a task', '指派任务'],
   assigned: ['Task assigned', '任务已指派'],
   assignedNotice: ['New task: {{title}}', '新任务：{{title}}'],
   assigneeQuestion: ['Who does it?', '由谁负责？'],
   dueAt: ['Due {{time}}', '截止 {{time}}'],
   dueQuestion: ['By when?', '何时完成？'],
+  edit: ['Edit task', '编辑任务'],
   empty: ['No tasks', '暂无任务'],
   emptyHint: [
     'Tasks from dispatch, incidents and meetings appear here.',
@@ -17,10 +19,12 @@ export const tasks = {
   open: ['Open', '未完成'],
   openCount: ['Open tasks', '未完成任务'],
   overdueSince: ['Overdue since {{time}}', '已于 {{time}} 逾期'],
+  reassignedNotice: ['Passed to someone else: {{title}}', '任务已转交他人：{{title}}'],
   'state.doing': ['Doing', '进行中'],
   'state.done': ['Done', '已完成'],
   'state.todo': ['To do', '待处理'],
   'step.assigned': ['Task for {{name}}: {{title}}', '指派给{{name}}：{{title}}'],
+  'step.changed': ['Task changed: {{title}}', '任务已修改：{{title}}'],
   'step.doing': ['{{name}} started: {{title}}', '{{name}}已开始：{{title}}'],
   'step.done': ['{{name}} finished: {{title}}', '{{name}}已完成：{{title}}'],
   submit: ['Assign', '指派'],

@@ -22,7 +22,7 @@ import { checkFace } from '../faces';
 import { addHistoryEntry } from '../history';
 import { claimMedia, whenStored } from '../media/attachments';
 import { memberById } from '../members/directory';
-import { allPosts, postById } from '../posts';
+import { listPosts, postById } from '../posts';
 import { refreshShiftClockIn, shiftsOf } from '../shifts';
 import { endDuty } from '../tracks/duty';
 import { beginShiftDuty, isClockOutOverdue } from './dutyEnd';
@@ -78,7 +78,7 @@ async function findAssignment(ctx: Context, { memberId, at, position }: Clocking
   const shift = await shiftAt(ctx, memberId, at);
   return {
     shiftId: shift?.id ?? null,
-    postId: shift?.postId ?? (position && nearest(await allPosts(ctx), position))?.id ?? null,
+    postId: shift?.postId ?? (position && nearest(await listPosts(ctx), position))?.id ?? null,
     day: dayOf(shift?.startsAt ?? at, ctx.company.timeZone),
   };
 }

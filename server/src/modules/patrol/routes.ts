@@ -11,7 +11,7 @@ import { conflict, found, notFound } from '../../platform/refusal';
 import { randomCode } from '../../platform/secrets';
 import type { Tables } from '../../platform/tables';
 import { audit } from '../audit';
-import { postById } from '../posts';
+import { assertPostActive } from '../posts';
 import { comingShiftsOf } from '../shifts';
 import { renderCodeSheet } from './codeSheet';
 import { lockRoute, replanRounds } from './rounds';
@@ -37,7 +37,8 @@ const selectRoutes = ({ db }: Context) =>
     .selectAll('routes')
     .select('posts.name as postName');
 
-const selectActiveRoutes = (ctx: Context) => selectRoutes(ctx).where('isRetired', '=', false);
+const selectActiveRoutes = (ctx: Context) =>
+  selectRoutes(ctx).where('routes.isRetired', '=', false);
 
 async function attachCheckpoints<R extends { id: string }>({ db }: Context, rows: R[]) {
   const byRoute = new Map(
@@ -136,7 +137,7 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
   get: (ctx, { routeId }) => getRoute(ctx, routeId),
 
   async create(ctx, { checkpoints, ...details }) {
-    await postById(ctx, details.postId);
+    await assertPostActive(ctx, details.postId);
     const route = await found(
       ctx.db
         .insertInto('routes')
@@ -148,7 +149,7 @@ export const patrolRouteHandlers: Handlers<typeof patrolRouteRoutes> = {
   },
 
   async update(ctx, { routeId, checkpoints, ...details }) {
-    await postById(ctx, details.postId);
+    await assertPostActive(ctx, details.postId);
     const next = await updateRoute(ctx, routeId, { ...details, version: nextVersion });
     await saveVersion(ctx, next, checkpoints);
   },

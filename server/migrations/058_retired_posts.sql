@@ -1,0 +1,1 @@
+alter table posts add column is_retired boolean not null default false;
