@@ -11,7 +11,7 @@ import { countRunPoints } from './patrol/statistics';
 import { countLateAndAbsent } from './roster/queries';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
-import { getTrackOfDay, guardsOnDuty } from './tracks/duty';
+import { getTrackOfDay, listGuardsOnDuty } from './tracks/duty';
 
 async function getDutyDay({ db, now, company }: Context): Promise<{ day: string }> {
   const { medianStartsAt } = await db
@@ -30,7 +30,7 @@ async function getDutyDay({ db, now, company }: Context): Promise<{ day: string 
 }
 
 export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
-  guards: guardsOnDuty,
+  guards: listGuardsOnDuty,
   incidents: listUnclosedIncidents,
   getDutyDay,
   async getTrack(ctx, { memberId, day }) {

@@ -51,8 +51,8 @@ export async function enqueueAll<Payload extends object>(
     payload,
   }));
   const jobKey = key === undefined ? null : `${ctx.company.id}:${job.name}:${key}`;
-  await sql`select enqueue_job(${job.name}, queued_job, ${between(ctx.now, at)}, ${jobKey})
-    from json_array_elements(${JSON.stringify(queuedJobs)}) queued_job`.execute(ctx.db);
+  const query = sql`select enqueue_jobs(${job.name}, ${JSON.stringify(queuedJobs)}, ${between(ctx.now, at)}, ${jobKey})`;
+  await query.execute(ctx.db);
 }
 
 export const enqueue = <Payload extends object>(

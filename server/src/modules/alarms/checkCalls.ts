@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
-import { selectPostDuties } from '../attendance/postDuties';
 import { audit } from '../audit';
 import { openIncident } from '../incidents/open';
 import { postById } from '../posts';
@@ -18,7 +17,8 @@ const sosQuietUntil = sql`(select coalesce(withdrawn_at, raised_at + interval '3
 
 /** Everyone clocked in or on a run at a post with check calls, and when they must next confirm. */
 const selectCheckCalls = (ctx: Context) =>
-  selectPostDuties(ctx)
+  ctx.db
+    .selectFrom('dutySpans as duty')
     .innerJoin('checkCallSchedules as schedule', 'schedule.postId', 'duty.postId')
     .leftJoin('checkCalls', 'checkCalls.memberId', 'duty.memberId')
     .select(['duty.memberId', 'schedule.postId', 'remindedAt'])

@@ -139,7 +139,7 @@ async function insertClocking(ctx: Context, clocking: Clocking, evidence: Eviden
     .values({ ...clocking, ...links, ...verdict, source, face, day, receivedAt: ctx.now })
     .execute();
 
-  if (type === 'in') await beginShiftDuty(ctx, { id, memberId, at }, shiftId);
+  if (type === 'in') await beginShiftDuty(ctx, { id, memberId, at }, { shiftId, postId });
   if (type === 'in' && shiftId) await refreshShiftClockIn(ctx, shiftId);
   if (open) {
     await endDuty(ctx, open.id, at);

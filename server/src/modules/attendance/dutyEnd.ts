@@ -62,12 +62,13 @@ export const dutyEndJob: Job<{ clockInId: string }> = {
 export async function beginShiftDuty(
   ctx: Context,
   clockIn: ClockIn,
-  shiftId: string | null,
+  { shiftId, postId }: { shiftId: string | null; postId: string | null },
 ): Promise<void> {
   const shift = shiftId
     ? await found(ctx.db.selectFrom('shifts').select('endsAt').where('id', '=', shiftId))
     : undefined;
-  await beginDuty(ctx, clockIn.id, clockIn.memberId, clockIn.at, shift?.endsAt);
+  const { id, memberId, at } = clockIn;
+  await beginDuty(ctx, { id, memberId, postId, startsAt: at, endsAt: shift?.endsAt });
   await scheduleCheck(ctx, clockIn.id, await getDutyEnd(ctx, clockIn));
 }
 

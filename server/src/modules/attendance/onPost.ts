@@ -6,10 +6,10 @@ import { conflict, found } from '../../platform/refusal';
 import { restartCheckCall } from '../alarms/checkCalls';
 import { notify } from '../inbox';
 import { getPostWithOrders, listStaffOnShift } from '../posts';
+import { listMemberIdsOnPost } from '../tracks/duty';
 import { comingShiftsOf } from '../shifts';
 import { openClockIn } from './clocking';
 import { extendShiftDuty, getDutyEnd } from './dutyEnd';
-import { selectPostDuties } from './postDuties';
 
 const MAX_HANDOVER_NOTES = 5;
 const MAX_HANDOVER_AGE_MS = 7 * DAY;
@@ -39,13 +39,9 @@ async function getPostBriefing(ctx: Context, postId: string): Promise<PostBriefi
 
 /** The incoming guard usually clocks in before the outgoing one has written the note. */
 async function notifyStaffOnDuty(ctx: MemberContext, postId: string): Promise<void> {
-  const duties = await selectPostDuties(ctx)
-    .select('memberId')
-    .where('postId', '=', postId)
-    .where('endsAt', '>', ctx.now)
-    .where('memberId', '!=', ctx.me.id)
-    .execute();
-  const memberIds = duties.map(({ memberId }) => memberId);
+  const memberIds = (await listMemberIdsOnPost(ctx, postId, ctx.now)).filter(
+    (id) => id !== ctx.me.id,
+  );
   await notify(ctx, memberIds, {
     text: 'onPost.handoverNotice',
     params: { name: ctx.me.name },

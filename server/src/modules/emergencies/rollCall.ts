@@ -1,11 +1,11 @@
 import type { RollCallEntry } from '@watchround/core/routes/emergencies';
 import type { Context, MemberContext } from '../../platform/context';
 import { notFound } from '../../platform/refusal';
-import { selectPostDuties } from '../attendance/postDuties';
 import { listVisitorsInside } from '../gate/visitors';
 import { addHistoryEntry } from '../history';
 import { getDistressedMemberId, getIncident } from '../incidents/queries';
 import { listStaffOnShift } from '../posts';
+import { listMemberIdsOnPost } from '../tracks/duty';
 import type { EmergencyRow } from './queries';
 
 /** Includes staff who only had a shift there, since their clock-in may still be queued offline. */
@@ -14,14 +14,9 @@ async function listStaffIdsOnPost(
   postId: string,
   startedAt: string,
 ): Promise<string[]> {
-  const onDuty = await selectPostDuties(ctx)
-    .select('memberId as id')
-    .where('postId', '=', postId)
-    .where('endsAt', '>', startedAt)
-    .where('startsAt', '<=', ctx.now)
-    .execute();
+  const onDutyIds = await listMemberIdsOnPost(ctx, postId, startedAt, ctx.now);
   const onShift = await listStaffOnShift(ctx, postId, startedAt);
-  return [...onDuty, ...onShift].map(({ id }) => id);
+  return [...onDutyIds, ...onShift.map(({ id }) => id)];
 }
 
 /** The staff on the post, and the member in distress wherever they are. */

@@ -11,7 +11,7 @@ import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { activeMember } from '../members/directory';
 import { createTask } from '../tasks';
-import { guardsOnDuty } from '../tracks/duty';
+import { listGuardsOnDuty } from '../tracks/duty';
 import { getDistressedMemberId, getIncident, getVisibleIncident } from './queries';
 
 type State = Incident['state'];
@@ -161,7 +161,7 @@ export async function listNearestGuards(
   const incident = await getIncident(ctx, incidentId);
   const { place } = incident;
   const distressedId = getDistressedMemberId(incident);
-  return (await guardsOnDuty(ctx))
+  return (await listGuardsOnDuty(ctx))
     .filter(({ id }) => id !== distressedId)
     .map(({ id, name, fix }) => ({
       id,

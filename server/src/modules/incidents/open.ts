@@ -65,7 +65,7 @@ const findRunAt = ({ db }: Context, memberId: string, at: string) =>
   db
     .selectFrom('dutySpans')
     .innerJoin('runs', 'runs.id', 'dutySpans.id')
-    .select(['runs.id as runId', 'postId'])
+    .select(['runs.id as runId', 'runs.postId'])
     .where('dutySpans.memberId', '=', memberId)
     .where('startsAt', '<=', at)
     .where('endsAt', '>', at)

@@ -22,6 +22,7 @@ import { idsInRole, memberById } from '../members/directory';
 import { chooseReviewer } from '../office/reviewers';
 import { getScoringRules } from '../office/settings';
 import { postById } from '../posts';
+import { listMemberIdsOnPost } from '../tracks/duty';
 import { notifyOfInspection, planInspection, type InspectionRow } from './planning';
 
 type Report = Parsed<typeof inspectionRoutes.submit>;
@@ -38,25 +39,11 @@ interface FollowUp {
 
 /** The members, other than the inspector, who were clocked in at the post or on one of its routes. */
 async function listGuardsOnDuty(
-  { db }: Context,
+  ctx: Context,
   { postId, inspectorId }: InspectionRow,
   at: string,
 ): Promise<string[]> {
-  const rows = await db
-    .selectFrom('dutySpans')
-    .innerJoin('members', 'members.id', 'dutySpans.memberId')
-    .leftJoin('attendance', 'attendance.id', 'dutySpans.id')
-    .leftJoin('runs', 'runs.id', 'dutySpans.id')
-    .leftJoin('routes', 'routes.id', 'runs.routeId')
-    .select('members.id')
-    .distinct()
-    .where('dutySpans.startsAt', '<=', at)
-    .where('dutySpans.endsAt', '>', at)
-    .where((eb) => eb.or({ 'attendance.postId': postId, 'routes.postId': postId }))
-    .where('members.id', '!=', inspectorId)
-    .where('members.status', '=', 'active')
-    .execute();
-  return rows.map(({ id }) => id);
+  return (await listMemberIdsOnPost(ctx, postId, at)).filter((id) => id !== inspectorId);
 }
 
 /** A result that waited offline is not refused because the chosen owner has left since. */

@@ -64,7 +64,13 @@ export const runHandlers: Handlers<typeof runRoutes> = {
     if (round) await satisfyRound(ctx, round.id, run.id);
     const deadline = getRunDeadline(startedAt);
     const earliestCheck = plus(ctx.now, SYNC_ALLOWANCE_MS);
-    await beginDuty(ctx, run.id, ctx.me.id, startedAt, deadline);
+    await beginDuty(ctx, {
+      id: run.id,
+      memberId: ctx.me.id,
+      postId: route.postId,
+      startsAt: startedAt,
+      endsAt: deadline,
+    });
     await enqueue(
       ctx,
       runDeadlineJob,

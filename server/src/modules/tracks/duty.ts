@@ -5,17 +5,21 @@ import { dayBounds, plus } from '@watchround/core/time';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
-/** Positions are kept only inside these spans. `id` is that of the clock-in or run. */
-export async function beginDuty(
-  ctx: Context,
-  id: string,
-  memberId: string,
-  startsAt: string,
-  endsAt = plus(startsAt, LONGEST_DUTY_MS),
-) {
+interface NewDuty {
+  /** The id of the clock-in or run. */
+  id: string;
+  memberId: string;
+  postId: string | null;
+  startsAt: string;
+  endsAt?: string;
+}
+
+/** Positions are kept only inside these spans. */
+export async function beginDuty(ctx: Context, duty: NewDuty): Promise<void> {
+  const { startsAt, endsAt = plus(startsAt, LONGEST_DUTY_MS) } = duty;
   await ctx.db
     .insertInto('dutySpans')
-    .values({ id, memberId, startsAt, endsAt })
+    .values({ ...duty, endsAt, receivedAt: ctx.now })
     .onConflict((row) => row.doNothing())
     .execute();
   await sql`select ensure_track_month(${startsAt}), ensure_track_month(${endsAt})`.execute(ctx.db);
@@ -85,11 +89,34 @@ export async function endDuty({ db, live }: Context, id: string, at: string): Pr
   }
 }
 
-const currentSpans = ({ db, now }: Context) =>
+/** The active members who were clocked in or on a run at the post between `from` and `to`. */
+export async function listMemberIdsOnPost(
+  { db }: Context,
+  postId: string,
+  from: string,
+  to = from,
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('dutySpans')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select('memberId')
+    .distinct()
+    .where('postId', '=', postId)
+    .where('startsAt', '<=', to)
+    .where('endsAt', '>', from)
+    .where('members.status', '=', 'active')
+    .execute();
+  return rows.map(({ memberId }) => memberId);
+}
+
+const selectCurrentSpans = ({ db, now }: Context) =>
   db.selectFrom('dutySpans').where('endsAt', '>', now).where('startsAt', '<=', now);
 
 export async function endAllDuty(ctx: Context, memberId: string): Promise<void> {
-  const spans = await currentSpans(ctx).select('id').where('memberId', '=', memberId).execute();
+  const spans = await selectCurrentSpans(ctx)
+    .select('id')
+    .where('memberId', '=', memberId)
+    .execute();
   for (const { id } of spans) await endDuty(ctx, id, ctx.now);
 }
 
@@ -98,8 +125,8 @@ export async function forgetLastFix({ db }: Context, memberId: string): Promise<
 }
 
 /** A fix from an earlier duty says nothing of where someone is now, so it is left out. */
-export async function guardsOnDuty(ctx: Context): Promise<GuardOnDuty[]> {
-  const onDuty = currentSpans(ctx)
+export async function listGuardsOnDuty(ctx: Context): Promise<GuardOnDuty[]> {
+  const onDuty = selectCurrentSpans(ctx)
     .select(({ fn }) => ['memberId', fn.min('startsAt').as('since')])
     .groupBy('memberId');
   const rows = await ctx.db
@@ -109,6 +136,7 @@ export async function guardsOnDuty(ctx: Context): Promise<GuardOnDuty[]> {
       join.onRef('lastFixes.memberId', '=', 'members.id').onRef('lastFixes.at', '>=', 'since'),
     )
     .select(['id', 'name', 'at', 'lat', 'lng', 'accuracyM', 'mocked'])
+    .where('members.status', '=', 'active')
     .orderBy('name')
     .execute();
   return rows.map(({ id, name, ...fix }) => ({
