@@ -13,8 +13,12 @@ export interface Message {
   link: string;
 }
 
-/** Sends `message` to each member's inbox, open screens and push subscriptions. */
-export async function notify(ctx: Context, memberIds: string[], message: Message): Promise<void> {
+/** Sends `message` to each member's inbox and open screens. */
+export async function addNotices(
+  ctx: Context,
+  memberIds: string[],
+  message: Message,
+): Promise<void> {
   if (memberIds.length === 0) return;
   const notices = await ctx.db
     .insertInto('notices')
@@ -28,6 +32,11 @@ export async function notify(ctx: Context, memberIds: string[], message: Message
     ctx.live.send({ memberIds: [memberId] }, { type: 'notice', notice });
     ctx.live.involve(memberId);
   }
+}
+
+/** Sends `message` to each member's inbox, open screens and push subscriptions. */
+export async function notify(ctx: Context, memberIds: string[], message: Message): Promise<void> {
+  await addNotices(ctx, memberIds, message);
   await enqueuePush(ctx, memberIds, {
     link: message.link,
     createBody: (t) => t(message.text, message.params),

@@ -8,6 +8,7 @@ import { Readable } from 'node:stream';
 import { expect, onTestFinished, vi } from 'vitest';
 import { createCompany, inviteMember } from '../../../dev/actions/accounts';
 import { raiseSos } from '../../../dev/actions/emergency';
+import { reportIncident } from '../../../dev/actions/patrol';
 import { findFreePorts } from '../../../dev/server/freePorts';
 import { isProgramMissing } from '../../../test/support/programs';
 import { test } from '../../../test/support/serverTest';
@@ -87,6 +88,13 @@ test('an endpoint on an unlisted host is rejected', async ({ company }) => {
   ).rejects.toThrow('push.hostNotAllowed');
 });
 
+test('an SOS is pushed once', async ({ server, company: { supervisor, guard } }) => {
+  const send = await subscribeWithSpy(supervisor);
+  await raiseSos(guard);
+  await server.runDueJobs();
+  expect(send.mock.calls.map(([, payload]) => payload.type)).toEqual(['alarm']);
+});
+
 test('with every kind muted, only the alarm is pushed', async ({
   server,
   company: { supervisor, guard },
@@ -95,6 +103,7 @@ test('with every kind muted, only the alarm is pushed', async ({
   await Promise.all(
     optionalPushKinds.map((kind) => supervisor.call(pushRoutes.setMuted, { kind, isMuted: true })),
   );
+  await reportIncident(guard);
   await raiseSos(guard);
   await server.runDueJobs();
   expect(send.mock.calls.map(([, payload]) => payload.type)).toEqual(['alarm']);

@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import { postIdAt } from '../attendance/clocking';
 import { addHistoryEntry } from '../history';
-import { notify } from '../inbox';
+import { addNotices, notify } from '../inbox';
 import { memberById, supervisorIds } from '../members/directory';
 import { postById } from '../posts';
 import { getCategoryByKey } from './categories';
@@ -42,12 +42,14 @@ export async function isIncidentStored({ db }: Context, id: string): Promise<boo
 
 async function announceIncident(
   ctx: Context,
-  { id, reporterId, category, at }: IncidentInsert,
+  { id, reporterId, category, severity, at }: IncidentInsert,
 ): Promise<void> {
   await addHistoryEntry(ctx, id, { text: 'incidents.step.reported', actorId: reporterId, at });
   // A notification would make the phone of a supervisor sound after their own silent alarm.
   const recipientIds = (await supervisorIds(ctx)).filter((memberId) => memberId !== reporterId);
-  await notify(ctx, recipientIds, {
+  // A critical incident raises an alarm, which has its own push.
+  const sendMessage = severity === 'critical' ? addNotices : notify;
+  await sendMessage(ctx, recipientIds, {
     text: reporterId ? 'incidents.reportedNotice' : 'incidents.openedNotice',
     params: {
       name: reporterId ? (await memberById(ctx, reporterId)).name : '',
