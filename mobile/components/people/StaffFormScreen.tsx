@@ -19,7 +19,7 @@ import { goBack } from '@/lib/utils/navigation';
 import { PersonalFields, toPersonalValues } from './PersonalFields';
 import { useRoleOptions } from './useRoleOptions';
 
-function StaffForm({ record }: { record?: StaffRecord }) {
+function StaffRecordForm({ record }: { record?: StaffRecord }) {
   const t = useText();
   const today = useToday();
   const roleOptions = useRoleOptions();
@@ -89,10 +89,10 @@ export function StaffFormScreen({ memberId }: { memberId?: string }) {
     <RoleGate roles={admins}>
       {memberId ? (
         <QueryScreen title={t('archive.edit')} query={query}>
-          {(record) => <StaffForm record={record} />}
+          {(record) => <StaffRecordForm record={record} />}
         </QueryScreen>
       ) : (
-        <StaffForm />
+        <StaffRecordForm />
       )}
     </RoleGate>
   );

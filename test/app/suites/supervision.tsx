@@ -86,7 +86,7 @@ test("a supervisor can finish a guard's task without starting it", async () => {
 });
 
 test('a post leads to a new route at that post', async () => {
-  const { id } = await renderRecord('/posts', postRoutes.get, {});
+  const { id } = await renderRecord('/posts', postRoutes.get, { isRetired: false });
   await pressButton('New route');
   expect(screen.getSearchParams()).toEqual({ postId: id });
 });
