@@ -1,4 +1,5 @@
 import type { PushPayload } from '@watchround/core/routes/push';
+import logoDataUrl from '../assets/images/logo.png';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -12,7 +13,8 @@ async function showPush({ id, title, body, url, type }: PushPayload): Promise<vo
     data: url,
     renotify: true,
     requireInteraction: type === 'alarm',
-    icon: 'favicon.ico',
+    // The browser holds a notification until its icon loads, so the icon must not need the server.
+    icon: logoDataUrl,
   };
   await self.registration.showNotification(title, options);
   for (const client of await listWindows()) client.postMessage({});

@@ -27,6 +27,7 @@ export async function finalizeWebExport(outputDirectory: string): Promise<void> 
     outdir: outputDirectory,
     bundle: true,
     minify: true,
+    loader: { '.png': 'dataurl' },
     define: { BUILD: JSON.stringify({ version, files }) },
   });
   for (const file of allFiles.filter((name) => COMPRESSIBLE.test(name))) {

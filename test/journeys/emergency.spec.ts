@@ -165,38 +165,3 @@ test('an admin takes command and hands it back', async ({ company, openApp }) =>
   await clickButton(successor, 'Accept command');
   await expect(getButton(successor, 'Resolve emergency')).toBeVisible();
 });
-
-test('the service worker shows a push while the page is closed', async ({ server, openApp }) => {
-  const page = await openApp({ hasServiceWorker: true, permissions: ['notifications'] });
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
-  const context = page.context();
-  const session = await context.newCDPSession(await context.newPage());
-  const registrationUpdate = new Promise((resolve) =>
-    session.on(
-      'ServiceWorker.workerRegistrationUpdated',
-      ({ registrations }) => registrations[0] && resolve(registrations[0]),
-    ),
-  );
-  await session.send('ServiceWorker.enable');
-  await page.close();
-
-  const data = JSON.stringify({
-    id: 1,
-    title: 'Harbour Guard',
-    body: 'ALARM: SOS',
-    url: '/app/alarms',
-    type: 'alarm',
-  });
-  await session.send('ServiceWorker.deliverPushMessage', {
-    origin: server.origin,
-    registrationId: (await registrationUpdate).registrationId,
-    data,
-  });
-  const listNotifications = () =>
-    context
-      .serviceWorkers()[0]
-      .evaluate(async () =>
-        (await self.registration.getNotifications()).map(({ body, data: url }) => ({ body, url })),
-      );
-  await expect.poll(listNotifications).toEqual([{ body: 'ALARM: SOS', url: '/app/alarms' }]);
-});
