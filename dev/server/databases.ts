@@ -44,8 +44,8 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<str
   return getDatabaseUrl(name);
 }
 
-export const migrateDatabase = (url: string): Promise<void> =>
-  migrate(url, pino({ level: 'error' }));
+export const migrateDatabase = (url: string, lastMigration?: string): Promise<void> =>
+  migrate(url, pino({ level: 'error' }), lastMigration);
 
 export async function createMigratedDatabase(): Promise<string> {
   const url = await createTemporaryDatabase();

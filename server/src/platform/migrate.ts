@@ -8,18 +8,21 @@ import { openPool } from './database';
 
 // By package name, which holds both for the source and for the bundle.
 const serverPackage = createRequire(import.meta.url).resolve('@watchround/server/package.json');
-const folder = path.join(serverPackage, '../migrations');
+const migrationDirectory = path.join(serverPackage, '../migrations');
 
 async function getMigrations(): Promise<Record<string, Migration>> {
-  const migration = (file: string): Migration => ({
+  const createMigration = (file: string): Migration => ({
     async up(db) {
-      await sql.raw(await readFile(path.join(folder, file), 'utf8')).execute(db);
+      await sql.raw(await readFile(path.join(migrationDirectory, file), 'utf8')).execute(db);
     },
   });
-  return Object.fromEntries((await readdir(folder)).map((file) => [file, migration(file)]));
+  return Object.fromEntries(
+    (await readdir(migrationDirectory)).map((file) => [file, createMigration(file)]),
+  );
 }
 
-export async function migrate(url: string, log: Logger): Promise<void> {
+/** Applies all pending migrations, or those up to and including the file `lastMigration`. */
+export async function migrate(url: string, log: Logger, lastMigration?: string): Promise<void> {
   const pool = openPool(url, 3, log);
   const db = new Kysely<unknown>({ dialect: new PostgresDialect({ pool }) });
   const lock = await pool.connect();
@@ -29,7 +32,10 @@ export async function migrate(url: string, log: Logger): Promise<void> {
       pgPool: pool,
       logger: new JobLogger(() => (_, text) => log.debug(text)),
     });
-    const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
+    const migrator = new Migrator({ db, provider: { getMigrations } });
+    const { error } = await (lastMigration
+      ? migrator.migrateTo(lastMigration)
+      : migrator.migrateToLatest());
     if (error) throw error;
   } finally {
     lock.release();
