@@ -2,6 +2,7 @@ import type { Input } from '@watchround/core/route';
 import { faceRoutes } from '@watchround/core/routes/faces';
 import { inboxRoutes } from '@watchround/core/routes/inbox';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
+import { roundRoutes } from '@watchround/core/routes/rounds';
 import { runRoutes } from '@watchround/core/routes/runs';
 import { moved } from '@watchround/core/rules/geo';
 import { listPrintedCodes, startRun } from '../../dev/actions/patrol';
@@ -64,4 +65,12 @@ export async function createScheduledRoute(company: TestCompany, overrides = {})
     ],
   });
   return route;
+}
+
+/** Excuses the first unstarted round of `day`, and returns its id. */
+export async function excuseUnstartedRound(excuser: ApiClient, day: string): Promise<string> {
+  const { items } = await excuser.call(roundRoutes.list, { day });
+  const roundId = items.find(({ runId }) => runId === null)!.id;
+  await excuser.call(roundRoutes.excuse, { roundId, reason: 'Fire next door' });
+  return roundId;
 }

@@ -14,6 +14,8 @@ const patrolCounts = z.object({
   roundsDue: z.number(),
   roundsOnTime: z.number(),
   roundsMissed: z.number(),
+  /** Unstarted rounds that were excused. The other counts leave them out. */
+  roundsExcused: z.number(),
 });
 export type PatrolCounts = z.infer<typeof patrolCounts>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { day, id, pageOf, paging } from '../fields';
+import { day, id, pageOf, paging, reason } from '../fields';
 import { overseers, patrollers } from '../roles';
 import { nothing, type RouteTable } from '../route';
 
@@ -15,6 +15,10 @@ const round = z.object({
   runId: id.nullable(),
   startedAt: z.string().nullable(),
   memberName: z.string().nullable(),
+  excusedAt: z.string().nullable(),
+  excuserName: z.string().nullable(),
+  excuseReason: z.string().nullable(),
+  isSelfExcused: z.boolean(),
 });
 export type Round = z.infer<typeof round>;
 
@@ -45,5 +49,14 @@ export const roundRoutes = {
     input: z.object({ roundId: id }),
     output: round.extend({ guards: z.array(z.object({ id, name: z.string() })) }),
     reads: ['rounds', 'routes', 'shifts'],
+  },
+  excuse: {
+    summary: 'Excuse a late or missed round, which leaves it out of completion and evaluations',
+    method: 'POST',
+    path: '/rounds/:roundId/excuse',
+    audience: overseers,
+    input: z.object({ roundId: id, reason }),
+    output: nothing,
+    changes: ['rounds', 'runs'],
   },
 } as const satisfies RouteTable;

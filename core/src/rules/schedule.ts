@@ -13,7 +13,13 @@ export interface RoundTimes {
   closesAt: string;
 }
 
-export type RoundState = 'planned' | 'due' | 'late' | 'missed' | 'on_time' | 'started_late';
+export type RoundState =
+  'planned' | 'due' | 'late' | 'missed' | 'excused' | 'on_time' | 'started_late';
+
+interface RoundProgress extends RoundTimes {
+  startedAt: string | null;
+  excusedAt: string | null;
+}
 
 function listDueTimes(schedule: Schedule, day: string, zone: string): string[] {
   if (!schedule.weekdays.includes(getWeekday(day))) return [];
@@ -58,17 +64,17 @@ export function planRounds(
     .filter(({ dueAt }) => dueAt > from && dueAt <= to);
 }
 
-export function getRoundState(
-  round: RoundTimes & { startedAt: string | null },
-  now: string,
-): RoundState {
+export function getRoundState(round: RoundProgress, now: string): RoundState {
   if (round.startedAt) return round.startedAt < round.lateAt ? 'on_time' : 'started_late';
+  // A run that started before `lateAt` and syncs after the excuse still satisfies the round.
+  if (round.excusedAt && now >= round.lateAt) return 'excused';
   if (now >= round.closesAt) return 'missed';
   if (now >= round.lateAt) return 'late';
   return between(now, round.dueAt) <= EARLY_START_MS ? 'due' : 'planned';
 }
 
-export const canStartRound = (
-  round: RoundTimes & { startedAt: string | null },
-  now: string,
-): boolean => ['due', 'late'].includes(getRoundState(round, now));
+export const canStartRound = (round: RoundProgress, now: string): boolean =>
+  ['due', 'late'].includes(getRoundState(round, now));
+
+export const canExcuseRound = (round: RoundProgress, now: string): boolean =>
+  ['late', 'missed'].includes(getRoundState(round, now));

@@ -11,6 +11,7 @@ const roundStateStyles: Record<RoundState, StateLook> = {
   due: { text: 'rounds.state.due', icon: 'notifications-active', tone: 'solid' },
   late: { text: 'rounds.state.late', icon: 'alarm', tone: 'danger' },
   missed: { text: 'rounds.state.missed', icon: 'close', tone: 'danger' },
+  excused: { text: 'rounds.state.excused', icon: 'undo', tone: 'quiet' },
   on_time: { text: 'rounds.state.on_time', icon: 'check', tone: 'quiet' },
   started_late: { text: 'rounds.state.started_late', icon: 'history', tone: 'outline' },
 };

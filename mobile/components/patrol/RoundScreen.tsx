@@ -12,6 +12,7 @@ import { useNow } from '@/lib/hooks/useNow';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
 import { RoundCard } from './RoundCard';
+import { RoundExcuse } from './RoundExcuse';
 
 export function RoundScreen({ roundId }: { roundId: string }) {
   const t = useText();
@@ -23,6 +24,7 @@ export function RoundScreen({ roundId }: { roundId: string }) {
         {({ guards, ...round }) => (
           <>
             <RoundCard round={round} now={now} />
+            <RoundExcuse round={round} now={now} />
             <Card>
               <DetailRow label={t('posts.post')} value={round.postName} />
               <DetailRow label={t('rounds.lateFrom')} value={formats.dateTime(round.lateAt)} />

@@ -8,13 +8,20 @@ import { incidentCategoryRoutes } from '@watchround/core/routes/incidentCategori
 import { incidentRoutes } from '@watchround/core/routes/incidents';
 import { planRoutes } from '@watchround/core/routes/plans';
 import { postRoutes } from '@watchround/core/routes/posts';
+import { roundRoutes } from '@watchround/core/routes/rounds';
 import { taskRoutes } from '@watchround/core/routes/tasks';
 import { visitorRoutes } from '@watchround/core/routes/visitors';
 import { HOUR, SECOND, toInstant } from '@watchround/core/time';
 import { randomUUID } from 'node:crypto';
 import { MapView } from '@/components/map/MapView';
 import { createExampleOutput } from '../../support/app/memoryServer';
-import { advanceTime, pressButton, remountApp, renderApp } from '../../support/app/renderApp';
+import {
+  advanceTime,
+  flushUpdates,
+  pressButton,
+  remountApp,
+  renderApp,
+} from '../../support/app/renderApp';
 
 const renderAsSupervisor = (path, ...outputs) => renderApp(path, { role: 'supervisor', outputs });
 
@@ -23,6 +30,14 @@ async function renderRecord(basePath, route, overrides) {
   const record = { ...createExampleOutput(route), ...overrides };
   await renderAsSupervisor(`${basePath}/${record.id}`, [route, record]);
   return record;
+}
+
+/** The dialog's submit button has the same label as the button that opens it. */
+async function submitReason(label, reason) {
+  await pressButton(label);
+  fireEvent.changeText(screen.getByLabelText('Reason'), reason);
+  fireEvent.press(screen.getAllByRole('button', { name: label }).at(-1));
+  await flushUpdates();
 }
 
 test('a category is renamed from its row', async () => {
@@ -213,4 +228,18 @@ test('a retired post is restored from its screen', async () => {
   const { server } = await renderAsSupervisor(`/posts/${post.id}`, [postRoutes.get, post]);
   await pressButton('Restore post');
   expect(server.listInputs(postRoutes.setRetired)).toEqual([{ postId: post.id, isRetired: false }]);
+});
+
+test('an unstarted round is excused from its screen', async () => {
+  const round = {
+    ...createExampleOutput(roundRoutes.get),
+    lateAt: toInstant(Date.now() - HOUR),
+    startedAt: null,
+    excusedAt: null,
+  };
+  const { server } = await renderAsSupervisor(`/rounds/${round.id}`, [roundRoutes.get, round]);
+  await submitReason('Excuse round', 'Fire next door');
+  expect(server.listInputs(roundRoutes.excuse)).toEqual([
+    { roundId: round.id, reason: 'Fire next door' },
+  ]);
 });

@@ -3,6 +3,10 @@ import type { TextTable } from '../textTable';
 export const rounds = {
   addSchedule: ['Add a schedule', '添加巡逻计划'],
   addTime: ['Add a time', '添加时间'],
+  cannotExcuse: [
+    'This round was started, is already excused or is not late yet',
+    '本轮巡逻已开始、已免责或尚未超时',
+  ],
   empty: ['No rounds planned on this day', '当天没有计划巡逻'],
   emptyHint: [
     'Add a schedule to a route. Rounds are planned three days ahead.',
@@ -14,6 +18,11 @@ export const rounds = {
     '早于首轮表示次日，与首轮相同表示全天。',
   ],
   everyDay: ['Every day', '每天'],
+  excuse: ['Excuse round', '本轮免责'],
+  excuseHint: [
+    'The round no longer counts in completion or evaluations. The client report shows this reason.',
+    '本轮将不计入完成率和考核，客户日报会显示此原因。',
+  ],
   grace: ['{{minutes}} min grace', '宽限 {{minutes}} 分钟'],
   graceHint: [
     'After this, the round is late and supervisors are alerted.',
@@ -39,6 +48,10 @@ export const rounds = {
     '暂无计划，保安员可随时巡逻此路线。',
   ],
   onShift: ['On shift', '当班人员'],
+  ownExcuse: [
+    'Another supervisor or admin must excuse a round of your own shift',
+    '本人当班的巡逻须由其他主管或管理员免责',
+  ],
   planned: ['Planned rounds', '计划巡逻'],
   reminder: ['{{route}} is due at {{time}}', '“{{route}}”应于 {{time}} 开始'],
   removeText: [
@@ -51,6 +64,7 @@ export const rounds = {
   start: ['Start round', '开始本轮'],
   startTime: ['First round', '首轮'],
   'state.due': ['Due', '待开始'],
+  'state.excused': ['Excused', '已免责'],
   'state.late': ['Late', '已迟'],
   'state.missed': ['Not started', '未巡'],
   'state.on_time': ['On time', '准时'],

@@ -12,7 +12,10 @@ import { submitClocking } from '../../../../dev/actions/duty';
 import { raiseSos, startEmergency } from '../../../../dev/actions/emergency';
 import { completeInspection } from '../../../../dev/actions/inspections';
 import { listPrintedCodes, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
-import { createScheduledRoute } from '../../../../test/support/patrolFixtures';
+import {
+  createScheduledRoute,
+  excuseUnstartedRound,
+} from '../../../../test/support/patrolFixtures';
 import { START_TIME, test } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
 
@@ -121,6 +124,15 @@ test('an unstarted round lowers the patrol completion of each guard on shift', a
     { rates: { patrol: 0.5 } },
     { rates: { patrol: 0.5 } },
   ]);
+});
+
+test('an excused round does not count as patrol data', async ({ server, company }) => {
+  await createScheduledRoute(company, { times: ['09:00'] });
+  await createShift(company);
+  await submitClocking(company.guard, 'in', company.post);
+  server.setTime(plus(START_TIME, 2 * HOUR));
+  await excuseUnstartedRound(company.supervisor, month);
+  expect(await calculateDrafts(company)).toMatchObject([{ rates: { patrol: null } }]);
 });
 
 test('the rounds of an absent guard do not count as patrol data', async ({ company }) => {

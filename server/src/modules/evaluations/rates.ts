@@ -45,7 +45,8 @@ export async function measureRates(ctx: Context, month: string): Promise<Measure
     where started_at >= ${from} and started_at < ${to} and ended_at is not null`;
 
   // Any guard's run satisfies a round, so a colleague's round is completed and an unstarted one is
-  // missed. A call to an emergency exempts the member from the shift's remaining rounds.
+  // missed, or left out if it was excused. A call to an emergency exempts the member from the shift's
+  // remaining rounds.
   const otherRoundPoints = sql`
     select arrival.member_id, rounds.point_count, case when run_id is null then rounds.point_count end
     from arrival
@@ -53,7 +54,8 @@ export async function measureRates(ctx: Context, month: string): Promise<Measure
       cross join lateral (
         select point_count, run_id, closes_at from rounds
         where post_id = arrival.post_id and due_at >= greatest(arrival.starts_at, arrived_at)
-          and due_at < arrival.ends_at and closes_at <= ${ctx.now} offset 0) rounds
+          and due_at < arrival.ends_at and closes_at <= ${ctx.now}
+          and (run_id is not null or excused_at is null) offset 0) rounds
       left join runs on runs.id = rounds.run_id
     where arrived_at is not null and runs.member_id is distinct from arrival.member_id
       and not exists (

@@ -109,9 +109,13 @@ function listExceptionRows(
     if (isUncovered && !hasClockIn) return { at, cells: ['–', t('patrolReports.noCover')] };
     return listAttendanceExceptions(entry).map((key) => ({ at, cells: [memberName, t(key)] }));
   });
-  for (const { runId, dueAt, lateAt, routeName } of rounds)
-    if (!runId && lateAt <= now)
-      rows.push({ at: dueAt, cells: [routeName, t('rounds.state.missed')] });
+  for (const { runId, dueAt, lateAt, routeName, excuseReason } of rounds) {
+    if (runId || lateAt > now) continue;
+    const description = excuseReason
+      ? t('patrolReports.excusedRound', { reason: excuseReason })
+      : t('rounds.state.missed');
+    rows.push({ at: dueAt, cells: [routeName, description] });
+  }
   for (const run of runs) {
     const lines = describeRunExceptions(run, t);
     if (lines.length > 0)

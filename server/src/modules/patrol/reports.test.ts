@@ -7,7 +7,10 @@ import { decideRequest, requestLeave, submitRequest } from '../../../../dev/acti
 import { submitClocking } from '../../../../dev/actions/duty';
 import { startEmergency } from '../../../../dev/actions/emergency';
 import { reportIncident, scanCheckpoint, startRun } from '../../../../dev/actions/patrol';
-import { createScheduledRoute } from '../../../../test/support/patrolFixtures';
+import {
+  createScheduledRoute,
+  excuseUnstartedRound,
+} from '../../../../test/support/patrolFixtures';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
 import { test } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
@@ -156,5 +159,38 @@ test.skipIf(isProgramMissing('pdftotext'))(
     const pdfText = await getClientReportText(company);
     expect(pdfText).toContain('Nobody covered this shift');
     expect(pdfText).not.toContain('Gia Guard');
+  },
+);
+
+test('an excused round is left out of completion and punctuality', async ({ server, company }) => {
+  await recordMorning(server, company);
+  await excuseUnstartedRound(company.supervisor, MONDAY);
+  const { total } = await company.supervisor.call(patrolReportRoutes.getStatistics, {
+    ...mondayPeriod,
+    groupBy: 'post',
+  });
+  expect(total).toMatchObject({ pointsDue: 2, roundsDue: 1, roundsMissed: 0, roundsExcused: 1 });
+});
+
+test('the CSV counts an excused round in its own column', async ({ server, company }) => {
+  await createScheduledRoute(company, { times: ['09:00'] });
+  await server.advanceTime(8 * HOUR);
+  await excuseUnstartedRound(company.supervisor, MONDAY);
+  const { body } = await company.supervisor.send(patrolReportRoutes.exportCsv, {
+    ...mondayPeriod,
+    groupBy: 'post',
+  });
+  expect(body).toContain('Rounds excused\r\nNorth Gate,0,0,,0,0,0,,1');
+});
+
+test.skipIf(isProgramMissing('pdftotext')).for([
+  ['en', 'Not started, excused: Fire next door'],
+  ['zh-CN', '未巡，已免责：Fire next door'],
+])(
+  "the client report in %s gives an excused round's reason",
+  async ([language, expectedText], { server, company }) => {
+    await recordMorning(server, company);
+    await excuseUnstartedRound(company.supervisor, MONDAY);
+    expect(await getClientReportText(company, language)).toContain(expectedText);
   },
 );

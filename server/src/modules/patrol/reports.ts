@@ -33,6 +33,7 @@ export const patrolReportHandlers: Handlers<typeof patrolReportRoutes> = {
             'patrolReports.punctualityPercent',
             (row) => toPercentage(row.roundsOnTime, row.roundsDue),
           ],
+          ['patrolReports.roundsExcused', (row) => row.roundsExcused],
         ],
       }),
   },

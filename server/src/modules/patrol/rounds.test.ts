@@ -1,3 +1,4 @@
+import { memberRoutes } from '@watchround/core/routes/members';
 import { patrolRouteRoutes } from '@watchround/core/routes/patrolRoutes';
 import { roundRoutes } from '@watchround/core/routes/rounds';
 import { runRoutes } from '@watchround/core/routes/runs';
@@ -6,7 +7,11 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { getScore } from '../../../../dev/actions/credit';
 import { startRun } from '../../../../dev/actions/patrol';
-import { createScheduledRoute, listNoticesByText } from '../../../../test/support/patrolFixtures';
+import {
+  createScheduledRoute,
+  excuseUnstartedRound,
+  listNoticesByText,
+} from '../../../../test/support/patrolFixtures';
 import { test } from '../../../../test/support/serverTest';
 import { createShift, createTestCompany } from '../../../../test/support/testServer';
 
@@ -163,3 +168,71 @@ test('editing a route does not repeat the reminder of a due round', async ({ ser
   await company.supervisor.call(patrolRouteRoutes.update, { ...route, routeId, name: 'Renamed' });
   expect(await listNoticesByText(company.guard, 'rounds.reminder')).toHaveLength(1);
 });
+
+test('an excused round shows who excused it and why', async ({ server, company }) => {
+  await createScheduledRoute(company);
+  await advanceToTime(server, '09:15');
+  const roundId = await excuseUnstartedRound(company.supervisor, MONDAY);
+  expect(await company.admin.call(roundRoutes.get, { roundId })).toMatchObject({
+    excusedAt: server.getTime(),
+    excuserName: 'Sam Supervisor',
+    excuseReason: 'Fire next door',
+    isSelfExcused: false,
+  });
+});
+
+test('a round within its grace time cannot be excused', async ({ server, company }) => {
+  await createScheduledRoute(company);
+  await advanceToTime(server, '09:14');
+  await expect(excuseUnstartedRound(company.supervisor, MONDAY)).rejects.toThrow(
+    'rounds.cannotExcuse',
+  );
+});
+
+test('a second excuse does not replace the first', async ({ server, company }) => {
+  await createScheduledRoute(company);
+  await advanceToTime(server, '10:00');
+  await excuseUnstartedRound(company.supervisor, MONDAY);
+  await expect(excuseUnstartedRound(company.admin, MONDAY)).rejects.toThrow('rounds.cannotExcuse');
+});
+
+test('a supervisor cannot excuse a round of their own shift', async ({ server, company }) => {
+  await createShift(company, { member: company.supervisor });
+  await createScheduledRoute(company);
+  await advanceToTime(server, '10:00');
+  await expect(excuseUnstartedRound(company.supervisor, MONDAY)).rejects.toThrow(
+    'rounds.ownExcuse',
+  );
+});
+
+test("the only admin's excuse of their own round is marked as unreviewed", async ({
+  server,
+  company,
+}) => {
+  const { admin, supervisor } = company;
+  await createShift(company, { member: admin });
+  await createScheduledRoute(company);
+  await admin.call(memberRoutes.remove, { memberId: supervisor.id });
+  await advanceToTime(server, '10:00');
+  const roundId = await excuseUnstartedRound(admin, MONDAY);
+  expect(await admin.call(roundRoutes.get, { roundId })).toMatchObject({ isSelfExcused: true });
+});
+
+test.for([
+  ['09:05', true],
+  ['09:30', null],
+])(
+  'a start at %s that syncs after an excuse gives isOnTime=%s',
+  async ([time, isOnTime], { server, company }) => {
+    const { routeId } = await createScheduledRoute(company);
+    await advanceToTime(server, '10:00');
+    await excuseUnstartedRound(company.supervisor, MONDAY);
+    await company.guard.call(runRoutes.start, {
+      id: randomUUID(),
+      routeId,
+      version: 1,
+      at: instantAt(MONDAY, time, ZONE),
+    });
+    expect((await company.guard.call(runRoutes.list, {})).items).toMatchObject([{ isOnTime }]);
+  },
+);

@@ -1,22 +1,25 @@
 import { hasRole, patrollers } from '@watchround/core/roles';
+import type { Parsed } from '@watchround/core/route';
 import type { Round, roundRoutes } from '@watchround/core/routes/rounds';
 import {
+  canExcuseRound,
   canStartRound,
   EARLY_START_MS,
   MAX_LATE_START_MS,
   planRounds,
 } from '@watchround/core/rules/schedule';
 import { DAY, plus, timeOf } from '@watchround/core/time';
-import type { Context } from '../../platform/context';
+import type { Context, MemberContext } from '../../platform/context';
 import { takeTurn } from '../../platform/database';
 import type { Handlers } from '../../platform/handlers';
 import { enqueue, type Job } from '../../platform/jobs';
 import { page } from '../../platform/paging';
-import { found } from '../../platform/refusal';
+import { conflict, forbidden, found } from '../../platform/refusal';
 import { notify } from '../inbox';
 import { supervisorIds } from '../members/directory';
 import { listStaffOnShift, postById } from '../posts';
 import { comingShiftsOf } from '../shifts';
+import { mayExcuseMembers } from './excuses';
 
 /** Phones cache the rounds within this horizon for offline use. */
 const PLANNING_HORIZON_MS = 3 * DAY;
@@ -28,12 +31,14 @@ export const selectRounds = ({ db }: Context) =>
     .innerJoin('posts', 'posts.id', 'rounds.postId')
     .leftJoin('runs', 'runs.id', 'rounds.runId')
     .leftJoin('members', 'members.id', 'runs.memberId')
+    .leftJoin('members as excuser', 'excuser.id', 'rounds.excuserId')
     .selectAll('rounds')
     .select([
       'routes.name as routeName',
       'posts.name as postName',
       'runs.startedAt',
       'members.name as memberName',
+      'excuser.name as excuserName',
     ]);
 
 /** Call before changing a route or its rounds. */
@@ -172,7 +177,30 @@ export async function satisfyRound(ctx: Context, roundId: string, runId: string)
   ctx.live.involve(...(await listPatrollers(ctx, round)).map(({ id }) => id));
 }
 
+async function excuseRound(
+  ctx: MemberContext,
+  { roundId, reason }: Parsed<typeof roundRoutes.excuse>,
+): Promise<void> {
+  const round = await found(selectRounds(ctx).where('rounds.id', '=', roundId).forUpdate('rounds'));
+  const guardIds = (await listPatrollers(ctx, round)).map(({ id }) => id);
+  if (!(await mayExcuseMembers(ctx, guardIds))) throw forbidden('rounds.ownExcuse');
+  if (!canExcuseRound(round, ctx.now)) throw conflict('rounds.cannotExcuse');
+  await ctx.db
+    .updateTable('rounds')
+    .set({
+      excusedAt: ctx.now,
+      excuserId: ctx.me.id,
+      excuseReason: reason,
+      isSelfExcused: guardIds.includes(ctx.me.id),
+    })
+    .where('id', '=', roundId)
+    .execute();
+  ctx.live.involve(...guardIds);
+}
+
 export const roundHandlers: Handlers<typeof roundRoutes> = {
+  excuse: excuseRound,
+
   async listMine(ctx) {
     const shifts = await comingShiftsOf(ctx, ctx.me.id);
     return selectRounds(ctx)

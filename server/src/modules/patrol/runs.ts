@@ -7,9 +7,9 @@ import type { Handlers } from '../../platform/handlers';
 import { enqueue } from '../../platform/jobs';
 import { conflict, forbidden, notFound } from '../../platform/refusal';
 import { csvExport } from '../csvExport';
-import { chooseReviewer } from '../office/reviewers';
 import { shiftsOf } from '../shifts';
 import { beginDuty } from '../tracks/duty';
+import { mayExcuseMembers } from './excuses';
 import { reconcileRun, runDeadlineJob } from './reconcile';
 import { findStartableRound, satisfyRound } from './rounds';
 import { listCheckpoints, getRoute } from './routes';
@@ -23,12 +23,6 @@ const SYNC_ALLOWANCE_MS = 10 * MINUTE;
 async function getShiftDay(ctx: MemberContext, at: string): Promise<string> {
   const [shift] = await shiftsOf(ctx, ctx.me.id, at, at);
   return dayOf(shift?.startsAt ?? at, ctx.company.timeZone);
-}
-
-async function assertMayExcuse(ctx: MemberContext, memberId: string): Promise<void> {
-  if (memberId !== ctx.me.id) return;
-  const reviewer = await chooseReviewer(ctx, { partyIds: [memberId] });
-  if (reviewer.id !== memberId) throw forbidden('patrol.ownExcuse');
 }
 
 export const runHandlers: Handlers<typeof runRoutes> = {
@@ -92,7 +86,7 @@ export const runHandlers: Handlers<typeof runRoutes> = {
 
   async excusePoint(ctx, excuse) {
     const run = await lockRun(ctx, excuse.runId);
-    await assertMayExcuse(ctx, run.memberId);
+    if (!(await mayExcuseMembers(ctx, [run.memberId]))) throw forbidden('patrol.ownExcuse');
     if (!run.missedCheckpointIds.includes(excuse.checkpointId)) throw conflict('patrol.notMissed');
     await ctx.db
       .insertInto('runExcuses')

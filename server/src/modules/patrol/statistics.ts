@@ -27,17 +27,20 @@ export async function listPatrolGroups(
   const runCounts = sql`
     select ${column} as key, sum(point_count) as points_due, sum(hit_count) as points_hit,
       count(is_on_time) as rounds_due, count(*) filter (where is_on_time) as rounds_on_time,
-      0 as rounds_missed
+      0 as rounds_missed, 0 as rounds_excused
     from runs where day between ${from} and ${to} and state <> 'running' group by 1`;
+  const unexcused = sql`filter (where excused_at is null)`;
   const missedRoundCounts = sql`
-    select ${column}, sum(point_count), 0, count(*), 0, count(*) from rounds
+    select ${column}, coalesce(sum(point_count) ${unexcused}, 0), 0, count(*) ${unexcused}, 0,
+      count(*) ${unexcused}, count(excused_at)
+    from rounds
     where day between ${from} and ${to} and run_id is null and late_at <= ${now} group by 1`;
   // A round that nobody started is attributed to no guard.
   const counts = groupBy === 'guard' ? runCounts : sql`${runCounts} union all ${missedRoundCounts}`;
   const { rows } = await sql<PatrolGroup>`
     select key::text, ${name} as name, sum(points_due) as points_due, sum(points_hit) as points_hit,
       sum(rounds_due) as rounds_due, sum(rounds_on_time) as rounds_on_time,
-      sum(rounds_missed) as rounds_missed
+      sum(rounds_missed) as rounds_missed, sum(rounds_excused) as rounds_excused
     from (${counts}) counts group by counts.key order by 2`.execute(db);
   return rows;
 }
@@ -51,6 +54,7 @@ export function sumPatrolCounts(groups: PatrolCounts[]): PatrolCounts {
     roundsDue: sumField('roundsDue'),
     roundsOnTime: sumField('roundsOnTime'),
     roundsMissed: sumField('roundsMissed'),
+    roundsExcused: sumField('roundsExcused'),
   };
 }
 
