@@ -89,6 +89,7 @@ const emergency = emergencySummary.extend({
   incidentId: id,
   successorId: id.nullable(),
   successorName: z.string().nullable(),
+  planId: id.nullable(),
   plan: chosenPlan.nullable(),
   responders: z.array(responder),
   steps: z.array(emergencyStep),

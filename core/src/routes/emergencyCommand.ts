@@ -19,9 +19,13 @@ const defineAction = <Shape extends z.ZodRawShape>(name: string, summary: string
 /** All need an active emergency. Those marked "Commander" are refused for anyone else. */
 export const emergencyCommandRoutes = {
   setLevel: defineAction('level', 'Commander: change the level', { level: emergencyLevel }),
-  choosePlan: defineAction('plan', "Commander: choose a plan and add the plan's steps", {
-    planId: id,
-  }),
+  choosePlan: defineAction(
+    'plan',
+    "Commander: choose a plan, whose steps replace an earlier plan's open steps",
+    {
+      planId: id,
+    },
+  ),
   offerHandover: defineAction('handover', 'Commander: offer command to a supervisor or admin', {
     memberId: id,
   }),

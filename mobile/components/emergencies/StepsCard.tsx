@@ -1,5 +1,4 @@
 import { emergencyCommandRoutes } from '@watchround/core/routes/emergencyCommand';
-import { planRoutes } from '@watchround/core/routes/plans';
 import { useState } from 'react';
 import { FormDialog } from '@/components/forms/FormDialog';
 import { MemberPickerDialog } from '@/components/forms/MemberField';
@@ -10,10 +9,10 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/lib/hooks/useAction';
 import { useDialog } from '@/lib/hooks/useDialog';
-import { useRead } from '@/lib/hooks/useRead';
 import { useSchemaForm } from '@/lib/hooks/useSchemaForm';
 import { useText } from '@/lib/hooks/useText';
 import { useWrite } from '@/lib/hooks/useWrite';
+import { PlanChooser } from './PlanChooser';
 import type { CommandCardProps } from './RespondersCard';
 import { ResolvedStepRow, StepRow } from './StepRow';
 
@@ -37,23 +36,8 @@ function AddStepDialog({ emergencyId, onClose }: { emergencyId: string; onClose(
   );
 }
 
-function PlanChoices({ emergencyId }: { emergencyId: string }) {
-  const t = useText();
-  const choosePlan = useWrite(emergencyCommandRoutes.choosePlan);
-  return useRead(planRoutes.list, {}).data?.map(({ id, title }) => (
-    <Button
-      key={id}
-      icon="menu-book"
-      label={t('emergencies.usePlan', { title })}
-      onPress={() => choosePlan({ emergencyId, planId: id })}
-    />
-  ));
-}
-
-export function StepsCard({
-  emergency: { id: emergencyId, plan, steps, resolvedAt },
-  canCommand,
-}: CommandCardProps) {
+export function StepsCard({ emergency, canCommand }: CommandCardProps) {
+  const { id: emergencyId, plan, steps, resolvedAt } = emergency;
   const t = useText();
   const addDialog = useDialog();
   const assignStep = useAction(useWrite(emergencyCommandRoutes.assignStep)).runAction;
@@ -82,7 +66,7 @@ export function StepsCard({
           )}
         </StepRow>
       ))}
-      {canCommand && !plan && <PlanChoices emergencyId={emergencyId} />}
+      {canCommand && <PlanChooser emergency={emergency} />}
       {canCommand && <Button icon="add" label={t('plans.addStep')} onPress={addDialog.open} />}
       {plan && <PlanResources plan={plan} emergencyId={emergencyId} />}
       {addDialog.isOpen && <AddStepDialog emergencyId={emergencyId} onClose={addDialog.close} />}

@@ -166,6 +166,23 @@ test('a responder who declined can be called again from their row', async () => 
   ]);
 });
 
+test('the commander changes to another plan', async () => {
+  const plan = { ...createExampleOutput(planRoutes.list)[0], title: 'Lockdown' };
+  const { server, member } = await renderAsSupervisor('/sync', [planRoutes.list, [plan]]);
+  const emergency = createExampleOutput(emergencyRoutes.get);
+  server.outputs.set(emergencyRoutes.get, {
+    ...emergency,
+    commanderId: member.id,
+    resolvedAt: null,
+  });
+  await remountApp(`/emergencies/${emergency.id}`);
+  await pressButton('Change plan');
+  await pressButton('Use Lockdown');
+  expect(server.listInputs(emergencyCommandRoutes.choosePlan)).toEqual([
+    { emergencyId: emergency.id, planId: plan.id },
+  ]);
+});
+
 test('a responder sees where on site the emergency is', async () => {
   const [assignment] = createExampleOutput(emergencyResponseRoutes.listAssignments);
   await renderApp(`/emergencies/${assignment.id}`, {

@@ -18,6 +18,11 @@ export const emergencies = {
     '{{name}} does not work in the field, or has not signed in yet',
     '{{name}}不是外勤人员，或尚未登录过',
   ],
+  changePlan: ['Change plan', '更换预案'],
+  changePlanHint: [
+    "The new plan's steps replace this plan's open steps. Ticked steps and steps that you added stay. Responders are told.",
+    '新预案的步骤将替换当前预案中未完成的步骤。已完成和手动添加的步骤会保留，并通知处置人员。',
+  ],
   command: ['Command', '指挥'],
   commander: ['Commander', '指挥员'],
   commanderName: ['Commander: {{name}}', '指挥员：{{name}}'],
@@ -67,6 +72,7 @@ export const emergencies = {
   'log.stepAdded': ['Step added: {{step}}', '新增步骤：{{step}}'],
   'log.stepAssigned': ['Step for {{name}}: {{step}}', '指派给{{name}}：{{step}}'],
   'log.stepDone': ['Done: {{step}}', '已完成：{{step}}'],
+  'log.stepsWithdrawn': ['Steps withdrawn with the previous plan', '随原预案撤回的步骤'],
   'log.unaccounted': ['Not accounted for: {{name}}', '未清点：{{name}}'],
   name: ['{{category, text}}', '{{category, text}}'],
   nearest: ['Nearest on duty', '最近的在岗人员'],
@@ -96,6 +102,10 @@ export const emergencies = {
   orderRead: ['Order confirmation', '指令确认'],
   orders: ['Orders', '指令'],
   overdue: ['Overdue', '已超时'],
+  planChangedNotice: [
+    'The plan is now {{title}}. Check your steps.',
+    '预案已更换为“{{title}}”，请查看您的步骤。',
+  ],
   readBy: ['Read by {{name}}', '{{name}}已读'],
   reasonRequired: [
     'Say why you resolve without accounting for {{name}}',

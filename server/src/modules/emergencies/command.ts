@@ -11,10 +11,11 @@ import type { Tables } from '../../platform/tables';
 import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { activeMember, memberById, supervisorIds } from '../members/directory';
+import { changePlan } from './planChange';
 import { getEmergency, listActiveResponderIds, type EmergencyRow } from './queries';
 import { callResponder, releaseResponder } from './responders';
 import { listRollCall, markRollCall } from './rollCall';
-import { applyPlan, linkFurtherIncident } from './start';
+import { linkFurtherIncident } from './start';
 
 async function lockActiveEmergency(ctx: MemberContext, emergencyId: string): Promise<EmergencyRow> {
   await found(
@@ -94,10 +95,8 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
     );
   },
 
-  async choosePlan(ctx, { emergencyId, planId }) {
-    await lockAsCommander(ctx, emergencyId);
-    await applyPlan(ctx, emergencyId, planId);
-  },
+  choosePlan: async (ctx, { emergencyId, planId }) =>
+    changePlan(ctx, await lockAsCommander(ctx, emergencyId), planId),
 
   async offerHandover(ctx, { emergencyId, memberId }) {
     await lockAsCommander(ctx, emergencyId);
@@ -166,6 +165,7 @@ export const emergencyCommandHandlers: Handlers<typeof emergencyCommandRoutes> =
         .set({ assigneeId: memberId })
         .where('id', '=', emergencyStepId)
         .where('emergencyId', '=', emergencyId)
+        .where('isWithdrawn', '=', false)
         .returning('text'),
     );
     const message = {

@@ -78,6 +78,7 @@ export const listActiveResponderIds = async (
 ): Promise<string[]> =>
   (await listResponders(ctx, emergencyId)).filter(({ isActive }) => isActive).map(({ id }) => id);
 
+/** A withdrawn step is listed only once it is done. */
 export const listSteps = ({ db }: Context, emergencyId: string) =>
   db
     .selectFrom('emergencySteps')
@@ -85,6 +86,7 @@ export const listSteps = ({ db }: Context, emergencyId: string) =>
     .selectAll('emergencySteps')
     .select('members.name as assigneeName')
     .where('emergencyId', '=', emergencyId)
+    .where((eb) => eb('isWithdrawn', '=', false).or('doneAt', 'is not', null))
     .orderBy('seq')
     .execute();
 

@@ -21,7 +21,7 @@ export async function applyPlan(
   const { title, fileId, contacts, steps } = await getPlan(ctx, planId);
   await ctx.db
     .updateTable('emergencies')
-    .set({ plan: { title, fileId, contacts } })
+    .set({ planId, plan: { title, fileId, contacts } })
     .where('id', '=', emergencyId)
     .execute();
   const rows = steps.map(({ text, role, limitMinutes }) => ({
