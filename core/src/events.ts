@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Alarm } from './routes/alarms';
 import type { Notice } from './routes/inbox';
 import type { TrackPoint } from './routes/tracks';
 import type { Topic } from './topics';
@@ -23,5 +24,7 @@ export type FeedEvent =
   | { type: 'ready' }
   | { type: 'heartbeat' }
   | { type: 'changed'; topics: Topic[] }
+  /** A new alarm. A `changed` event for its topic follows. */
+  | { type: 'alarm'; alarm: Alarm }
   | { type: 'notice'; notice: Notice }
   | { type: 'positions'; fixes: (TrackPoint & { memberId: string })[] };

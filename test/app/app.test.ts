@@ -16,4 +16,5 @@ import './suites/services';
 import './suites/setup';
 import './suites/sos';
 import './suites/supervision';
+import './suites/topicThrottle';
 import './suites/tracking';

@@ -1,5 +1,7 @@
 import { alarmRoutes } from '@watchround/core/routes/alarms';
+import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { memberRoutes } from '@watchround/core/routes/members';
+import { taskRoutes } from '@watchround/core/routes/tasks';
 import { once } from 'node:events';
 import pg from 'pg';
 import { expect, vi } from 'vitest';
@@ -26,6 +28,31 @@ test("one company's blocked requests do not delay another company's alarm", asyn
   expect(await otherCompany.supervisor.call(alarmRoutes.listRinging, {})).toHaveLength(1);
   await lockHolder.end();
   await Promise.all(burst);
+});
+
+test("a company's blocked reads do not delay its own alarm", async ({ server, company }) => {
+  const feed = await openFeed(company.supervisor);
+  const lockHolder = new pg.Client(server.options.databaseUrl);
+  await lockHolder.connect();
+  await lockHolder.query('begin; lock table tasks');
+  const burst = Array.from({ length: 20 }, () => company.supervisor.call(taskRoutes.list, {}));
+  await vi.waitUntil(async () => (await countBlockedQueries(server)) >= 3, 10_000);
+
+  const id = await raiseSos(company.guard);
+  expect(await feed.waitForEvent('alarm')).toMatchObject({ alarm: { id } });
+  await lockHolder.end();
+  await Promise.all(burst);
+});
+
+test('concurrent shared reads give each company its own result', async ({ server, company }) => {
+  const otherCompany = await createTestCompany(server);
+  await raiseSos(company.guard);
+  const results = await Promise.all(
+    [company, otherCompany, company, otherCompany, company, otherCompany].map(({ supervisor }) =>
+      supervisor.call(dispatchRoutes.incidents, {}),
+    ),
+  );
+  expect(results.map((incidents) => incidents.length)).toEqual([1, 0, 1, 0, 1, 0]);
 });
 
 test('a socket that sends too much is closed', async ({ company }) => {

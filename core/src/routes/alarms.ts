@@ -8,7 +8,7 @@ export const DEFAULT_ESCALATION_SECONDS = 60;
 /** How long after a check call is due its alarm is raised. */
 export const CHECK_CALL_GRACE_MS = 2 * MINUTE;
 
-const alarm = z.object({
+export const alarm = z.object({
   /** Also the id of its incident. */
   id,
   kind: z.enum(['sos', 'check_call', 'critical_incident', 'card_alarm', 'fence_exit']),

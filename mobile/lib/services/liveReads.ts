@@ -1,38 +1,24 @@
-import type { Topic } from '@watchround/core/topics';
-import { refreshReads, retryFailedReads } from '@/lib/api/cache';
+import { alarmRoutes, type Alarm } from '@watchround/core/routes/alarms';
+import { queryClient, refreshReads, retryFailedReads } from '@/lib/api/cache';
 import { onFeed } from './feed';
+import { throttleTopics } from './topicThrottle';
 
-const THROTTLE_MS = 1000;
-
-const throttledTopics = new Set<Topic>();
-/** Topics that changed again while they were throttled. */
-const pendingTopics = new Set<Topic>();
-
-/** A topic's first change shows at once, and a burst of them costs one read a second. */
-function refreshThrottled(topics: Topic[]): void {
-  const dueTopics = topics.filter((topic) => !throttledTopics.has(topic));
-  for (const topic of topics) {
-    if (dueTopics.includes(topic)) throttledTopics.add(topic);
-    else pendingTopics.add(topic);
-  }
-  if (dueTopics.length === 0) return;
-  void refreshReads(dueTopics);
-  setTimeout(() => endThrottle(dueTopics), THROTTLE_MS);
-}
-
-function endThrottle(topics: Topic[]): void {
-  const changedTopics = topics.filter((topic) => pendingTopics.has(topic));
-  for (const topic of topics) {
-    throttledTopics.delete(topic);
-    pendingTopics.delete(topic);
-  }
-  refreshThrottled(changedTopics);
+/** Rings from the event itself, so that a busy server or a slow network cannot delay it. */
+async function addRingingAlarm(alarm: Alarm): Promise<void> {
+  const queryKey = [alarmRoutes.listRinging.path, {}];
+  // A response that predates the alarm would remove it again.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Alarm[]>(queryKey, (alarms = []) =>
+    alarms.some(({ id }) => id === alarm.id) ? alarms : [...alarms, alarm],
+  );
 }
 
 export function startLiveReads(): void {
+  const refreshThrottled = throttleTopics(refreshReads);
   onFeed('ready', () => void refreshReads());
   onFeed('changed', ({ topics }) => refreshThrottled(topics));
   onFeed('notice', () => refreshThrottled(['inbox']));
-  // The feed reports a change once, so one failed refetch would hide it, even a ringing alarm.
+  onFeed('alarm', ({ alarm }) => void addRingingAlarm(alarm));
+  // The feed reports a change once, so one failed refetch would hide it.
   onFeed('heartbeat', () => void retryFailedReads());
 }

@@ -29,20 +29,22 @@ async function getDutyDay({ db, now, company }: Context): Promise<{ day: string 
   return { day: dayOf(medianStartsAt ?? now, company.timeZone) };
 }
 
+const countDashboard = async (ctx: Context, { day }: { day: string }) => ({
+  ...(await countShifts(ctx, day)),
+  ...(await countAttendance(ctx, day)),
+  ...(await countLateAndAbsent(ctx, day)),
+  ...(await countRunPoints(ctx, day)),
+  ...(await countUnclosedIncidents(ctx)),
+  ...(await countOpenTasks(ctx)),
+});
+
 export const dispatchHandlers: Handlers<typeof dispatchRoutes> = {
-  guards: listGuardsOnDuty,
-  incidents: listUnclosedIncidents,
-  getDutyDay,
+  guards: { shared: listGuardsOnDuty },
+  incidents: { shared: listUnclosedIncidents },
+  getDutyDay: { shared: getDutyDay },
   async getTrack(ctx, { memberId, day }) {
     await memberById(ctx, memberId);
     return getTrackOfDay(ctx, memberId, day);
   },
-  dashboard: async (ctx, { day }) => ({
-    ...(await countShifts(ctx, day)),
-    ...(await countAttendance(ctx, day)),
-    ...(await countLateAndAbsent(ctx, day)),
-    ...(await countRunPoints(ctx, day)),
-    ...(await countUnclosedIncidents(ctx)),
-    ...(await countOpenTasks(ctx)),
-  }),
+  dashboard: { shared: countDashboard },
 };

@@ -1,6 +1,6 @@
 import type { Download, Output, Parsed, Route, RouteTable } from '@watchround/core/route';
 import type { FastifyRequest } from 'fastify';
-import type { Caller, MemberContext } from './context';
+import type { Caller, Context, MemberContext } from './context';
 import type { DeviceClaims } from './devices';
 import type { StoredFile } from './files';
 import type { Runtime } from './runtime';
@@ -29,9 +29,13 @@ type CallHandler<R extends Route> = (call: Call, input: Parsed<R>) => Reply<R>;
 /**
  * A member's route runs in one transaction. One that waits for something slow, such as an upload
  * or the face engine, is `detached` and opens its own, so that it holds no connection meanwhile.
+ * A costly read that many screens refetch together is `shared`: it cannot depend on the caller, and
+ * concurrent requests of one company get one result.
  */
 type Handler<R extends Route> = R['audience'] extends string
   ? CallHandler<R>
-  : ((ctx: MemberContext, input: Parsed<R>) => Reply<R>) | { detached: CallHandler<R> };
+  : | ((ctx: MemberContext, input: Parsed<R>) => Reply<R>)
+    | { detached: CallHandler<R> }
+    | { shared: (ctx: Context, input: Parsed<R>) => Reply<R> };
 
 export type Handlers<Table extends RouteTable> = { [Name in keyof Table]: Handler<Table[Name]> };

@@ -4,16 +4,18 @@ import { issueWording } from '@watchround/core/errors';
 import { languageOf, translator } from '@watchround/core/translate';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { asMember, type Caller } from './context';
+import { createCoalescer } from './coalescer';
+import { asMember, inCompany, type Caller } from './context';
 import { verifyDeviceCredential } from './devices';
 import { BadInput } from './errorReplies';
 import { sendFile, type StoredFile } from './files';
 import type { Call } from './handlers';
+import { limitRead } from './readLimit';
 import { forbidden } from './refusal';
-import type { Runtime } from './runtime';
+import { perRuntime, type Runtime } from './runtime';
 
 type Run = (scope: unknown, input: unknown) => Promise<unknown>;
-export type AnyHandler = Run | { detached: Run };
+export type AnyHandler = Run | { detached: Run } | { shared: Run };
 
 // A smaller difference is the request's travel time, not a wrong clock.
 const CLOCK_NOISE_MS = 10_000;
@@ -37,14 +39,18 @@ function identifyCaller(runtime: Runtime, route: Route, request: FastifyRequest)
   };
 }
 
-function callOf(runtime: Runtime, route: Route, request: FastifyRequest): Call {
+function createCall(runtime: Runtime, route: Route, request: FastifyRequest): Call {
   const caller = identifyCaller(runtime, route, request);
-  const transact: Call['transact'] = (work) =>
+  const transactAsCaller: Call['transact'] = (work) =>
     asMember(runtime, caller, (ctx) => {
       if (typeof route.audience !== 'string' && !hasRole(ctx.me, route.audience)) throw forbidden();
       ctx.live.changed(...(route.changes ?? []));
       return work(ctx);
     });
+  const transact: Call['transact'] = (work) =>
+    route.method === 'GET'
+      ? limitRead(runtime, caller.claims?.member?.companyId, () => transactAsCaller(work))
+      : transactAsCaller(work);
   const device =
     route.audience === 'device' ? verifyDeviceCredential(runtime, getBearerToken(request)) : null;
   return { runtime, caller, device, request, transact };
@@ -72,7 +78,26 @@ function parseInput(route: Route, { request, caller }: Call): unknown {
   return result.data;
 }
 
-function run(route: Route, handler: AnyHandler, call: Call): Promise<unknown> {
+/** Drops every field that the route does not promise. */
+const filterOutput = (route: Route, result: unknown): unknown =>
+  route.output === nothing ? {} : getCompiledSchema(route.output).parse(result);
+
+const getCoalescer = perRuntime(() => createCoalescer<Buffer>());
+
+/** Checks each caller's access separately, and returns the JSON body that the callers share. */
+async function runSharedRead(route: Route, read: Run, call: Call): Promise<Buffer> {
+  const { runtime } = call;
+  const companyId = await call.transact(async (ctx) => ctx.company.id);
+  const input = parseInput(route, call);
+  return getCoalescer(runtime)(JSON.stringify([companyId, route.path, input]), async () => {
+    const result = await limitRead(runtime, companyId, () =>
+      inCompany(runtime, companyId, (ctx) => read(ctx, input)),
+    );
+    return Buffer.from(JSON.stringify(filterOutput(route, result)));
+  });
+}
+
+function runHandler(route: Route, handler: Run | { detached: Run }, call: Call): Promise<unknown> {
   if ('detached' in handler) return handler.detached(call, parseInput(route, call));
   if (typeof route.audience === 'string') return handler(call, parseInput(route, call));
   return call.transact((ctx) => handler(ctx, parseInput(route, call)));
@@ -88,11 +113,15 @@ export function mountRoute(
     method: route.method,
     url: route.path,
     async handler(request, reply) {
-      const result = await run(route, handler, callOf(runtime, route, request));
+      const call = createCall(runtime, route, request);
       reply.header('cache-control', 'no-store');
+      if ('shared' in handler) {
+        const body = await runSharedRead(route, handler.shared, call);
+        return reply.type('application/json; charset=utf-8').send(body);
+      }
+      const result = await runHandler(route, handler, call);
       if (route.output === download) return sendFile(request, reply, result as StoredFile);
-      // Parsing drops every field that the route does not promise.
-      return route.output === nothing ? {} : getCompiledSchema(route.output).parse(result);
+      return filterOutput(route, result);
     },
   });
 }

@@ -8,6 +8,31 @@ import { services } from '@/lib/appServices';
 import { createExampleOutput } from '../../support/app/memoryServer';
 import { flushUpdates, pressButton, renderApp } from '../../support/app/renderApp';
 
+test('an alarm event rings while no request succeeds', async () => {
+  const { server } = await renderApp('/sync', {
+    role: 'supervisor',
+    outputs: [[alarmRoutes.listRinging, []]],
+  });
+  const [alarm] = createExampleOutput(alarmRoutes.listRinging);
+  server.isReachable = false;
+  act(() => server.emitEvent({ type: 'alarm', alarm }));
+  act(() => server.emitEvent({ type: 'changed', topics: ['alarms'] }));
+  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Acknowledge alarm' })).toBeOnTheScreen();
+});
+
+test('a response from before an alarm event does not silence it', async () => {
+  const { server } = await renderApp('/sync', {
+    role: 'supervisor',
+    outputs: [[alarmRoutes.listRinging, []]],
+  });
+  const [alarm] = createExampleOutput(alarmRoutes.listRinging);
+  act(() => server.emitEvent({ type: 'changed', topics: ['alarms'] }));
+  act(() => server.emitEvent({ type: 'alarm', alarm }));
+  await flushUpdates();
+  expect(screen.getByRole('button', { name: 'Acknowledge alarm' })).toBeOnTheScreen();
+});
+
 test('an alarm whose refetch failed rings after the next heartbeat', async () => {
   const { server } = await renderApp('/sync', {
     role: 'supervisor',

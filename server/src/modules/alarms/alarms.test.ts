@@ -7,6 +7,7 @@ import { inviteMember } from '../../../../dev/actions/accounts';
 import { raiseSos } from '../../../../dev/actions/emergency';
 import { reportIncident } from '../../../../dev/actions/patrol';
 import { createControlledServer } from '../../../../dev/server/controlledServer';
+import { openFeed } from '../../../../test/support/feedClient';
 import { takeRecipients } from '../../../../test/support/messages';
 import { test } from '../../../../test/support/serverTest';
 import { createShift } from '../../../../test/support/testServer';
@@ -133,3 +134,22 @@ test("a guard cannot withdraw a colleague's alarm", async ({ company: { guard, s
     secondGuard.call(alarmRoutes.withdraw, { alarmId: await raiseSos(guard) }),
   ).rejects.toThrow('error.notFound');
 });
+
+test('the feed carries a new alarm as the ringing list has it', async ({
+  company: { supervisor, guard },
+}) => {
+  const feed = await openFeed(supervisor);
+  await raiseSos(guard);
+  const { alarm } = await feed.waitForEvent('alarm');
+  expect([alarm]).toEqual(await listRinging(supervisor));
+});
+
+test.for(['guard', 'supervisor'])(
+  'the feed does not ring the %s who raised the SOS',
+  async (role, { company }) => {
+    const feed = await openFeed(company[role]);
+    await raiseSos(company[role]);
+    await feed.waitForEvent('changed');
+    expect(feed.events.map(({ type }) => type)).not.toContain('alarm');
+  },
+);

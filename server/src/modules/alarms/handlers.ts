@@ -1,8 +1,8 @@
 import { overseers } from '@watchround/core/roles';
-import type { Alarm, alarmRoutes } from '@watchround/core/routes/alarms';
+import type { alarmRoutes } from '@watchround/core/routes/alarms';
 import { HOUR, plus } from '@watchround/core/time';
 import { sql } from 'kysely';
-import { correctedTime, type Context, type MemberContext } from '../../platform/context';
+import { correctedTime, type MemberContext } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { page } from '../../platform/paging';
 import { found } from '../../platform/refusal';
@@ -15,28 +15,11 @@ import { supervisorIds } from '../members/directory';
 import { listAlertAttempts } from './alerts';
 import { getCheckCallDueAt, restartCheckCall, setCheckCall } from './checkCalls';
 import { findRecentPosition } from './positions';
+import { selectAlarms } from './queries';
 import { getEscalationSeconds, raiseAlarm } from './ringing';
 
 const OWN_ALARM_VISIBLE_MS = 12 * HOUR;
 const MAX_CONTACTS = 3;
-
-const alarmState = sql<Alarm['state']>`case when alarms.escalates_at is not null then 'ringing'
-  when alarms.withdrawn_at is not null then 'withdrawn' else 'acknowledged' end`;
-
-const selectAlarms = ({ db }: Context) =>
-  db
-    .selectFrom('alarms')
-    .innerJoin('incidents', 'incidents.id', 'alarms.id')
-    .leftJoin('posts', 'posts.id', 'incidents.postId')
-    .leftJoin('members', 'members.id', 'alarms.memberId')
-    .leftJoin('members as acknowledger', 'acknowledger.id', 'alarms.acknowledgerId')
-    .selectAll('alarms')
-    .select([
-      'posts.name as postName',
-      'members.name as memberName',
-      'acknowledger.name as acknowledgerName',
-      alarmState.as('state'),
-    ]);
 
 /** Supervisors before admins, and within each those on duty first. */
 const listPhoneContacts = ({ db, me, now }: MemberContext) =>

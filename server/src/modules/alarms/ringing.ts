@@ -1,4 +1,8 @@
-import { DEFAULT_ESCALATION_SECONDS, type AlarmKind } from '@watchround/core/routes/alarms';
+import {
+  alarm as alarmSchema,
+  DEFAULT_ESCALATION_SECONDS,
+  type AlarmKind,
+} from '@watchround/core/routes/alarms';
 import { plus, SECOND } from '@watchround/core/time';
 import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
@@ -7,6 +11,7 @@ import type { Message } from '../inbox';
 import { memberById } from '../members/directory';
 import { enqueuePush } from '../push';
 import { createAlertJobs, enqueueAlerts } from './alerts';
+import { selectAlarms } from './queries';
 
 const ESCALATION_ROLES = ['supervisor', 'admin'] as const;
 
@@ -119,6 +124,18 @@ export const alarmAlertJobs = createAlertJobs('alarms.sendAlert', async (ctx, { 
   Boolean(await selectRingingAlarm(ctx, recordId).executeTakeFirst()),
 );
 
+async function sendAlarmEvent(
+  ctx: Context,
+  alarmId: string,
+  recipients: { id: string }[],
+): Promise<void> {
+  const alarm = await selectAlarms(ctx).where('alarms.id', '=', alarmId).executeTakeFirstOrThrow();
+  ctx.live.send(
+    { memberIds: recipients.map(({ id }) => id) },
+    { type: 'alarm', alarm: alarmSchema.parse(alarm) },
+  );
+}
+
 /** Starts ringing for an incident. No effect if that incident already has an alarm. */
 export async function raiseAlarm(
   ctx: Context,
@@ -131,7 +148,8 @@ export async function raiseAlarm(
     .returningAll()
     .executeTakeFirst();
   if (!alarm) return;
-  const [supervisorStep] = await listEscalationSteps(ctx, alarm);
+  const steps = await listEscalationSteps(ctx, alarm);
+  const [supervisorStep] = steps;
   await pushAlarm(ctx, supervisorStep!.recipients, await createAlarmMessage(ctx, alarm));
   await scheduleEscalation(
     ctx,
@@ -139,6 +157,8 @@ export async function raiseAlarm(
     supervisorStep!.isReachable ? await getEscalationSeconds(ctx) : 0,
     0,
   );
+  const recipients = steps.flatMap((step) => step.recipients);
+  await sendAlarmEvent(ctx, alarm.id, recipients);
   ctx.live.changed('alarms');
   if (memberId) ctx.live.involve(memberId);
 }
