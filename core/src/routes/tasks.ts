@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { created, id, instant, pageOf, paging, queryFlag, text } from '../fields';
+import { created, id, instant, optionalText, pageOf, paging, queryFlag, text } from '../fields';
 import { historyEntry } from '../history';
 import { overseers, roles } from '../roles';
 import { nothing, type RouteTable } from '../route';
@@ -13,18 +13,27 @@ export const task = z.object({
   assigneeId: id,
   assigneeName: z.string(),
   dueAt: z.string(),
+  /** A cancelled task is closed, whatever its `state`. */
+  cancelledAt: z.string().nullable(),
 });
 export type Task = z.infer<typeof task>;
+
+export const isTaskOpen = ({ state, cancelledAt }: Task): boolean =>
+  state !== 'done' && !cancelledAt;
 
 export const taskDetails = z.object({ title: text(200), assigneeId: id, dueAt: instant });
 
 export const taskRoutes = {
   list: {
-    summary: "List open or done tasks: a member's own, or everyone's for a supervisor",
+    summary: "List open, done or cancelled tasks: a member's own, or everyone's for a supervisor",
     method: 'GET',
     path: '/tasks',
     audience: roles,
-    input: z.object({ ...paging, done: queryFlag.default(false) }),
+    input: z.object({
+      ...paging,
+      done: queryFlag.default(false),
+      cancelled: queryFlag.default(false),
+    }),
     output: pageOf(task),
     reads: ['tasks'],
   },
@@ -52,6 +61,15 @@ export const taskRoutes = {
     path: '/tasks/:taskId',
     audience: overseers,
     input: taskDetails.extend({ taskId: id }),
+    output: nothing,
+    changes: ['tasks'],
+  },
+  cancel: {
+    summary: 'Cancel an open task. Cancelling it again changes nothing',
+    method: 'POST',
+    path: '/tasks/:taskId/cancellation',
+    audience: overseers,
+    input: z.object({ taskId: id, reason: optionalText(1000) }),
     output: nothing,
     changes: ['tasks'],
   },

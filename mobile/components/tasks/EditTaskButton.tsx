@@ -1,5 +1,5 @@
 import { overseers } from '@watchround/core/roles';
-import { taskRoutes, type Task } from '@watchround/core/routes/tasks';
+import { isTaskOpen, taskRoutes, type Task } from '@watchround/core/routes/tasks';
 import { Button } from '@/components/ui/Button';
 import { useDialog } from '@/lib/hooks/useDialog';
 import { useHasRole } from '@/lib/hooks/useMe';
@@ -11,7 +11,7 @@ export function EditTaskButton({ task }: { task: Task }) {
   const t = useText();
   const dialog = useDialog();
   const updateTask = useWrite(taskRoutes.update, 'common.saved');
-  if (!useHasRole(overseers) || task.state === 'done') return null;
+  if (!useHasRole(overseers) || !isTaskOpen(task)) return null;
   return (
     <>
       <Button icon="edit" label={t('tasks.edit')} onPress={dialog.open} />

@@ -8,19 +8,21 @@ import { useFormats } from '@/lib/hooks/useFormats';
 import { useMe } from '@/lib/hooks/useMe';
 import { useNow } from '@/lib/hooks/useNow';
 import { useText } from '@/lib/hooks/useText';
-import { advanceTask, useTaskState } from '@/lib/services/tasks';
+import { advanceTask, useTaskState, type DisplayedTaskState } from '@/lib/services/tasks';
 
-const taskStateStyles: Record<Task['state'], StateLook> = {
+const taskStateStyles: Record<DisplayedTaskState, StateLook> = {
   todo: { text: 'tasks.state.todo', icon: 'radio-button-unchecked', tone: 'solid' },
   doing: { text: 'tasks.state.doing', icon: 'directions-run', tone: 'outline' },
   done: { text: 'tasks.state.done', icon: 'check', tone: 'quiet' },
+  cancelled: { text: 'tasks.state.cancelled', icon: 'block', tone: 'quiet' },
 };
+const openStates: DisplayedTaskState[] = ['todo', 'doing'];
 
 export function TaskCard({ task, ...selection }: SelectionProps & { task: Task }) {
   const t = useText();
   const formats = useFormats();
   const state = useTaskState(task);
-  const isOverdue = task.dueAt < useNow(MINUTE) && state !== 'done';
+  const isOverdue = task.dueAt < useNow(MINUTE) && openStates.includes(state);
   return (
     <ListCard
       title={task.title}
@@ -39,7 +41,7 @@ export function AdvanceTaskButton({ task }: { task: Task }) {
   const t = useText();
   const state = useTaskState(task);
   const isAssignee = task.assigneeId === useMe().id;
-  if (state === 'done') return null;
+  if (!openStates.includes(state)) return null;
   const nextState = isAssignee && state === 'todo' ? 'doing' : 'done';
   return (
     <Button

@@ -6,6 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useRead } from '@/lib/hooks/useRead';
 import { useText } from '@/lib/hooks/useText';
+import { CancelTaskButton } from './CancelTaskButton';
 import { EditTaskButton } from './EditTaskButton';
 import { AdvanceTaskButton, TaskCard } from './TaskCard';
 
@@ -19,6 +20,7 @@ export function TaskScreen({ taskId }: { taskId: string }) {
           <>
             <TaskCard task={task} />
             <EditTaskButton task={task} />
+            <CancelTaskButton task={task} />
             {!!sourceLink && (
               <Button
                 icon="link"

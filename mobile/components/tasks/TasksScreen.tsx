@@ -17,24 +17,25 @@ export function TasksScreen() {
   const t = useText();
   const dialog = useDialog();
   const createTask = useWrite(taskRoutes.create, 'tasks.assigned');
-  const [done, setDone] = useState(false);
+  const [tab, setTab] = useState<'open' | 'done' | 'cancelled'>('open');
   return (
     <>
       <ListDetailScreen
         title={t('tasks.title')}
         basePath="/tasks"
         tabs={
-          <TopTabs
+          <TopTabs<typeof tab>
             label={t('common.state')}
-            value={done}
-            onChange={setDone}
+            value={tab}
+            onChange={setTab}
             options={[
-              { value: false, label: t('tasks.open') },
-              { value: true, label: t('tasks.state.done') },
+              { value: 'open', label: t('tasks.open') },
+              { value: 'done', label: t('tasks.state.done') },
+              { value: 'cancelled', label: t('tasks.state.cancelled') },
             ]}
           />
         }
-        query={usePages(taskRoutes.list, { done })}
+        query={usePages(taskRoutes.list, { done: tab === 'done', cancelled: tab === 'cancelled' })}
         empty={{ icon: 'task-alt', title: t('tasks.empty'), hint: t('tasks.emptyHint') }}
         renderItem={(task, selection) => <TaskCard task={task} {...selection} />}
         renderDetail={(id) => <TaskScreen taskId={id} />}

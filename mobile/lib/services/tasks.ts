@@ -9,9 +9,12 @@ export const advanceTask = (task: Task, state: 'doing' | 'done'): Promise<void> 
     { id: `${task.id}-${state}`, label: 'tasks.task', detail: task.title },
   );
 
-/** The task's state, including a change that is still queued. */
-export function useTaskState(task: Task): Task['state'] {
+export type DisplayedTaskState = Task['state'] | 'cancelled';
+
+/** The task's state, including a change that is still queued. A cancellation overrides both. */
+export function useTaskState(task: Task): DisplayedTaskState {
   const recentIds = useRecentItems().map(({ id }) => id);
+  if (task.cancelledAt) return 'cancelled';
   return (
     taskStates.findLast(
       (state) => state === task.state || recentIds.includes(`${task.id}-${state}`),

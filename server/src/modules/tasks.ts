@@ -1,5 +1,6 @@
 import type { Parsed } from '@watchround/core/route';
 import { taskStates, type Task, type taskRoutes } from '@watchround/core/routes/tasks';
+import { sql } from 'kysely';
 import { correctedTime, oversees, type Context, type MemberContext } from '../platform/context';
 import type { Handlers } from '../platform/handlers';
 import { page } from '../platform/paging';
@@ -19,6 +20,8 @@ const selectTasks = ({ db }: Context) =>
     .innerJoin('members', 'members.id', 'assigneeId')
     .selectAll('tasks')
     .select('members.name as assigneeName');
+
+export const openTaskCondition = sql<boolean>`tasks.state in ('todo', 'doing') and tasks.cancelled_at is null`;
 
 function selectVisibleTask(ctx: MemberContext, taskId: string) {
   const query = selectTasks(ctx).where('tasks.id', '=', taskId);
@@ -75,6 +78,7 @@ async function updateTask(
   { taskId, ...details }: Parsed<typeof taskRoutes.update>,
 ): Promise<void> {
   const previous = await found(selectVisibleTask(ctx, taskId).forUpdate('tasks'));
+  if (previous.cancelledAt) throw conflict('tasks.alreadyCancelled');
   if (previous.state === 'done') throw conflict('tasks.alreadyDone');
   await activeMember(ctx, details.assigneeId);
   const isReassigned = details.assigneeId !== previous.assigneeId;
@@ -100,6 +104,30 @@ async function updateTask(
   await notify(ctx, [task.assigneeId], { ...message, link: `/tasks/${taskId}` });
 }
 
+async function cancelTask(
+  ctx: MemberContext,
+  { taskId, reason }: Parsed<typeof taskRoutes.cancel>,
+): Promise<void> {
+  const task = await found(selectVisibleTask(ctx, taskId).forUpdate('tasks'));
+  if (task.cancelledAt) return;
+  if (task.state === 'done') throw conflict('tasks.alreadyDone');
+  await ctx.db
+    .updateTable('tasks')
+    .set({ cancelledAt: ctx.now })
+    .where('id', '=', taskId)
+    .execute();
+  const message = { text: 'tasks.step.cancelled', params: { title: task.title } } as const;
+  await recordTaskStep(ctx, task, { ...message, note: reason });
+  await notify(ctx, [task.assigneeId], { ...message, link: `/tasks/${taskId}` });
+}
+
+function selectListedTasks(ctx: Context, { done, cancelled }: Parsed<typeof taskRoutes.list>) {
+  const tasks = selectTasks(ctx);
+  if (cancelled) return tasks.where('cancelledAt', 'is not', null);
+  if (done) return tasks.where('state', '=', 'done').where('cancelledAt', 'is', null);
+  return tasks.where(openTaskCondition);
+}
+
 export async function listTasksOfSources(ctx: Context, sourceIds: string[]) {
   return sourceIds.length > 0
     ? selectTasks(ctx).where('sourceId', 'in', sourceIds).orderBy('dueAt').execute()
@@ -111,7 +139,7 @@ export const countOpenTasks = ({ db }: Context) =>
     db
       .selectFrom('tasks')
       .select(db.fn.countAll<number>().as('openTasks'))
-      .where('state', 'in', ['todo', 'doing']),
+      .where(openTaskCondition),
   );
 
 /** Passes a leaver's open tasks to a supervisor. */
@@ -121,7 +149,7 @@ export async function reassignOpenTasks(ctx: Context, leaverId: string): Promise
     .updateTable('tasks')
     .set({ assigneeId })
     .where('assigneeId', '=', leaverId)
-    .where('state', '!=', 'done')
+    .where(openTaskCondition)
     .returningAll()
     .execute();
   for (const task of tasks) await announceAssignment(ctx, task);
@@ -130,16 +158,13 @@ export async function reassignOpenTasks(ctx: Context, leaverId: string): Promise
 export const taskHandlers: Handlers<typeof taskRoutes> = {
   create: createTask,
   update: updateTask,
+  cancel: cancelTask,
 
   list(ctx, input) {
-    const inState = selectTasks(ctx).where(
-      'state',
-      'in',
-      input.done ? ['done'] : ['todo', 'doing'],
-    );
+    const inState = selectListedTasks(ctx, input);
     return page(
       oversees(ctx) ? inState : inState.where('assigneeId', '=', ctx.me.id),
-      ['tasks.dueAt', input.done ? 'desc' : 'asc'],
+      ['tasks.dueAt', input.done || input.cancelled ? 'desc' : 'asc'],
       input,
     );
   },
@@ -149,6 +174,7 @@ export const taskHandlers: Handlers<typeof taskRoutes> = {
     history: await listHistory(ctx, taskId),
   }),
 
+  // Progress that syncs after a cancellation is recorded, and the task stays cancelled.
   async advance(ctx, { taskId, state, at }) {
     const task = await found(selectVisibleTask(ctx, taskId).forUpdate('tasks'));
     if (taskStates.indexOf(state) <= taskStates.indexOf(task.state)) return;

@@ -96,7 +96,7 @@ test("a resolved emergency's roll call is read-only", async () => {
 });
 
 test("a supervisor can finish a guard's task without starting it", async () => {
-  await renderRecord('/tasks', taskRoutes.get, { state: 'todo' });
+  await renderRecord('/tasks', taskRoutes.get, { state: 'todo', cancelledAt: null });
   expect(screen.getByRole('button', { name: 'Mark as done' })).toBeOnTheScreen();
 });
 
@@ -230,7 +230,7 @@ test.each(['/gate', '/shifts'])(
 );
 
 test('a task is edited from its screen', async () => {
-  const task = createExampleOutput(taskRoutes.get);
+  const task = { ...createExampleOutput(taskRoutes.get), cancelledAt: null };
   const { server } = await renderAsSupervisor(`/tasks/${task.id}`, [taskRoutes.get, task]);
   await pressButton('Edit task');
   fireEvent.changeText(screen.getByLabelText('What needs doing?'), 'Lock the gate');
@@ -238,6 +238,26 @@ test('a task is edited from its screen', async () => {
   expect(server.listInputs(taskRoutes.update)).toMatchObject([
     { taskId: task.id, title: 'Lock the gate', assigneeId: task.assigneeId },
   ]);
+});
+
+test('a task is cancelled from its screen', async () => {
+  const task = { ...createExampleOutput(taskRoutes.get), cancelledAt: null };
+  const { server } = await renderAsSupervisor(`/tasks/${task.id}`, [taskRoutes.get, task]);
+  await submitReason('Cancel task', 'Already repaired');
+  expect(server.listInputs(taskRoutes.cancel)).toEqual([
+    { taskId: task.id, reason: 'Already repaired' },
+  ]);
+});
+
+test('a cancelled task offers no action', async () => {
+  await renderRecord('/tasks', taskRoutes.get, {
+    state: 'todo',
+    cancelledAt: toInstant(Date.now()),
+  });
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  expect(
+    screen.queryAllByRole('button', { name: /Mark as done|Edit task|Cancel task/ }),
+  ).toHaveLength(0);
 });
 
 test('a retired post is restored from its screen', async () => {

@@ -1,11 +1,15 @@
 import type { TextTable } from '../textTable';
 
 export const tasks = {
+  alreadyCancelled: ['This task was cancelled', '该任务已取消'],
   alreadyDone: ['This task is already done', '该任务已完成'],
   assign: ['Assign a task', '指派任务'],
   assigned: ['Task assigned', '任务已指派'],
   assignedNotice: ['New task: {{title}}', '新任务：{{title}}'],
   assigneeQuestion: ['Who does it?', '由谁负责？'],
+  cancel: ['Cancel task', '取消任务'],
+  cancelHint: ['{{name}} is told. This cannot be undone.', '将通知{{name}}，取消后无法恢复。'],
+  cancelled: ['Task cancelled', '任务已取消'],
   dueAt: ['Due {{time}}', '截止 {{time}}'],
   dueQuestion: ['By when?', '何时完成？'],
   edit: ['Edit task', '编辑任务'],
@@ -20,10 +24,12 @@ export const tasks = {
   openCount: ['Open tasks', '未完成任务'],
   overdueSince: ['Overdue since {{time}}', '已于 {{time}} 逾期'],
   reassignedNotice: ['Passed to someone else: {{title}}', '任务已转交他人：{{title}}'],
+  'state.cancelled': ['Cancelled', '已取消'],
   'state.doing': ['Doing', '进行中'],
   'state.done': ['Done', '已完成'],
   'state.todo': ['To do', '待处理'],
   'step.assigned': ['Task for {{name}}: {{title}}', '指派给{{name}}：{{title}}'],
+  'step.cancelled': ['Task cancelled: {{title}}', '任务已取消：{{title}}'],
   'step.changed': ['Task changed: {{title}}', '任务已修改：{{title}}'],
   'step.doing': ['{{name}} started: {{title}}', '{{name}}已开始：{{title}}'],
   'step.done': ['{{name}} finished: {{title}}', '{{name}}已完成：{{title}}'],

@@ -246,6 +246,8 @@ describe('afterwards', () => {
     await addActionItem(company, meetingId, 'Open');
     const { id } = await addActionItem(company, meetingId, 'Finished');
     await guard.call(taskRoutes.advance, { taskId: id, state: 'done', at: START_TIME });
+    const cancelledItem = await addActionItem(company, meetingId, 'Cancelled');
+    await company.supervisor.call(taskRoutes.cancel, { taskId: cancelledItem.id });
     const nextMeeting = await guard.call(meetingRoutes.get, {
       meetingId: (await listUpcoming(guard))[1].id,
     });

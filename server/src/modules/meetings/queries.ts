@@ -1,4 +1,5 @@
 import type { Meeting } from '@watchround/core/routes/meetings';
+import { isTaskOpen } from '@watchround/core/routes/tasks';
 import type { Selectable } from 'kysely';
 import type { Context, MemberContext } from '../../platform/context';
 import { conflict, forbidden, found } from '../../platform/refusal';
@@ -99,6 +100,6 @@ export async function getMeetingDetails(ctx: MemberContext, meetingId: string): 
     invitees: await listInvitees(ctx, meetingId),
     attendance: await listAttendance(ctx, meetingId),
     actionItems: await listTasksOfSources(ctx, [meetingId]),
-    carriedActionItems: earlierTasks.filter(({ state }) => state !== 'done'),
+    carriedActionItems: earlierTasks.filter(isTaskOpen),
   };
 }

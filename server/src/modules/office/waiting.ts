@@ -11,6 +11,7 @@ import { listSubmissionsToReview } from '../archive/waiting';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
 import { selectCreditEvents } from '../credit/queries';
 import { listPendingInvitations } from '../meetings/queries';
+import { openTaskCondition } from '../tasks';
 
 type WaitingSource = (ctx: MemberContext) => Promise<WaitingItem[]>;
 
@@ -172,7 +173,7 @@ const listWaitingTasks: WaitingSource = async ({ db, me }) => {
     .selectFrom('tasks')
     .select(['id', 'title', 'dueAt'])
     .where('assigneeId', '=', me.id)
-    .where('state', '!=', 'done')
+    .where(openTaskCondition)
     .orderBy('dueAt')
     .limit(MAX_WAITING_PER_SOURCE)
     .execute();
