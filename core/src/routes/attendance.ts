@@ -10,6 +10,7 @@ import { post } from './posts';
 import { shift } from './shifts';
 
 const type = z.enum(['in', 'out']);
+const correction = z.object({ approvalId: id, at: z.string() });
 
 const attendance = z.object({
   id,
@@ -29,7 +30,9 @@ const attendance = z.object({
   /** On a clock-out: the time since its clock-in. */
   workedMs: z.number().nullable(),
   /** The latest approved correction. `at` above stays as it was recorded. */
-  correction: z.object({ approvalId: id, at: z.string() }).nullable(),
+  correction: correction.nullable(),
+  /** With the flag `no_clock_out`: the latest approved correction that supplies the clock-out. */
+  clockOutCorrection: correction.nullable(),
 });
 export type Attendance = z.infer<typeof attendance>;
 

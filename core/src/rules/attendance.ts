@@ -1,5 +1,6 @@
 import type { Position } from '../fields';
 import { between, HOUR, MINUTE } from '../time';
+import type { Translate } from '../translate';
 import type { FaceVerdict } from './face';
 
 export const attendanceFlags = [
@@ -85,3 +86,15 @@ export function getValidity({
 /** True for a record without a face check because its member withholds consent. */
 export const canVouch = (flags: AttendanceFlag[]): boolean =>
   flags.includes('no_consent') && flags.includes('no_face');
+
+/** A missing clock-out that a correction has supplied is described by the corrected time. */
+export function describeFlag(
+  t: Translate,
+  formatTime: (instant: string) => string,
+  { clockOutCorrection }: { clockOutCorrection: { at: string } | null },
+  flag: AttendanceFlag,
+): string {
+  if (flag === 'no_clock_out' && clockOutCorrection)
+    return t('attendance.clockOutCorrected', { time: formatTime(clockOutCorrection.at) });
+  return t(`attendance.flag.${flag}`);
+}

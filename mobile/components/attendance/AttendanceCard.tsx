@@ -1,5 +1,5 @@
 import type { Attendance } from '@watchround/core/routes/attendance';
-import { getValidity } from '@watchround/core/rules/attendance';
+import { describeFlag, getValidity } from '@watchround/core/rules/attendance';
 import { Row } from '@/components/ui/Layout';
 import { ListCard, type SelectionProps } from '@/components/ui/ListCard';
 import { Pill, StatePill } from '@/components/ui/Pill';
@@ -44,7 +44,12 @@ export function AttendanceCard({ record, ...selection }: SelectionProps & { reco
       {record.flags.length > 0 && (
         <Row wrap>
           {record.flags.map((flag) => (
-            <Pill key={flag} tone="outline" icon="flag" label={t(`attendance.flag.${flag}`)} />
+            <Pill
+              key={flag}
+              tone="outline"
+              icon={flag === 'no_clock_out' && record.clockOutCorrection ? 'edit' : 'flag'}
+              label={describeFlag(t, formats.dateTime, record, flag)}
+            />
           ))}
           {record.review && (
             <Pill icon="how-to-reg" label={t(`attendance.review.${record.review}`)} />

@@ -35,6 +35,13 @@ export function AttendanceScreen({ attendanceId }: { attendanceId: string }) {
                 onPress={() => router.push(`/requests/${record.correction?.approvalId}`)}
               />
             )}
+            {record.clockOutCorrection && (
+              <Button
+                icon="link"
+                label={t('attendance.clockOutCorrection')}
+                onPress={() => router.push(`/requests/${record.clockOutCorrection?.approvalId}`)}
+              />
+            )}
             <CorrectionButton record={record} />
             {record.history.length > 0 && <HistoryCard entries={record.history} />}
             <Card title={t('attendance.evidence')}>

@@ -280,3 +280,12 @@ test('an unstarted round is excused from its screen', async () => {
     { roundId: round.id, reason: 'Fire next door' },
   ]);
 });
+
+test('a corrected clock-out replaces the chip of its flag', async () => {
+  await renderRecord('/attendance', attendanceRoutes.get, {
+    flags: ['no_clock_out'],
+    clockOutCorrection: { approvalId: randomUUID(), at: toInstant(Date.now()) },
+  });
+  expect(screen.getByText(/^Clock-out corrected to/)).toBeOnTheScreen();
+  expect(screen.queryByText('No clock-out')).toBeNull();
+});

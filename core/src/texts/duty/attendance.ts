@@ -12,6 +12,8 @@ export const attendance = {
     '仅可为未同意人脸核验的人员作证',
   ],
   cardTime: ["Card's clock", '工牌时间'],
+  clockOutCorrected: ['Clock-out corrected to {{time}}', '下班时间已更正为 {{time}}'],
+  clockOutCorrection: ['Clock-out correction', '下班卡更正'],
   clockOutText: ['Your duty ends now, and tracking stops.', '您将结束本次值勤，并停止记录轨迹。'],
   comingShifts: ['Coming shifts', '后续班次'],
   'decide.accepted': ['Accept', '认可'],

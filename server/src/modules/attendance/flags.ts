@@ -3,6 +3,7 @@ import type { Context } from '../../platform/context';
 import { found } from '../../platform/refusal';
 import { notify } from '../inbox';
 import { memberById, supervisorIds } from '../members/directory';
+import { records } from './queries';
 
 interface RecordReference {
   id: string;
@@ -24,6 +25,11 @@ export async function raiseFlags(
   });
 }
 
+async function hasClockOutCorrection(ctx: Context, clockInId: string): Promise<boolean> {
+  const record = await found(records(ctx).where('attendance.id', '=', clockInId));
+  return record.clockOutCorrection !== null;
+}
+
 export async function setMissingClockOut(
   ctx: Context,
   clockIn: RecordReference,
@@ -42,7 +48,7 @@ export async function setMissingClockOut(
     })
     .where('id', '=', clockIn.id)
     .execute();
-  if (isMissing) {
+  if (isMissing && !(await hasClockOutCorrection(ctx, clockIn.id))) {
     await raiseFlags(ctx, clockIn, ['no_clock_out']);
     await notify(ctx, [clockIn.memberId], {
       text: 'attendance.missingClockOutNotice',

@@ -1,5 +1,5 @@
 import type { attendanceRoutes } from '@watchround/core/routes/attendance';
-import { getValidity } from '@watchround/core/rules/attendance';
+import { describeFlag, getValidity } from '@watchround/core/rules/attendance';
 import { assertMaySee } from '../../platform/context';
 import type { Handlers } from '../../platform/handlers';
 import { found } from '../../platform/refusal';
@@ -63,7 +63,8 @@ export const attendanceHandlers: Handlers<typeof attendanceRoutes> = {
           ],
           [
             'attendance.flags',
-            (row, { t }) => row.flags.map((flag) => t(`attendance.flag.${flag}`)).join('; '),
+            (row, { t, time }) =>
+              row.flags.map((flag) => describeFlag(t, time, row, flag)).join('; '),
           ],
         ],
       }),

@@ -1,16 +1,24 @@
-import { sql } from 'kysely';
+import type { Attendance } from '@watchround/core/routes/attendance';
+import { sql, type Expression } from 'kysely';
 import type { Context } from '../../platform/context';
 import { page } from '../../platform/paging';
 import { found } from '../../platform/refusal';
 
-const needsReview = sql<boolean>`not attendance.flags <@ attendance.reviewed_flags`;
 const isCountedClockIn = sql<boolean>`type = 'in' and review is distinct from 'rejected'`;
 
-const latestCorrection = sql<{ approvalId: string; at: string } | null>`(
+const selectLatestCorrection = (type: Expression<string>) => sql<Attendance['correction']>`(
   select jsonb_build_object('approvalId', id, 'at', details->>'at') from approvals
   where shift_id = attendance.shift_id and requester_id = attendance.member_id
-    and state = 'approved' and details->>'type' = attendance.type
+    and state = 'approved' and details->>'type' = ${type}
   order by decided_at desc limit 1)`;
+
+const clockOutCorrection = sql<Attendance['clockOutCorrection']>`
+  case when 'no_clock_out' = any(attendance.flags) then ${selectLatestCorrection(sql.lit('out'))} end`;
+
+// The approval of a missing clock-out's correction counts as the review of that flag.
+const needsReview = sql<boolean>`not attendance.flags <@ case
+  when ${clockOutCorrection} is null then attendance.reviewed_flags
+  else array_append(attendance.reviewed_flags, 'no_clock_out') end`;
 
 export const records = ({ db }: Context) =>
   db
@@ -21,7 +29,8 @@ export const records = ({ db }: Context) =>
     .select([
       'members.name as memberName',
       'posts.name as postName',
-      latestCorrection.as('correction'),
+      selectLatestCorrection(sql.ref('attendance.type')).as('correction'),
+      clockOutCorrection.as('clockOutCorrection'),
       needsReview.as('needsReview'),
     ])
     .select(
