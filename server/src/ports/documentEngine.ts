@@ -52,6 +52,8 @@ export interface DocumentEngine {
   /** Returns the cell texts of an XLSX file by sheet and row, with dates as ISO days. */
   readWorkbook(bytes: Uint8Array): Promise<string[][][]>;
   detectFormat(file: Uint8Array): Promise<DocumentResult<{ format: 'pdf' | 'docx' | 'doc' }>>;
+  /** Returns a copy of a .doc whose fields keep their saved values in a conversion. */
+  freezeDoc(doc: Uint8Array): Promise<DocumentResult<{ file: Uint8Array }>>;
   /** Replaces fields with their saved values, and rejects content that a conversion would alter. */
   freezeDocx(input: {
     docx: Uint8Array;

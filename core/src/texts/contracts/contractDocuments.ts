@@ -22,8 +22,8 @@ export const contractDocuments = {
     '文件嵌入了其他文档的内容，转换时会丢失。请在 Word 中另存为 PDF 后上传。',
   ],
   'problem.legacy_fields': [
-    'This .doc file has fields, such as a date, that the conversion would recalculate. Open it in Word, check those values, save it as .docx or PDF, and upload that.',
-    '该 .doc 文件含有日期等域，转换时会被重新计算。请用 Word 打开并核对这些内容，另存为 .docx 或 PDF 后上传。',
+    'This .doc file has fields, such as variables, linked objects or nested fields, whose saved values the conversion cannot keep. Open it in Word, check those values, save it as .docx or PDF, and upload that.',
+    '该 .doc 文件含有变量、链接对象或嵌套域，转换时无法保留其原值。请用 Word 打开并核对这些内容，另存为 .docx 或 PDF 后上传。',
   ],
   'problem.legal_numbering': [
     'The file uses legal-style clause numbers, which the conversion would print differently. Save it as a PDF in Word and upload that.',

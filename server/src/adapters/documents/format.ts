@@ -1,9 +1,8 @@
 import { fileTypeFromBuffer } from 'file-type';
 import type { DocumentEngine } from '../../ports/documentEngine';
+import { FIB } from './doc';
 
 const SECTOR_BYTES = 512;
-// From the File Information Block in [MS-DOC] 2.5.2, which starts the WordDocument stream.
-const FIB = { magic: 0xa5ec, flagsOffset: 10, encryptedFlag: 0x0100 };
 
 const hasStream = (container: Buffer, name: string): boolean =>
   container.includes(`${name}\0`, 0, 'utf16le');

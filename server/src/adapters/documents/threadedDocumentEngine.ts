@@ -13,6 +13,7 @@ export function createThreadedDocumentEngine(worker: URL): DocumentEngine {
   return {
     renderReport: bindTask('renderReport'),
     detectFormat: bindTask('detectFormat'),
+    freezeDoc: bindTask('freezeDoc'),
     freezeDocx: bindTask('freezeDocx'),
     preparePdf: bindTask('preparePdf'),
     issueCertificate: bindTask('issueCertificate'),

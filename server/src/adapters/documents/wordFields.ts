@@ -4,8 +4,8 @@ import { findElements, getAttribute, removeElement, unwrapElement } from './word
 // Page numbers must follow the layout. The others have no saved value and render their instruction.
 const LIVE_FIELD_PATTERN =
   /^\s*(PAGE|NUMPAGES|SECTIONPAGES|FORMCHECKBOX|FORMDROPDOWN|EQ|SYMBOL|MACROBUTTON)\b/i;
-// LibreOffice does not recalculate these when it opens a .doc.
-const STABLE_FIELD_PATTERN = /^\s*(HYPERLINK|TOC|PAGEREF|FORMTEXT)\b/i;
+// LibreOffice does not recalculate these when it opens a .doc. `freezeDoc` leaves a blank instruction.
+const STABLE_FIELD_PATTERN = /^\s*$|^\s*(HYPERLINK|TOC|PAGEREF|FORMTEXT)\b/i;
 // These have no saved value, and LibreOffice counts them differently from Word.
 const NUMBERING_FIELD_PATTERN = /^\s*(LISTNUM|AUTONUM)/i;
 

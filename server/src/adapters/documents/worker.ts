@@ -1,4 +1,5 @@
 export { issueCertificate } from './certificates';
+export { freezeDoc } from './doc';
 export { freezeDocx } from './docx';
 export { detectFormat } from './format';
 export { preparePdf } from './preparation';

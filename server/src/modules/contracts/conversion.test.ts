@@ -1,13 +1,14 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { translator } from '@watchround/core/translate';
 import { strToU8, unzipSync, zipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { createTextPdf } from '../../../../dev/actions/contracts';
 import {
   createDocx,
   createField,
   createParagraph,
   createRun,
+  setFieldMarkers,
 } from '../../../../test/support/documents';
 import { createStubPhoto } from '../../../../test/support/faceStub';
 import { extractPdfText, isProgramMissing } from '../../../../test/support/programs';
@@ -16,7 +17,7 @@ import { createLibreOfficeConverter } from '../../adapters/libreOfficeConverter'
 import { convertUpload } from './conversion';
 
 const trackedChange = `<w:p><w:ins w:id="1" w:author="a">${createRun('5000')}</w:ins></w:p>`;
-const dateField = `<w:p>${createField('DATE \\@ "yyyy-MM-dd"', createRun('2020-01-02'))}</w:p>`;
+const dateField = createField('DATE \\@ "yyyy-MM-dd"', createRun('2020-01-02'));
 const legallyNumberedDocx = createDocx(
   `<w:p><w:pPr><w:numPr><w:ilvl w:val="1"/><w:numId w:val="1"/></w:numPr></w:pPr>${createRun('Pay')}</w:p>`,
   {
@@ -93,7 +94,7 @@ describe.skipIf(isProgramMissing('soffice') || isProgramMissing('pdftotext'))(
     const createDoc = async (docx) => (await wordConverter.convert(docx, 'docx', 'doc')).file;
 
     test('fields keep their saved values, except for page numbers', async () => {
-      const docx = createDocx(`${dateField}
+      const docx = createDocx(`<w:p>${dateField}</w:p>
       <w:p><w:fldSimple w:instr="FILENAME">${createRun('original.docx')}</w:fldSimple></w:p>
       <w:p>${createField('HYPERLINK "#pay"', createField('=2*3', createRun('5000')))}</w:p>
       <w:p>${createField('PAGE', createRun('99'))}</w:p>`);
@@ -105,10 +106,76 @@ describe.skipIf(isProgramMissing('soffice') || isProgramMissing('pdftotext'))(
       ]);
     });
 
-    test('a .doc is converted', async () => {
-      expect(
-        await convertToText(await createDoc(createDocx(createParagraph('Terms of work')))),
-      ).toContain('Terms of work');
+    describe('a .doc with fields', () => {
+      let doc, pages;
+
+      beforeAll(async () => {
+        const docx = createDocx(
+          `${createParagraph('Terms of work')}
+          <w:p>${createRun('Signed on ')}${dateField}</w:p>
+          <w:p><w:pPr><w:pageBreakBefore/></w:pPr>${createRun('Rate ')}${createField('QUOTE 3', createRun('5000'))}</w:p>`,
+          {
+            header: `<w:p>${createRun('Header ')}${dateField}</w:p>`,
+            footer: `<w:p>${createRun('Footer ')}${dateField}</w:p>
+            <w:p>${createField('PAGE', createRun('9'))}${createRun(' of ')}${createField('NUMPAGES', createRun('9'))}</w:p>`,
+          },
+        );
+        // LibreOffice saves the current date and no formula, so both are replaced by text of equal length.
+        const content = (await createDoc(docx))
+          .toString('utf16le')
+          .replaceAll(/\d{4}-\d\d-\d\d/g, '2020-01-02')
+          .replace(/ ?QUOTE 3/, (instruction) => '=1.5*2'.padEnd(instruction.length));
+        doc = Buffer.from(content, 'utf16le');
+        pages = (await convertToText(doc)).split('\f');
+      });
+
+      test.for([
+        ['plain text', 0, 'Terms of work'],
+        ['the saved date in the body', 0, 'Signed on 2020-01-02'],
+        ['the saved date in the header', 1, 'Header 2020-01-02'],
+        ['the saved date in the footer', 1, 'Footer 2020-01-02'],
+        ['the saved value of a formula with a decimal point', 1, 'Rate 5000'],
+      ])('keeps %s', ([, pageIndex, expected]) => {
+        expect(pages[pageIndex]).toContain(expected);
+      });
+
+      test('has live page numbers', () => {
+        expect(pages.join().match(/\d of \d/g)).toEqual(['1 of 2', '2 of 2']);
+      });
+
+      test('is damaged if a sector chain is cyclic', async () => {
+        const [directoryIndex, fatIndex] = [doc.readInt32LE(48), doc.readInt32LE(76)];
+        const cyclicDoc = Buffer.from(doc);
+        cyclicDoc.writeInt32LE(directoryIndex, (fatIndex + 1) * 512 + directoryIndex * 4);
+        expect(await convertFile(cyclicDoc)).toEqual({ problem: 'damaged' });
+      });
+    });
+
+    describe('a .doc with nested fields', () => {
+      let doc;
+
+      beforeAll(async () => {
+        const innerFields = ['1', '2']
+          .map((digit) => createField('QUOTE 0', createRun(digit)))
+          .join('');
+        const field = createField('QUOTE 0', innerFields + createRun('500'));
+        doc = await createDoc(
+          createDocx(`<w:p>${createRun('Pay ')}${field}${createRun(' a month')}</w:p>`),
+        );
+      });
+
+      test.for([
+        ['value', '{|{|}{|}}', 'Pay 12500 a month'],
+        ['instruction', '{{|}{|}|}', 'Pay 500 a month'],
+      ])('keeps the saved value if they are in the %s', async ([, markers, expected]) => {
+        setFieldMarkers(doc, markers);
+        expect((await convertToText(doc)).trim()).toBe(expected);
+      });
+
+      test('is refused if they are in both the instruction and the value', async () => {
+        setFieldMarkers(doc, '{{|}|{|}}');
+        expect(await convertFile(doc)).toEqual({ problem: 'legacy_fields' });
+      });
     });
 
     test.for([
@@ -118,10 +185,11 @@ describe.skipIf(isProgramMissing('soffice') || isProgramMissing('pdftotext'))(
       expect(await convertFile(await createDoc(docx))).toEqual({ problem });
     });
 
-    test('the refusal of a .doc with a date field tells the admin what to do', async () => {
-      const { problem } = await convertFile(await createDoc(createDocx(dateField)));
+    test('the refusal of a .doc with a variable field tells the admin what to do', async () => {
+      const docx = createDocx(`<w:p>${createField('SET rate 5000', createRun('5000'))}</w:p>`);
+      const { problem } = await convertFile(await createDoc(docx));
       expect(translator('en')(`contractDocuments.problem.${problem}`)).toMatch(
-        /such as a date.*save it as \.docx or PDF/,
+        /such as variables.*save it as \.docx or PDF/,
       );
     });
   },

@@ -8,14 +8,16 @@ async function convertDocx({ documentEngine, wordConverter }: Converters, docx: 
 }
 
 /**
- * A .doc can be inspected only through a .docx copy, in which LibreOffice has already recalculated
- * the fields. So they cannot be frozen, and the PDF comes from the original.
+ * A .docx copy shows tracked changes, legal numbering and fields that could not be frozen. The PDF
+ * comes from the .doc, since each conversion can alter the layout.
  */
 async function convertDoc({ documentEngine, wordConverter }: Converters, doc: Uint8Array) {
-  const copy = await wordConverter.convert(doc, 'doc', 'docx');
+  const frozen = await documentEngine.freezeDoc(doc);
+  if ('problem' in frozen) return frozen;
+  const copy = await wordConverter.convert(frozen.file, 'doc', 'docx');
   if ('problem' in copy) return copy;
   const inspection = await documentEngine.freezeDocx({ docx: copy.file, isFromDoc: true });
-  return 'problem' in inspection ? inspection : wordConverter.convert(doc, 'doc', 'pdf');
+  return 'problem' in inspection ? inspection : wordConverter.convert(frozen.file, 'doc', 'pdf');
 }
 
 /** Returns `upload` as a PDF that can be signed, or its problem. */
