@@ -2,8 +2,10 @@ import { dispatchRoutes } from '@watchround/core/routes/dispatch';
 import { memberRoutes } from '@watchround/core/routes/members';
 import { trackRoutes } from '@watchround/core/routes/tracks';
 import { MINUTE, plus } from '@watchround/core/time';
-import { expect } from 'vitest';
+import pg from 'pg';
+import { expect, vi } from 'vitest';
 import { createPosition, sendPosition, submitClocking } from '../../../../dev/actions/duty';
+import { countBlockedQueries } from '../../../../test/support/races';
 import { START_TIME, test } from '../../../../test/support/serverTest';
 
 const listStoredTimes = async (server) =>
@@ -29,6 +31,45 @@ test('stores a repeated point once', async ({ server, company: { guard, post } }
   await submitClocking(guard, 'in', post);
   await Promise.all([sendPosition(guard, post), sendPosition(guard, post)]);
   expect(await listStoredTimes(server)).toEqual([START_TIME]);
+});
+
+test('stores a time that one request repeats once', async ({
+  server,
+  company: { guard, post },
+}) => {
+  await submitClocking(guard, 'in', post);
+  await guard.call(trackRoutes.send, { points: createPoints(post, [0, 0]) });
+  expect(await listStoredTimes(server)).toEqual([START_TIME]);
+});
+
+test('stores the new points of a request that overlaps the track', async ({
+  server,
+  company: { guard, post },
+}) => {
+  await submitClocking(guard, 'in', post);
+  await guard.call(trackRoutes.send, { points: createPoints(post, [1]) });
+  const points = createPoints(post, [0, 1, 2]);
+  await guard.call(trackRoutes.send, { points });
+  expect(await listStoredTimes(server)).toEqual(points.map(({ at }) => at));
+});
+
+test('stores the other points when a concurrent commit stores one first', async ({
+  server,
+  company: { guard, post },
+}) => {
+  await submitClocking(guard, 'in', post);
+  const otherProcess = new pg.Client(server.options.databaseUrl);
+  await otherProcess.connect();
+  await otherProcess.query(`begin; insert into track_points
+    values ('${guard.companyId}', '${guard.id}', '${START_TIME}', 60, 25, 5, false, 'app')`);
+
+  const points = createPoints(post, [0, 1]);
+  const request = guard.call(trackRoutes.send, { points });
+  await vi.waitUntil(() => countBlockedQueries(server), 10_000);
+  await otherProcess.query('commit');
+  await otherProcess.end();
+  await request;
+  expect(await listStoredTimes(server)).toEqual(points.map(({ at }) => at));
 });
 
 test('drops a point from the future', async ({ server, company: { guard, post } }) => {

@@ -1,6 +1,7 @@
 import type { TrackPoint, trackRoutes } from '@watchround/core/routes/tracks';
 import { MINUTE, toInstant } from '@watchround/core/time';
 import { sql } from 'kysely';
+import pg from 'pg';
 import { grouped } from '../../platform/grouped';
 import type { Handlers } from '../../platform/handlers';
 import { unauthorised } from '../../platform/refusal';
@@ -9,6 +10,7 @@ import { publishFix } from './livePositions';
 
 // A point from the future would stay its guard's "last" fix until that time came.
 export const FURTHEST_AHEAD_MS = 2 * MINUTE;
+const UNIQUE_VIOLATION = '23505';
 
 interface Batch {
   companyId: string;
@@ -57,9 +59,22 @@ const getCommitter = perRuntime((runtime) =>
   grouped((batches: Batch[]) => commitBatches(runtime, batches)),
 );
 
+function removeRepeatedTimes(points: TrackPoint[]): TrackPoint[] {
+  return [...new Map(points.map((point) => [point.at, point])).values()];
+}
+
 /** Resolves once the points are committed; to false if the member has left. Call it outside any transaction. */
-export const storeTrack = (runtime: Runtime, batch: Batch): Promise<boolean> =>
-  getCommitter(runtime)(batch);
+export async function storeTrack(runtime: Runtime, batch: Batch): Promise<boolean> {
+  const commit = getCommitter(runtime);
+  const uniqueBatch = { ...batch, points: removeRepeatedTimes(batch.points) };
+  try {
+    return await commit(uniqueBatch);
+  } catch (error) {
+    if (!(error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION)) throw error;
+    // A concurrent copy of this request has committed, so its points are now visible and skipped.
+    return commit(uniqueBatch);
+  }
+}
 
 export const trackHandlers: Handlers<typeof trackRoutes> = {
   send: {
