@@ -11,7 +11,8 @@ import { countRunPoints } from './patrol/statistics';
 import { countLateAndAbsent } from './roster/queries';
 import { countShifts } from './shifts';
 import { countOpenTasks } from './tasks';
-import { getTrackOfDay, listGuardsOnDuty } from './tracks/duty';
+import { getTrackOfDay } from './tracks/duty';
+import { listGuardsOnDuty } from './tracks/guardsOnDuty';
 
 async function getDutyDay({ db, now, company }: Context): Promise<{ day: string }> {
   const { medianStartsAt } = await db

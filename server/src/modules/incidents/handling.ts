@@ -11,7 +11,7 @@ import { addHistoryEntry, type NewHistoryEntry } from '../history';
 import { notify } from '../inbox';
 import { activeMember } from '../members/directory';
 import { createTask } from '../tasks';
-import { listGuardsOnDuty } from '../tracks/duty';
+import { listGuardsByDistance } from '../tracks/guardsOnDuty';
 import { getDistressedMemberId, getIncident, getVisibleIncident } from './queries';
 
 type State = Incident['state'];
@@ -160,15 +160,15 @@ export async function listNearestGuards(
 ): Promise<Output<typeof incidentRoutes.listNearestGuards>> {
   const incident = await getIncident(ctx, incidentId);
   const { place } = incident;
-  const distressedId = getDistressedMemberId(incident);
-  return (await listGuardsOnDuty(ctx))
-    .filter(({ id }) => id !== distressedId)
-    .map(({ id, name, fix }) => ({
-      id,
-      name,
-      fixAt: fix?.at ?? null,
-      distanceM: fix && place && distanceM(fix, place),
-    }))
-    .sort((a, b) => (a.distanceM ?? Number.MAX_VALUE) - (b.distanceM ?? Number.MAX_VALUE))
-    .slice(0, MAX_NEAREST_GUARDS);
+  const guards = await listGuardsByDistance(ctx, {
+    place,
+    excludedId: getDistressedMemberId(incident),
+    limit: MAX_NEAREST_GUARDS,
+  });
+  return guards.map(({ id, name, fix }) => ({
+    id,
+    name,
+    fixAt: fix?.at ?? null,
+    distanceM: fix && place && distanceM(fix, place),
+  }));
 }

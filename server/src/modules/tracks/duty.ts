@@ -1,4 +1,3 @@
-import type { GuardOnDuty } from '@watchround/core/routes/dispatch';
 import type { TrackPoint } from '@watchround/core/routes/tracks';
 import { LONGEST_DUTY_MS } from '@watchround/core/rules/track';
 import { dayBounds, plus } from '@watchround/core/time';
@@ -109,7 +108,7 @@ export async function listMemberIdsOnPost(
   return rows.map(({ memberId }) => memberId);
 }
 
-const selectCurrentSpans = ({ db, now }: Context) =>
+export const selectCurrentSpans = ({ db, now }: Context) =>
   db.selectFrom('dutySpans').where('endsAt', '>', now).where('startsAt', '<=', now);
 
 export async function endAllDuty(ctx: Context, memberId: string): Promise<void> {
@@ -122,28 +121,6 @@ export async function endAllDuty(ctx: Context, memberId: string): Promise<void> 
 
 export async function forgetLastFix({ db }: Context, memberId: string): Promise<void> {
   await db.deleteFrom('lastFixes').where('memberId', '=', memberId).execute();
-}
-
-/** A fix from an earlier duty says nothing of where someone is now, so it is left out. */
-export async function listGuardsOnDuty(ctx: Context): Promise<GuardOnDuty[]> {
-  const onDuty = selectCurrentSpans(ctx)
-    .select(({ fn }) => ['memberId', fn.min('startsAt').as('since')])
-    .groupBy('memberId');
-  const rows = await ctx.db
-    .selectFrom(onDuty.as('duty'))
-    .innerJoin('members', 'members.id', 'duty.memberId')
-    .leftJoin('lastFixes', (join) =>
-      join.onRef('lastFixes.memberId', '=', 'members.id').onRef('lastFixes.at', '>=', 'since'),
-    )
-    .select(['id', 'name', 'at', 'lat', 'lng', 'accuracyM', 'mocked'])
-    .where('members.status', '=', 'active')
-    .orderBy('name')
-    .execute();
-  return rows.map(({ id, name, ...fix }) => ({
-    id,
-    name,
-    fix: fix.at ? (fix as TrackPoint) : null,
-  }));
 }
 
 export const trackOf = (
