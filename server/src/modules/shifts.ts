@@ -134,7 +134,7 @@ async function assertAvailable(ctx: Context, memberId: string, period: ShiftPeri
   if (scheduleConflict) throw invalid('memberId', scheduleConflict.text, scheduleConflict.params);
 }
 
-/** Stores the first clock-in on its shift, so that finding a day's late guards reads no attendance. */
+/** Copies the first clock-in and its correction to the shift, so that one index finds late guards. */
 export async function refreshShiftClockIn({ db }: Context, shiftId: string): Promise<void> {
   // Locking first gives the update a snapshot that includes a concurrent clock-in or review.
   await db.selectFrom('shifts').select('id').where('id', '=', shiftId).forNoKeyUpdate().execute();
@@ -145,6 +145,9 @@ export async function refreshShiftClockIn({ db }: Context, shiftId: string): Pro
       clockedInAt: sql`(select min(at) from attendance
         where member_id = shifts.member_id and at >= shifts.starts_at - interval '1 day'
           and shift_id = shifts.id and type = 'in' and review is distinct from 'rejected')`,
+      correctedInAt: sql`(select starts_at from approvals
+        where shift_id = shifts.id and requester_id = shifts.member_id and state = 'approved'
+          and details->>'type' = 'in' order by decided_at desc limit 1)`,
     })
     .where('id', '=', shiftId)
     .execute();

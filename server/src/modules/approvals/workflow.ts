@@ -11,6 +11,7 @@ import { notify } from '../inbox';
 import { claimMedia } from '../media/attachments';
 import { memberById, supervisorIds } from '../members/directory';
 import { exchangeShifts, markShiftsUncovered, restoreUncoveredShifts } from '../shiftChanges';
+import { refreshShiftClockIn } from '../shifts';
 import {
   assignApprover,
   canDecide,
@@ -91,7 +92,10 @@ async function notifySupervisors(
 
 async function applyApproval(ctx: Context, approval: ApprovalRow): Promise<void> {
   const { id, details, requesterId: memberId, startsAt, endsAt } = approval;
-  if (details.kind === 'correction') ctx.live.changed('attendance');
+  if (details.kind === 'correction') {
+    await refreshShiftClockIn(ctx, details.shiftId);
+    ctx.live.changed('attendance');
+  }
   if (details.kind === 'swap')
     await exchangeShifts(
       ctx,

@@ -10,33 +10,32 @@ import { found } from '../../platform/refusal';
 import { listApprovedLeave } from '../approvals/periods';
 import { selectShiftsWithVacated } from '../shifts';
 
-// An approved correction overrides the clock-in.
-const firstClockIn = sql<{ arrivedAt: string | null }>`(
-  select coalesce(
-    (select starts_at from approvals
-      where shift_id = shifts.id and requester_id = shifts.member_id and state = 'approved'
-        and details->>'type' = 'in' order by decided_at desc limit 1),
-    clocked_in_at
-  ) as arrived_at offset 0)`;
+const arrivedAt = sql<string | null>`coalesce(corrected_in_at, clocked_in_at)`;
+
+// The condition of a partial index, so that a day's punctual shifts are never read.
+const isUnattendedAtStart = sql<boolean>`coalesce(corrected_in_at, clocked_in_at, 'infinity') > starts_at`;
 
 const lateAt = sql`shifts.starts_at + make_interval(mins => ${LATE_AFTER_MINUTES})`;
 
 const createArrivalExpression = (now: string) => sql<RosterShift['arrival']>`case
-  when arrived_at <= ${lateAt} then 'on_time'
-  when arrived_at is not null then 'late'
+  when ${arrivedAt} <= ${lateAt} then 'on_time'
+  when ${arrivedAt} is not null then 'late'
   when leave_id is null and not is_vacated and ${lateAt} < ${now} then 'absent'
   else 'planned' end`;
 
 export const selectRosterShifts = (ctx: Context) =>
-  selectShiftsWithVacated(ctx)
-    .innerJoinLateral(firstClockIn.as('clockIn'), (join) => join.onTrue())
-    .select(['isVacated', 'arrivedAt', createArrivalExpression(ctx.now).as('arrival')]);
+  selectShiftsWithVacated(ctx).select([
+    'isVacated',
+    arrivedAt.as('arrivedAt'),
+    createArrivalExpression(ctx.now).as('arrival'),
+  ]);
 
 export function selectLateAndAbsent(ctx: Context, day: string) {
   const { from, to } = getPeriodBounds(ctx, { from: day, to: day });
   return selectRosterShifts(ctx)
     .where('startsAt', '>=', from)
     .where('startsAt', '<', to)
+    .where(isUnattendedAtStart)
     .where(createArrivalExpression(ctx.now), 'in', ['late', 'absent']);
 }
 

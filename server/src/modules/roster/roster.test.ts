@@ -173,6 +173,18 @@ test('an approved correction clears an absence', async ({ server, company }) => 
   expect(await listLateAndAbsent(company)).toEqual([]);
 });
 
+test('a correction to a later time makes a punctual clock-in late', async ({ server, company }) => {
+  const { id: shiftId } = await createShift(company);
+  await submitClocking(company.guard, 'in', company.post);
+  await server.advanceTime(30 * MINUTE);
+  const at = server.getTime();
+  await decideRequest(
+    company.supervisor,
+    await submitRequest(company.guard, { kind: 'correction', shiftId, type: 'in', at }),
+  );
+  expect(await listLateAndAbsent(company)).toEqual(['late']);
+});
+
 test("shifts after the licence's last day are marked", async ({ company }) => {
   await sendSeries(company);
   await setLicenceExpiry(company.guard, '2027-02-02');
