@@ -75,6 +75,10 @@ test('059_duty_posts.sql gives each duty span the post of its clock-in or run', 
   );
 });
 
+test('091_contract_coverage.sql covers the signer of an open-ended contract', () => {
+  expect(rowsAfter.contract_coverage).toMatchObject([{ member_id: guard.id, ends_on: 'infinity' }]);
+});
+
 test.for(
   allRoutes.filter(
     (route) =>
@@ -96,6 +100,11 @@ test.for([
     [{ at: '2027-01-31T07:00:00.123Z', lat: 60.17123456789 }, { mocked: true }],
   ],
   ['a shift', api.shifts.list, { items: [{ postName: 'North Gate', memberName: '陈伟' }] }],
+  [
+    'a corrected arrival',
+    api.roster.listLateAndAbsent,
+    { items: [{ arrivedAt: '2027-01-31T06:40:00.000Z' }] },
+  ],
   ['attendance', api.attendance.list, { items: [{ type: 'out' }, { type: 'in' }] }],
   ['a run', api.runs.get, { routeName: 'Perimeter', hitCount: 1 }],
   ['a round', api.rounds.list, { items: [{ routeName: 'Perimeter', runId: null }] }],

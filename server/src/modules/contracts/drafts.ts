@@ -5,8 +5,9 @@ import { getToday } from '../../platform/companyTime';
 import type { Context, MemberContext } from '../../platform/context';
 import { conflict, found, notFound } from '../../platform/refusal';
 import { addHistoryEntry } from '../history';
+import { listUncoveredGuardIds } from './coverage';
 import { createDocument, deleteUnusedDocument, selectDocument } from './documents';
-import { listReadiness, listUncoveredGuardIds } from './queries';
+import { listReadiness } from './queries';
 import {
   listSigners,
   lockContract,

@@ -102,6 +102,21 @@ test('staff are uncovered unless they have a completed contract that has not end
   ]);
 });
 
+test('a member stays covered until the last of their contracts is voided', async ({
+  company: { admin },
+  signers: [guard],
+}) => {
+  const contractIds = [await sendContract(admin, [guard]), await sendContract(admin, [guard])];
+  for (const contractId of contractIds) await completeContract([guard], contractId);
+  const uncoveredCounts = [];
+  for (const contractId of contractIds) {
+    await admin.call(contractRoutes.void, { contractId, reason: 'Wrong salary' });
+    const { items } = await admin.call(contractRoutes.listUncoveredMembers, { search: 'Gia' });
+    uncoveredCounts.push(items.length);
+  }
+  expect(uncoveredCounts).toEqual([0, 1]);
+});
+
 test("a leaver's unsigned contract is stopped, and the admin is told", async ({
   server,
   company: { admin, guard },

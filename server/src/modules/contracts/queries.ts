@@ -1,7 +1,7 @@
 import type { Page } from '@watchround/core/fields';
 import type { Output, Parsed } from '@watchround/core/route';
 import type { contractRoutes, ContractSummary } from '@watchround/core/routes/contracts';
-import { ENDING_SOON_DAYS, MAX_SEPARATE_CONTRACTS } from '@watchround/core/rules/contract';
+import { ENDING_SOON_DAYS } from '@watchround/core/rules/contract';
 import { plusDays } from '@watchround/core/time';
 import { sql } from 'kysely';
 import { getToday } from '../../platform/companyTime';
@@ -70,43 +70,6 @@ export async function listContracts(
     })),
     next,
   };
-}
-
-const selectSignerIdsInState = ({ db }: Context, state: 'signing' | 'completed') =>
-  db
-    .selectFrom('contractSigners')
-    .innerJoin('contracts', 'contracts.id', 'contractId')
-    .select('memberId')
-    .where('contracts.state', '=', state);
-
-function selectUncoveredMembers(ctx: Context) {
-  const coveredIds = selectSignerIdsInState(ctx, 'completed').where((eb) =>
-    eb('endsOn', 'is', null).or('endsOn', '>=', getToday(ctx)),
-  );
-  return ctx.db
-    .selectFrom('members')
-    .select(['id', 'name', 'role'])
-    .where('status', '=', 'active')
-    .where('id', 'not in', coveredIds);
-}
-
-export const listUncoveredMembers = (ctx: Context, input: Parsed<Routes['listUncoveredMembers']>) =>
-  page(
-    selectUncoveredMembers(ctx)
-      .select(sql<boolean>`members.id in ${selectSignerIdsInState(ctx, 'signing')}`.as('isSigning'))
-      .where(contains(['name'], input.search)),
-    ['members.name', 'asc'],
-    input,
-  );
-
-export async function listUncoveredGuardIds(ctx: Context): Promise<string[]> {
-  const guards = await selectUncoveredMembers(ctx)
-    .where('role', '=', 'guard')
-    .where('id', 'not in', selectSignerIdsInState(ctx, 'signing'))
-    .orderBy('name')
-    .limit(MAX_SEPARATE_CONTRACTS)
-    .execute();
-  return guards.map(({ id }) => id);
 }
 
 /** Tells for each signer whether the staff archive holds what an identity check needs. */

@@ -6,6 +6,7 @@ import { bytesOf, eraseMedia, storedFile } from '../media/attachments';
 import { claimGeneratedPdf, storeGeneratedPdf } from '../media/generated';
 import { idsInRole } from '../members/directory';
 import { ensureAuthority, ensureCredential, getKeyPassphrase } from './certificates';
+import { refreshCoverage } from './coverage';
 import { selectDocument } from './documents';
 import { describeEvidence } from './evidence';
 import {
@@ -48,6 +49,7 @@ async function completeContract(
     hash: finalPdf.sha256,
     completedAt: ctx.now,
   });
+  await refreshCoverage(ctx, contractId);
   await recordContractStep(ctx, contractId, { text: 'contracts.step.sealed' });
   const signerIds = (await listSigners(ctx, contractId)).map(({ memberId }) => memberId);
   // A batch of separate contracts would fill the admins' inboxes.

@@ -2,6 +2,7 @@ import { pendingSignerStates } from '@watchround/core/rules/contract';
 import type { Context, MemberContext } from '../../platform/context';
 import { audit } from '../audit';
 import { memberById } from '../members/directory';
+import { refreshCoverage } from './coverage';
 import {
   listSigners,
   lockContract,
@@ -38,6 +39,7 @@ export async function voidContract(
     voidReason: reason,
     voidedAt: ctx.now,
   });
+  await refreshCoverage(ctx, contractId);
   await recordContractStep(ctx, contractId, { text: 'contracts.state.voided', note: reason });
   await audit(ctx, 'contracts.notice.voided', { title: contract.title });
   await notifySigners(ctx, await listSigners(ctx, contractId), contract, 'contracts.notice.voided');
