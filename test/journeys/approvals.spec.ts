@@ -86,11 +86,10 @@ test('a colleague agrees to a swap before the supervisor gets it', async ({
   company,
   openApp,
 }) => {
+  const colleagueShiftStart = plus(server.getTime(), 2 * DAY);
   await createShift(company, { startsAt: plus(server.getTime(), DAY) });
-  await createShift(company, {
-    member: company.secondGuard,
-    startsAt: plus(server.getTime(), 2 * DAY),
-  });
+  await createShift(company, { member: company.secondGuard, startsAt: colleagueShiftStart });
+  await createShift(company, { startsAt: plus(colleagueShiftStart, 8 * HOUR) });
   const page = await openApp({ member: company.guard, path: '/requests/new' });
   await chooseRadio(page, 'Shift swap');
   await page.getByLabel('Which of your shifts?').selectOption({ index: 1 });
@@ -100,6 +99,7 @@ test('a colleague agrees to a swap before the supervisor gets it', async ({
 
   const colleaguePage = await openApp({ member: company.secondGuard, path: '/waiting' });
   await clickButton(colleaguePage, /Shift swap Since/);
+  await expect(getText(colleaguePage, 'Gia Guard would work 16 h without a break')).toBeVisible();
   await submitReason(colleaguePage, 'Agree to swap', 'Fine by me', 'Comment');
   await expect(getText(page, 'Waiting for Sam Supervisor')).toBeVisible();
 });

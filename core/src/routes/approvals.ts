@@ -10,6 +10,7 @@ import {
   approvalStates,
 } from '../rules/approvals';
 import { currencyCode } from '../rules/money';
+import { shiftSequence } from '../rules/rest';
 import { attachment } from './media';
 import { shift } from './shifts';
 
@@ -33,6 +34,9 @@ const approval = z.object({
 });
 export type Approval = z.infer<typeof approval>;
 
+const restWarning = shiftSequence.extend({ memberId: id, memberName: z.string() });
+export type RestWarning = z.infer<typeof restWarning>;
+
 const fullApproval = approval.extend({
   version: z.number(),
   steps: z.array(
@@ -44,6 +48,8 @@ const fullApproval = approval.extend({
   stepIndex: z.number(),
   /** The shifts that a leave uncovers, a swap exchanges or a correction concerns. */
   shifts: z.array(shift),
+  /** Only on a swap: the back-to-back shifts that it would give either member. */
+  restWarnings: z.array(restWarning).optional(),
   media: z.array(attachment),
   history: z.array(historyEntry),
   isSelfReviewed: z.boolean(),

@@ -1,5 +1,10 @@
-import { approvalRoutes, type FullApproval } from '@watchround/core/routes/approvals';
+import {
+  approvalRoutes,
+  type FullApproval,
+  type RestWarning,
+} from '@watchround/core/routes/approvals';
 import { formatMoney, toMinorUnits } from '@watchround/core/rules/money';
+import { HOUR } from '@watchround/core/time';
 import { HistoryCard } from '@/components/history/HistoryCard';
 import { AttachmentList } from '@/components/media/AttachmentList';
 import { SelfReviewRow } from '@/components/office/SelfReviewRow';
@@ -11,6 +16,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StatusRow } from '@/components/ui/StatusRow';
 import { Text } from '@/components/ui/Text';
 import { Timeline } from '@/components/ui/Timeline';
+import { useFormats } from '@/lib/hooks/useFormats';
 import { useRead } from '@/lib/hooks/useRead';
 import { useLanguage, useText } from '@/lib/hooks/useText';
 import { DecisionButtons, RequesterButtons } from './ApprovalActions';
@@ -31,6 +37,21 @@ function ExpenseLinesCard({ approval: { details, currency } }: { approval: FullA
       ))}
     </Card>
   );
+}
+
+function RestWarningRow({ warning }: { warning: RestWarning }) {
+  const t = useText();
+  const formats = useFormats();
+  const text = t(
+    warning.longestBreakMs > 0 ? 'approvals.rest.shortBreak' : 'approvals.rest.noBreak',
+    {
+      name: warning.memberName,
+      hours: Number((warning.workedMs / HOUR).toFixed(1)),
+      break: formats.duration(warning.longestBreakMs),
+      period: formats.period(warning.startsAt, warning.endsAt),
+    },
+  );
+  return <StatusRow icon="warning" text={text} />;
 }
 
 function AffectedShifts({ approval: { details, shifts } }: { approval: FullApproval }) {
@@ -94,6 +115,9 @@ export function ApprovalScreen({ approvalId }: { approvalId: string }) {
           <>
             <ApprovalSummaryCard approval={approval} />
             {approval.isSelfReviewed && <SelfReviewRow />}
+            {approval.restWarnings?.map((warning) => (
+              <RestWarningRow key={warning.memberId} warning={warning} />
+            ))}
             <ExpenseLinesCard approval={approval} />
             <AttachmentList attachments={approval.media} />
             <AffectedShifts approval={approval} />

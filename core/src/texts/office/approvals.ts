@@ -90,6 +90,14 @@ export const approvals = {
   remindedRecently: ['You can remind once an hour', '每小时只能催办一次'],
   reject: ['Reject', '驳回'],
   request: ['Request', '申请'],
+  'rest.noBreak': [
+    'After this swap, {{name}} would work {{hours}} h without a break: {{period}}',
+    '换班后，{{name}}将连续工作 {{hours}} 小时，中间没有休息：{{period}}',
+  ],
+  'rest.shortBreak': [
+    'After this swap, {{name}} would work {{hours}} h with no break longer than {{break}}: {{period}}',
+    '换班后，{{name}}将工作 {{hours}} 小时，中间最长只休息 {{break}}：{{period}}',
+  ],
   resubmit: ['Edit and resubmit', '修改并重新提交'],
   'role.admin': ['Admin', '管理员'],
   'role.colleague': ['Colleague', '换班同事'],

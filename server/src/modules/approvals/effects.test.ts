@@ -28,12 +28,15 @@ async function uncoverShift(company) {
   return { shiftId: shift.id, approvalId };
 }
 
-async function requestSwap(company) {
+const listRestWarnings = async (member, approvalId) =>
+  (await member.call(approvalRoutes.get, { approvalId })).restWarnings;
+
+async function requestSwap(company, colleagueShiftStart = plus(TOMORROW_START, DAY)) {
   const { guard, secondGuard } = company;
   const shift = await createShift(company, { startsAt: TOMORROW_START });
   const colleagueShift = await createShift(company, {
     member: secondGuard,
-    startsAt: plus(TOMORROW_START, DAY),
+    startsAt: colleagueShiftStart,
   });
   return submitRequest(guard, {
     kind: 'swap',
@@ -125,6 +128,47 @@ test('a swap that would double-book a member is refused', async ({ company }) =>
   await createShift(company, { startsAt: plus(TOMORROW_START, DAY + HOUR) });
   await expect(decideRequest(company.supervisor, approvalId)).rejects.toThrow('shifts.overlap');
   expect(await listShifts(company)).toMatchObject([{ memberId: company.guard.id }]);
+});
+
+test.for(['secondGuard', 'supervisor'])(
+  'the %s is warned of both members whom a swap leaves without a rest',
+  async (reader, { company }) => {
+    const approvalId = await requestSwap(company);
+    await createShift(company, { startsAt: plus(TOMORROW_START, DAY + 8 * HOUR) });
+    await createShift(company, {
+      member: company.secondGuard,
+      startsAt: plus(TOMORROW_START, -10 * HOUR),
+    });
+    expect(await listRestWarnings(company[reader], approvalId)).toMatchObject([
+      { memberName: 'Gia Guard', workedMs: 16 * HOUR, longestBreakMs: 0 },
+      { memberName: 'Otto Other', workedMs: 16 * HOUR, longestBreakMs: 2 * HOUR },
+    ]);
+  },
+);
+
+test('the shift that a member gives up causes no rest warning', async ({ company }) => {
+  const approvalId = await requestSwap(company, plus(TOMORROW_START, 8 * HOUR));
+  expect(await listRestWarnings(company.secondGuard, approvalId)).toEqual([]);
+});
+
+test('a shift that leave uncovers causes no rest warning', async ({ company }) => {
+  const approvalId = await requestSwap(company);
+  await createShift(company, { startsAt: plus(TOMORROW_START, 15 * HOUR) });
+  await createShift(company, {
+    member: company.secondGuard,
+    startsAt: plus(TOMORROW_START, -10 * HOUR),
+  });
+  await decideRequest(company.supervisor, await requestLeave(company.secondGuard, '2027-02-01'));
+  expect(await listRestWarnings(company.supervisor, approvalId)).toMatchObject([
+    { memberName: 'Gia Guard' },
+  ]);
+});
+
+test('a rejected swap has no rest warning', async ({ company }) => {
+  const approvalId = await requestSwap(company);
+  await createShift(company, { startsAt: plus(TOMORROW_START, DAY + 8 * HOUR) });
+  await decideRequest(company.secondGuard, approvalId, 'rejected', 'No');
+  expect(await listRestWarnings(company.guard, approvalId)).toEqual([]);
 });
 
 test('a swap closes when the colleague leaves the company', async ({ company }) => {

@@ -10,6 +10,7 @@ import { attachmentsOf } from '../media/attachments';
 import { memberById } from '../members/directory';
 import { listShiftsByIds, listShiftsStartingIn } from '../shifts';
 import { canDecide, type ApprovalRow } from './assignment';
+import { listRestWarnings } from './restWarnings';
 
 const selectDecidedIds = ({ db, me }: MemberContext) =>
   db.selectFrom('approvalDeciders').select('approvalId').where('memberId', '=', me.id);
@@ -94,6 +95,7 @@ export async function getApproval(
     ...approval,
     steps,
     shifts: await listAffectedShifts(ctx, approval),
+    restWarnings: await listRestWarnings(ctx, approval),
     media: await attachmentsOf(ctx, approval.mediaIds),
     history: await listHistory(ctx, approvalId),
     canDecide: await canDecide(ctx, approval),
