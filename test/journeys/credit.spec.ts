@@ -60,7 +60,8 @@ test('an admin rates and publishes a month, and the guard comments', async ({
   await createShift(company, {
     startsAt: plus(getMonth(dayOf(server.getTime(), 'Europe/Helsinki')), -5 * DAY),
   });
-  const page = await openApp({ member: company.admin, device: 'desktop', path: '/evaluations' });
+  const page = await openApp({ member: company.admin, device: 'desktop', path: '/waiting' });
+  await clickButton(page, /^Publish the evaluations for/);
   await clickButton(page, 'Calculate from the records');
   await clickButton(page, /^Gia Guard/);
   await clickButton(page, 'Rate');

@@ -23,6 +23,8 @@ export const waiting = {
   inspection: ['Inspect {{post}}', '检查{{post}}'],
   invitation: ['Answer the invitation: {{title}}', '回复会议邀请：{{title}}'],
   issue: ['Resolve: {{title}}', '解决问题：{{title}}'],
+  publishEvaluations: ['Publish the evaluations for {{month}}', '发布{{month}}的月度考核'],
+  rateEvaluations: ['Rate the guards for {{month}}', '为{{month}}的月度考核评分'],
   recheck: ['Recheck {{post}}', '复查{{post}}'],
   returnedApproval: ['Change your request: {{kind, text}}', '修改您的申请：{{kind, text}}'],
   rewards: ['Decide proposed rewards: {{count}}', '待决定的考核奖励：{{count}} 项'],

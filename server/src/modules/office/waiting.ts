@@ -10,6 +10,7 @@ import type { Handlers } from '../../platform/handlers';
 import { listSubmissionsToReview } from '../archive/waiting';
 import { listContractsToSign, listFaceChecksToVouchFor } from '../contracts/waiting';
 import { selectCreditEvents } from '../credit/queries';
+import { listMonthsToEvaluate } from '../evaluations/waiting';
 import { listPendingInvitations } from '../meetings/queries';
 import { openTaskCondition } from '../tasks';
 
@@ -193,6 +194,7 @@ const sources: WaitingSource[] = [
   listWaitingAppeals,
   listUnacknowledgedCredit,
   listWaitingFeedback,
+  listMonthsToEvaluate,
   listWaitingRewards,
   listWaitingInspections,
   listWaitingIssues,
