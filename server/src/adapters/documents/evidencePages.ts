@@ -1,25 +1,21 @@
-import fontkit from '@cantoo/fontkit';
 import {
   degrees,
   drawSvgPath,
-  drawText,
   grayscale,
   LineCapStyle,
   LineJoinStyle,
   PageSizes,
+  PDFName,
   rgb,
   setLineJoin,
   type PDFDocument,
-  type PDFFont,
   type PDFOperator,
   type PDFPage,
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import { SIGNATURE_SIZE, toSignaturePath, type Stroke } from '@watchround/core/rules/contract';
-import { readFile } from 'node:fs/promises';
 import type { SealingRequest } from '../../ports/documentEngine';
-import { fontPaths } from './fonts';
-import { createTextWrapper, type TextWrapper } from './textLayout';
+import { createTextLayout, type TextLayout } from './textLayout';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 const MARGIN = 48;
@@ -51,8 +47,8 @@ const drawStrokes = (strokes: Stroke[]): PDFOperator[] => [
   }),
 ];
 
-function drawSeal(name: string, font: PDFFont, wrapText: TextWrapper): PDFOperator[] {
-  const lines = wrapText(name, fontSizes.name, BOX.width - 2 * GAP);
+function drawSeal(name: string, layout: TextLayout): PDFOperator[] {
+  const lines = layout.wrapText(name, fontSizes.name, BOX.width - 2 * GAP);
   const size = Math.min(fontSizes.name, (BOX.height - 2 * GAP) / lines.length / LINE_SPACING);
   const firstBaseline = BOX.height / 2 + ((lines.length - 1) * size * LINE_SPACING) / 2 - size / 3;
   const drawFrame = (inset: number, borderWidth: number) =>
@@ -65,42 +61,42 @@ function drawSeal(name: string, font: PDFFont, wrapText: TextWrapper): PDFOperat
       borderWidth,
     });
   const drawCentredLine = (line: string, index: number) =>
-    drawText(font.encodeText(line), {
-      font: 'Seal',
+    layout.drawLine(line, {
       size,
       color: SEAL_COLOUR,
-      x: (BOX.width - font.widthOfTextAtSize(line, size)) / 2,
+      x: (BOX.width - layout.measureLine(line, size)) / 2,
       y: firstBaseline - index * size * LINE_SPACING,
-      rotate: degrees(0),
-      xSkew: degrees(0),
-      ySkew: degrees(0),
     });
   return [...drawFrame(2, 2), ...drawFrame(6, 0.5), ...lines.flatMap(drawCentredLine)];
 }
 
 /** Sets the rotation and the crop box, which a new page would inherit from the page tree. */
-function addPortraitPage(document: PDFDocument): PDFPage {
+function addPortraitPage(document: PDFDocument, { fontRefs }: TextLayout): PDFPage {
   const page = document.addPage(PageSizes.A4);
   page.setRotation(degrees(0));
   page.setCropBox(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
+  for (const [name, ref] of Object.entries(fontRefs))
+    page.node.setFontDictionary(PDFName.of(name), ref);
   return page;
 }
 
 /** Writes from top to bottom on new pages of `document`. */
-function createPageWriter(document: PDFDocument, font: PDFFont) {
-  let page = addPortraitPage(document);
+function createPageWriter(document: PDFDocument, layout: TextLayout) {
+  let page = addPortraitPage(document, layout);
   let y = PAGE_HEIGHT - MARGIN;
   return {
     writeLines(lines: string[], size: number): void {
       for (const line of lines) {
-        page.drawText(line, { x: MARGIN, y: y - size, size, font });
+        page.pushOperators(
+          ...layout.drawLine(line, { x: MARGIN, y: y - size, size, color: grayscale(0) }),
+        );
         y -= size * LINE_SPACING;
       }
     },
     /** Draws a divider, on a new page if `height` does not fit, and calls `writeContent` below it. */
     writeBlock(height: number, writeContent: () => void): { pageIndex: number; top: number } {
       if (y - 2 * GAP - height < MARGIN) {
-        page = addPortraitPage(document);
+        page = addPortraitPage(document, layout);
         y = PAGE_HEIGHT - MARGIN;
       }
       page.drawLine({
@@ -123,14 +119,13 @@ export async function addEvidencePages(
   document: PDFDocument,
   { heading, summaryLines, blocks }: SealingRequest,
 ): Promise<SignatureWidget[]> {
-  document.registerFontkit(fontkit);
-  // Substituted glyphs would be extracted as other characters.
-  const font = await document.embedFont(await readFile(fontPaths.normal), {
-    subset: true,
-    features: { liga: false, locl: false },
-  });
-  const wrapText = createTextWrapper(font);
-  const writer = createPageWriter(document, font);
+  const blockTexts = blocks.flatMap(({ name, evidenceLines }) => [name, ...evidenceLines]);
+  const layout = await createTextLayout(
+    document,
+    [heading, ...summaryLines, ...blockTexts].join(' '),
+  );
+  const { wrapText } = layout;
+  const writer = createPageWriter(document, layout);
   writer.writeLines(wrapText(heading, fontSizes.heading, CONTENT_WIDTH), fontSizes.heading);
   writer.writeLines(
     summaryLines.flatMap((line) => wrapText(line, fontSizes.body, CONTENT_WIDTH)),
@@ -149,10 +144,10 @@ export async function addEvidencePages(
       writer.writeLines(bodyLines, fontSizes.body);
     });
     const drawing = document.context.formXObject(
-      strokes ? drawStrokes(strokes) : drawSeal(name, font, wrapText),
+      strokes ? drawStrokes(strokes) : drawSeal(name, layout),
       {
         BBox: [0, 0, BOX.width, BOX.height],
-        Resources: { Font: { Seal: font.ref } },
+        Resources: { Font: layout.fontRefs },
       },
     );
     const right = PAGE_WIDTH - MARGIN;
