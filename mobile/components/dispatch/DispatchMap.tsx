@@ -37,7 +37,7 @@ export function DispatchMap({
       onPress: () => onSelectGuard(marker.id),
     }));
     const incidentMarkers = (incidents ?? []).flatMap(
-      ({ id, place, category, reporterName }): MapMarker[] =>
+      ({ id, place, category, severity, reporterName }): MapMarker[] =>
         place
           ? [
               {
@@ -45,6 +45,7 @@ export function DispatchMap({
                 location: place,
                 kind: 'alert',
                 symbol: '!',
+                isAlarm: isAlarmCategory(category) || severity === 'critical',
                 label: [getCategoryLabel(t, category), isAlarmCategory(category) && reporterName]
                   .filter(Boolean)
                   .join(' · '),

@@ -5,19 +5,18 @@ import Svg, { Circle, G, Polyline, Text } from 'react-native-svg';
 import { fonts, mapColours } from '@/constants/theme';
 import { getMetresPerPixel, toPixel, type Viewport } from '@/lib/utils/viewport';
 import type { MarkerCluster } from './clusterMarkers';
-import { selectLabelledClusters, truncateLabel } from './selectLabels';
-import type { MapFence, MapMarker, MapPath, MapShapes } from './shapes';
+import { layOutLabels, truncateLabel, type FenceCircle } from './labelLayout';
+import { markerRadii, type MapFence, type MapMarker, type MapPath, type MapShapes } from './shapes';
 
 const MIN_FENCE_PIXELS = 4;
-const MIN_LABELLED_FENCE_PIXELS = 20;
 
-const markerStyles: Record<MapMarker['kind'], { radius: number; fill: string; ink: string }> = {
-  person: { radius: 14, fill: mapColours.action, ink: mapColours.card },
-  stale: { radius: 14, fill: mapColours.fill, ink: mapColours.muted },
-  pending: { radius: 12, fill: mapColours.card, ink: mapColours.action },
-  done: { radius: 12, fill: mapColours.action, ink: mapColours.card },
-  alert: { radius: 12, fill: mapColours.danger, ink: mapColours.card },
-  self: { radius: 7, fill: mapColours.action, ink: mapColours.card },
+const markerStyles: Record<MapMarker['kind'], { fill: string; ink: string }> = {
+  person: { fill: mapColours.action, ink: mapColours.card },
+  stale: { fill: mapColours.fill, ink: mapColours.muted },
+  pending: { fill: mapColours.card, ink: mapColours.action },
+  done: { fill: mapColours.action, ink: mapColours.card },
+  alert: { fill: mapColours.danger, ink: mapColours.card },
+  self: { fill: mapColours.action, ink: mapColours.card },
 };
 const font = { fontFamily: fonts.semibold, fontSize: 11, textAnchor: 'middle' } as const;
 
@@ -39,9 +38,11 @@ const MarkerSymbol = memo(function MarkerSymbol({
   kind,
   symbol,
   label,
+  labelOffset,
   isSelected,
-}: Pick<MapMarker, 'kind' | 'symbol' | 'label' | 'isSelected'>) {
-  const { radius, fill, ink } = markerStyles[kind];
+}: Pick<MapMarker, 'kind' | 'symbol' | 'label' | 'isSelected'> & { labelOffset?: number }) {
+  const { fill, ink } = markerStyles[kind];
+  const radius = markerRadii[kind];
   return (
     <>
       {(isSelected || kind === 'self') && (
@@ -53,19 +54,31 @@ const MarkerSymbol = memo(function MarkerSymbol({
           {symbol}
         </Text>
       )}
-      {!!label && <MapLabel x={0} y={radius + 14} text={label} />}
+      {!!label && labelOffset !== undefined && <MapLabel x={0} y={labelOffset} text={label} />}
     </>
   );
 });
 
-function FenceShape({ viewport, fence }: { viewport: Viewport; fence: MapFence }) {
-  const { x, y } = toPixel(viewport, projectLocation(fence));
-  const radius = fence.radiusM / getMetresPerPixel(viewport);
-  if (
-    radius < MIN_FENCE_PIXELS ||
-    Math.min(x, y, viewport.width - x, viewport.height - y) < -radius
-  )
-    return null;
+/** Drops the fences that are off screen or too small to see. */
+const projectFences = (viewport: Viewport, fences: MapFence[]): FenceCircle[] =>
+  fences
+    .map((fence) => ({
+      fence,
+      pixel: toPixel(viewport, projectLocation(fence)),
+      radius: fence.radiusM / getMetresPerPixel(viewport),
+    }))
+    .filter(
+      ({ pixel: { x, y }, radius }) =>
+        radius >= MIN_FENCE_PIXELS &&
+        Math.min(x, y, viewport.width - x, viewport.height - y) >= -radius,
+    );
+
+function FenceShape({
+  fence,
+  pixel: { x, y },
+  radius,
+  labelOffset,
+}: FenceCircle & { labelOffset?: number }) {
   return (
     <>
       <Circle
@@ -78,8 +91,8 @@ function FenceShape({ viewport, fence }: { viewport: Viewport; fence: MapFence }
         strokeWidth={1.5}
         strokeDasharray="5 4"
       />
-      {!!fence.name && radius >= MIN_LABELLED_FENCE_PIXELS && (
-        <MapLabel x={x} y={y - radius - 6} text={fence.name} />
+      {!!fence.name && labelOffset !== undefined && (
+        <MapLabel x={x} y={y + labelOffset} text={fence.name} />
       )}
     </>
   );
@@ -106,11 +119,16 @@ export function ShapeLayer({
   fences = [],
   paths = [],
 }: MapShapes & { viewport: Viewport; clusters: MarkerCluster[] }) {
-  const labelledIds = selectLabelledClusters(clusters).map(({ marker }) => marker.id);
+  const circles = projectFences(viewport, fences);
+  const labelOffsets = layOutLabels(clusters, circles);
   return (
     <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-      {fences.map((fence) => (
-        <FenceShape key={fence.id} viewport={viewport} fence={fence} />
+      {circles.map((circle) => (
+        <FenceShape
+          key={circle.fence.id}
+          {...circle}
+          labelOffset={labelOffsets.get(circle.fence)}
+        />
       ))}
       {paths.map((path, index) => (
         <PathShape key={index} viewport={viewport} path={path} />
@@ -128,7 +146,8 @@ export function ShapeLayer({
               kind={marker.kind}
               symbol={marker.symbol}
               isSelected={marker.isSelected}
-              label={labelledIds.includes(marker.id) ? marker.label : undefined}
+              label={marker.label}
+              labelOffset={labelOffsets.get(marker)}
             />
           )}
         </G>

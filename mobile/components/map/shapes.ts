@@ -8,11 +8,23 @@ export interface MapMarker {
   kind: 'person' | 'stale' | 'pending' | 'done' | 'alert' | 'self';
   /** One or two characters inside the marker. */
   symbol?: string;
-  /** Drawn below the marker. */
+  /** Drawn below or above the marker, if there is room. */
   label?: string;
+  /** Gives the label the highest priority. */
+  isAlarm?: boolean;
   isSelected?: boolean;
   onPress?(): void;
 }
+
+/** In pixels. */
+export const markerRadii: Record<MapMarker['kind'], number> = {
+  person: 14,
+  stale: 14,
+  pending: 12,
+  done: 12,
+  alert: 12,
+  self: 7,
+};
 
 export type MapFence = Place & { id: string; radiusM: number; name?: string };
 
