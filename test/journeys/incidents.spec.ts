@@ -109,11 +109,15 @@ test('an incident with photos and voice goes from report to close', async ({
     await expect(getText(handler, 'The fire is out')).toBeVisible();
   });
 
+  await reporter.getByRole('tab', { name: /Inbox/ }).click();
+  const reportNotices = reporter.getByRole('button', { name: /^Your report #1.* New / });
+  await expect(reportNotices.first()).toBeVisible();
   await clickButton(handler, 'Close incident');
   await fillField(handler, 'What was the outcome?', 'No damage');
   await clickButton(handler, 'Close incident');
-  await reporter.getByRole('tab', { name: /Inbox/ }).click();
-  await clickButton(reporter, /^Your report #1: Closed/);
+  // A notification that arrives in the open inbox is first in DOM order too.
+  await expect(reportNotices.first()).toContainText('Closed');
+  await reportNotices.first().click();
   await expect(getText(reporter, 'No damage')).toBeVisible();
   expect(String(await downloadFile(handler, 'PDF in Chinese'))).toMatch(/^%PDF/);
 });

@@ -74,6 +74,7 @@ export function CamerasScreen() {
       }
     >
       <List
+        wide
         query={{ ...query, data: query.data && groupIntoRows(query.data, columnCount) }}
         empty={{
           icon: 'videocam-off',
@@ -81,7 +82,7 @@ export function CamerasScreen() {
           hint: t(isAdmin ? 'cameras.emptyHintAdmin' : 'cameras.emptyHint'),
         }}
         renderItem={({ cameras }) => (
-          <Grid minColumnWidth={300}>
+          <Grid minColumnWidth={300} maxColumnCount={columnCount}>
             {cameras.map((camera) => (
               <CameraTile key={camera.id} camera={camera}>
                 {isAdmin && <CameraActions camera={camera} onAddress={setAddress} />}

@@ -33,7 +33,7 @@ export function DashboardCameras() {
           items.length === 0 ? (
             <StatusRow icon="videocam-off" text={t('cameras.emptyHint')} />
           ) : (
-            <Grid minColumnWidth={260}>
+            <Grid minColumnWidth={300} maxColumnCount={2}>
               {items.slice(0, MAX_TILE_COUNT).map((camera) => (
                 <CameraTile key={camera.id} camera={camera} />
               ))}

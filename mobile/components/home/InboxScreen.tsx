@@ -23,6 +23,7 @@ export function InboxScreen() {
       }
     >
       <List
+        recyclesRows={false}
         query={usePages(inboxRoutes.list, {})}
         empty={{ icon: 'notifications-none', title: t('inbox.empty'), hint: t('inbox.emptyHint') }}
         renderItem={(notice) => (

@@ -33,17 +33,17 @@ export function Row({ gap = 'small', wrap, style, ...props }: Props & { wrap?: b
 /** Equal columns, as many as fit at `minColumnWidth`, which grows with the user's text size. */
 export function Grid({
   minColumnWidth,
+  maxColumnCount = Infinity,
   children,
 }: {
   minColumnWidth: number;
+  maxColumnCount?: number;
   children: ReactNode;
 }) {
   const [width, setWidth] = useState(340);
   const { fontScale } = useWindowDimensions();
-  const columnCount = Math.max(
-    1,
-    Math.floor(width / (minColumnWidth * Math.max(1, fontScale) + space.gap)),
-  );
+  const fittingCount = Math.floor(width / (minColumnWidth * Math.max(1, fontScale) + space.gap));
+  const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
   return (
     <View
       style={styles.grid}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { space, widths } from '@/constants/theme';
 import { useAction } from '@/lib/hooks/useAction';
 import type { ReadResult } from '@/lib/hooks/useRead';
@@ -14,6 +14,15 @@ export interface ListProps<Item> {
   empty: EmptyStateProps;
   /** Scrolls with the items: search, filters or a summary. */
   header?: ReactNode;
+  /** Rows fill the width, past that of a page. */
+  wide?: boolean;
+  /** Recycled rows are faster, but screen readers and the Tab key visit them out of visual order. */
+  recyclesRows?: boolean;
+}
+
+function RecyclingList<Item>(props: Omit<FlashListProps<Item>, 'maintainVisibleContentPosition'>) {
+  // New items are prepended and must be visible without scrolling.
+  return <FlashList {...props} maintainVisibleContentPosition={{ disabled: true }} />;
 }
 
 /** A virtualized list with pull to refresh, paging, and loading, empty and failed states. */
@@ -22,14 +31,19 @@ export function List<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  wide,
+  recyclesRows = true,
 }: ListProps<Item>) {
   const refresh = useAction(() => query.refetch());
+  const ListView = recyclesRows ? RecyclingList<Item> : FlatList<Item>;
   return (
-    <FlashList
+    <ListView
       tabIndex={0}
       data={query.data ?? []}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
+      renderItem={({ item }) => (
+        <View style={[styles.row, wide && styles.wideRow]}>{renderItem(item)}</View>
+      )}
       ListHeaderComponent={
         <Column style={Boolean(header || query.error) && styles.row}>
           {header}
@@ -47,8 +61,6 @@ export function List<Item extends { id: string }>({
       }
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
-      // New items are prepended and must be visible without scrolling.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshing={refresh.isPending}
       onRefresh={refresh.runAction}
       onEndReached={() => query.hasNextPage && query.fetchNextPage?.({ cancelRefetch: false })}
@@ -66,4 +78,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.gap / 2,
   },
+  wideRow: { maxWidth: '100%' },
 });
