@@ -13,9 +13,10 @@ export function FormDialog<Values extends FieldValues, Parsed>({
   form,
   onSubmit,
   submitLabel,
+  cancelLabel,
   onClose,
   children,
-}: FormProps<Values, Parsed> & { onClose(): void }) {
+}: FormProps<Values, Parsed> & { cancelLabel?: string; onClose(): void }) {
   const t = useText();
   const { dirtyFields } = useFormState({ control: form.control });
 
@@ -34,7 +35,7 @@ export function FormDialog<Values extends FieldValues, Parsed>({
       onClose={cancelForm}
       buttons={
         <>
-          <Button grow label={t('common.cancel')} onPress={cancelForm} />
+          <Button grow label={cancelLabel ?? t('common.cancel')} onPress={cancelForm} />
           <Button
             grow
             kind="filled"

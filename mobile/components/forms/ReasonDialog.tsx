@@ -36,6 +36,8 @@ export function ReasonDialog({
       title={label}
       form={form}
       submitLabel={label}
+      // "Cancel" would be ambiguous beside an action such as "Cancel task".
+      cancelLabel={t('common.close')}
       onSubmit={(values) => onSubmit(values.reason)}
       onClose={onClose}
     >
