@@ -59,20 +59,21 @@ function readFat(file: Buffer, sectors: Buffer[]): Buffer {
 }
 
 /** Searches only the root storage, since an embedded document has streams of the same names. */
-function findRootEntry(entries: Buffer[], name: string): Buffer {
+function findRootEntry(entries: Buffer[], name: string): Buffer | undefined {
   const indexes = new Set([entries[0]!.readInt32LE(entryOffsets.child)]);
   for (const index of indexes) {
     const entry = entries[index];
     if (!entry) continue;
-    if (entry.toString('utf16le').startsWith(`${name}\0`)) return entry;
+    // Stream names are case-insensitive.
+    if (entry.toString('utf16le').toUpperCase().startsWith(`${name.toUpperCase()}\0`)) return entry;
     indexes.add(entry.readInt32LE(entryOffsets.leftSibling));
     indexes.add(entry.readInt32LE(entryOffsets.rightSibling));
   }
-  throw new RangeError(`The root storage has no stream named ${name}`);
+  return undefined;
 }
 
-/** Throws if `file` is damaged or lacks the stream. */
-export function openStream(file: Buffer, name: string): CompoundStream {
+/** Throws if `file` is damaged. */
+export function findStream(file: Buffer, name: string): CompoundStream | undefined {
   const sectorShift = file.readUInt16LE(headerOffsets.sectorShift);
   if (sectorShift !== 9 && sectorShift !== 12)
     throw new RangeError(`Invalid sector shift ${sectorShift}`);
@@ -90,6 +91,7 @@ export function openStream(file: Buffer, name: string): CompoundStream {
   }
 
   const entry = findRootEntry(entries, name);
+  if (!entry) return undefined;
   const firstIndex = entry.readInt32LE(entryOffsets.streamStart);
   const chain =
     entry.readUInt32LE(entryOffsets.streamBytes) < MINI_STREAM_CUTOFF_BYTES
@@ -103,4 +105,10 @@ export function openStream(file: Buffer, name: string): CompoundStream {
       for (const sector of chain) offset += content.copy(sector, 0, offset);
     },
   };
+}
+
+export function openStream(file: Buffer, name: string): CompoundStream {
+  const stream = findStream(file, name);
+  if (!stream) throw new RangeError(`The root storage has no stream named ${name}`);
+  return stream;
 }

@@ -34,13 +34,19 @@ async function createModifiedPdf(modifyDocument) {
   return document.save();
 }
 
-/** The signature and stream names of a compound file, and the start of an encrypted Word stream. */
+/** A compound file with one stream, which starts like an encrypted Word stream. */
 function createCompoundFile(streamName) {
-  const file = Buffer.alloc(2048);
-  file.write('d0cf11e0a1b11ae1', 'hex');
-  file.write('eca5c1000000000000000001', 512, 'hex');
-  file.write(`Root Entry\0${streamName}`, 1024, 'utf16le');
-  return file;
+  // 0xff bytes mean "no further sector" and "no sibling" throughout.
+  const [header, fat, directory, stream] = Array.from({ length: 4 }, () => Buffer.alloc(512, 0xff));
+  header.write('d0cf11e0a1b11ae1', 'hex');
+  header.writeUInt16LE(9, 30); // Sector shift
+  header.writeInt32LE(1, 48); // Directory sector
+  header.writeInt32LE(0, 76); // FAT sector
+  directory.writeInt32LE(1, 76); // The root entry's child
+  directory.write(`${streamName}\0`, 128, 'utf16le');
+  directory.writeInt32LE(2, 128 + 116); // Stream sector
+  stream.write('eca5c1000000000000000001', 'hex');
+  return Buffer.concat([header, fat, directory, stream]);
 }
 
 const wordConverter = createLibreOfficeConverter();
@@ -63,6 +69,7 @@ test.for([
   ['a truncated PDF', 'damaged', (await createTextPdf('Terms')).subarray(0, 400)],
   ['an encrypted .docx', 'password', createCompoundFile('EncryptedPackage')],
   ['an encrypted .doc', 'password', createCompoundFile('WordDocument')],
+  ['an encrypted .doc with upper-case names', 'password', createCompoundFile('WORDDOCUMENT')],
   ['a spreadsheet', 'wrong_type', createCompoundFile('Workbook')],
   ['a photo', 'wrong_type', await createStubPhoto('own')],
   ['a .docx with broken XML', 'damaged', createDocx('<w:p>')],
@@ -141,6 +148,16 @@ describe.skipIf(isProgramMissing('soffice') || isProgramMissing('pdftotext'))(
 
       test('has live page numbers', () => {
         expect(pages.join().match(/\d of \d/g)).toEqual(['1 of 2', '2 of 2']);
+      });
+
+      test('is accepted if its root entry has another name', async () => {
+        const renamedDoc = Buffer.from(doc);
+        renamedDoc.write('R\0', doc.indexOf('Root Entry', 0, 'utf16le'), 'utf16le');
+        expect(await documentEngine.detectFormat(renamedDoc)).toEqual({ format: 'doc' });
+      });
+
+      test('is damaged if it is truncated', async () => {
+        expect(await convertFile(doc.subarray(0, doc.length / 2))).toEqual({ problem: 'damaged' });
       });
 
       test('is damaged if a sector chain is cyclic', async () => {
