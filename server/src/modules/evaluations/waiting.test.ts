@@ -58,8 +58,17 @@ test("a month does not wait before it ends in the company's zone", async ({ serv
   expect(await listWaitingMonths(company.admin)).toEqual([]);
 });
 
-test('each unpublished month waits, oldest first', async ({ company }) => {
+test('an earlier month that nobody calculated no longer waits', async ({ company }) => {
   await createShift(company, { startsAt: plus(START_TIME, -2 * DAY) });
+  await endMonthWithShift(company);
+  expect(await listWaitingMonths(company.admin)).toMatchObject([
+    { params: { month: 'February 2027' } },
+  ]);
+});
+
+test('an earlier month with drafts waits before the latest', async ({ company }) => {
+  await createShift(company, { startsAt: plus(START_TIME, -2 * DAY) });
+  await company.admin.call(evaluationRoutes.calculate, { month: '2027-01-01' });
   await endMonthWithShift(company);
   expect(await listWaitingMonths(company.admin)).toMatchObject([
     { params: { month: 'January 2027' } },

@@ -38,7 +38,10 @@ const hasRecords = sql.join(
   sql` or `,
 );
 
-/** An ended month waits for admins until it is published, and for supervisors until it is rated. */
+/**
+ * An ended month waits for admins until it is published, and for supervisors until it is rated. Before
+ * the latest month only calculated ones wait, so that unused evaluations do not accumulate.
+ */
 export async function listMonthsToEvaluate(ctx: MemberContext): Promise<WaitingItem[]> {
   if (!oversees(ctx)) return [];
   const { me, company } = ctx;
@@ -50,7 +53,7 @@ export async function listMonthsToEvaluate(ctx: MemberContext): Promise<WaitingI
   // A month's rows are published together, so its first row has its state. Null means not calculated.
   const { rows } = await sql<{ month: string; monthEnd: string }>`
     with ended_month as materialized (
-      select midnight::date as first_day, ${ctx.now}::timestamptz as checked_at,
+      select age, midnight::date as first_day, ${ctx.now}::timestamptz as checked_at,
         midnight at time zone ${company.timeZone} as month_start,
         (midnight + interval '1 month') at time zone ${company.timeZone} as month_end,
         (select published_at is not null from evaluations
@@ -58,7 +61,7 @@ export async function listMonthsToEvaluate(ctx: MemberContext): Promise<WaitingI
       from generate_series(1, ${LOOKBACK_MONTH_COUNT}) age,
         lateral (select ${getMonth(getToday(ctx))}::date - make_interval(months => age) as midnight) local_start)
     select first_day as month, month_end from ended_month
-    where is_published is not true and (${hasRecords})
+    where (not is_published or (is_published is null and age = 1)) and (${hasRecords})
       and (${isAdmin} or is_published is null or ${hasUnratedDraft})`.execute(ctx.db);
   return rows.map(({ month, monthEnd }) => ({
     // A month is not a record, so its id derives from its date.
