@@ -15,6 +15,7 @@ import './suites/screens';
 import './suites/services';
 import './suites/setup';
 import './suites/sos';
+import './suites/storedReads';
 import './suites/supervision';
 import './suites/topicThrottle';
 import './suites/tracking';

@@ -2,10 +2,11 @@ import { Component, type PropsWithChildren } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { refetchUnmountedReads } from '@/lib/api/cache';
 import { useText } from '@/lib/hooks/useText';
 import { reportError } from '@/lib/services/crashReports';
 
-function ErrorScreen({ onRetry }: { onRetry(): void }) {
+function ErrorScreen({ onRetry }: { onRetry(): Promise<void> }) {
   const t = useText();
   return (
     <Screen title="Watchround">
@@ -28,8 +29,13 @@ export class ScreenErrorBoundary extends Component<PropsWithChildren, { hasError
     reportError(error);
   }
 
+  private async retryRender(): Promise<void> {
+    await refetchUnmountedReads();
+    this.setState({ hasError: false });
+  }
+
   override render() {
     if (!this.state.hasError) return this.props.children;
-    return <ErrorScreen onRetry={() => this.setState({ hasError: false })} />;
+    return <ErrorScreen onRetry={() => this.retryRender()} />;
   }
 }

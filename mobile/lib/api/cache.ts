@@ -86,3 +86,13 @@ export function retryFailedReads(): Promise<void> {
     error instanceof RequestFailure && !error.isRefusal;
   return queryClient.refetchQueries({ type: 'active', predicate }, { cancelRefetch: false });
 }
+
+/**
+ * Refetches the stale reads of screens that are not mounted. A screen that cannot render a response
+ * stored by an earlier app version never mounts, so it would never replace that response.
+ */
+export function refetchUnmountedReads(): Promise<void> {
+  // A restored read has no `queryFn` until a screen asks for it.
+  const predicate = ({ options }: Query) => options.queryFn !== undefined;
+  return queryClient.refetchQueries({ type: 'inactive', stale: true, predicate });
+}
