@@ -1,4 +1,4 @@
-import type { Alarm } from '@watchround/core/routes/alarms';
+import { alarm, type Alarm } from '@watchround/core/routes/alarms';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context';
 
@@ -19,3 +19,7 @@ export const selectAlarms = ({ db }: Context) =>
       'acknowledger.name as acknowledgerName',
       alarmState.as('state'),
     ]);
+
+/** Parsed, because a feed event has no output schema that would drop the other columns. */
+export const getAlarm = async (ctx: Context, alarmId: string): Promise<Alarm> =>
+  alarm.parse(await selectAlarms(ctx).where('alarms.id', '=', alarmId).executeTakeFirstOrThrow());

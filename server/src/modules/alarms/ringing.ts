@@ -1,6 +1,6 @@
 import {
-  alarm as alarmSchema,
   DEFAULT_ESCALATION_SECONDS,
+  type Alarm,
   type AlarmKind,
 } from '@watchround/core/routes/alarms';
 import { plus, SECOND } from '@watchround/core/time';
@@ -8,19 +8,11 @@ import type { Context, MemberContext } from '../../platform/context';
 import { enqueue, type Job } from '../../platform/jobs';
 import { reachableContacts } from '../auth/contacts';
 import type { Message } from '../inbox';
-import { memberById } from '../members/directory';
 import { enqueuePush } from '../push';
 import { createAlertJobs, enqueueAlerts } from './alerts';
-import { selectAlarms } from './queries';
+import { getAlarm } from './queries';
 
 const ESCALATION_ROLES = ['supervisor', 'admin'] as const;
-
-interface Alarm {
-  id: string;
-  kind: AlarmKind;
-  memberId: string | null;
-  escalationCount: number;
-}
 
 const selectRingingAlarm = ({ db }: Context, id: string) =>
   db.selectFrom('alarms').selectAll().where('id', '=', id).where('escalatesAt', 'is not', null);
@@ -31,7 +23,7 @@ export async function getEscalationSeconds({ db }: Context): Promise<number> {
 }
 
 /** The members to alert, by escalation step. The person in distress is never one of them. */
-async function listEscalationSteps({ db, runtime }: Context, alarm: Alarm) {
+async function listEscalationSteps({ db, runtime }: Context, alarm: { memberId: string | null }) {
   const members = await db
     .selectFrom('members')
     .selectAll()
@@ -50,20 +42,15 @@ async function listEscalationSteps({ db, runtime }: Context, alarm: Alarm) {
   });
 }
 
-async function createAlarmMessage(ctx: Context, { id, kind, memberId }: Alarm): Promise<Message> {
-  const name = memberId ? (await memberById(ctx, memberId)).name : ctx.company.name;
-  const post = await ctx.db
-    .selectFrom('incidents')
-    .innerJoin('posts', 'posts.id', 'incidents.postId')
-    .select('posts.name')
-    .where('incidents.id', '=', id)
-    .executeTakeFirst();
-  return {
-    text: post ? 'alarms.noticeAtPost' : 'alarms.notice',
-    params: { kind: `alarms.kind.${kind}`, name, post: post?.name ?? '' },
-    link: `/alarms/${id}`,
-  };
-}
+const createAlarmMessage = (ctx: Context, { id, kind, memberName, postName }: Alarm): Message => ({
+  text: postName ? 'alarms.noticeAtPost' : 'alarms.notice',
+  params: {
+    kind: `alarms.kind.${kind}`,
+    name: memberName ?? ctx.company.name,
+    post: postName ?? '',
+  },
+  link: `/alarms/${id}`,
+});
 
 async function scheduleEscalation(
   ctx: Context,
@@ -103,7 +90,7 @@ async function escalateAlarm(ctx: Context, alarmId: string): Promise<void> {
   const recipients =
     reachableSteps[alarm.escalationCount % reachableSteps.length]?.recipients ??
     allSteps.flatMap((step) => step.recipients);
-  const message = await createAlarmMessage(ctx, alarm);
+  const message = createAlarmMessage(ctx, await getAlarm(ctx, alarmId));
   await pushAlarm(ctx, recipients, message);
   for (const member of recipients)
     await enqueueAlerts(ctx, alarmAlertJobs, alarmId, member, message);
@@ -124,18 +111,6 @@ export const alarmAlertJobs = createAlertJobs('alarms.sendAlert', async (ctx, { 
   Boolean(await selectRingingAlarm(ctx, recordId).executeTakeFirst()),
 );
 
-async function sendAlarmEvent(
-  ctx: Context,
-  alarmId: string,
-  recipients: { id: string }[],
-): Promise<void> {
-  const alarm = await selectAlarms(ctx).where('alarms.id', '=', alarmId).executeTakeFirstOrThrow();
-  ctx.live.send(
-    { memberIds: recipients.map(({ id }) => id) },
-    { type: 'alarm', alarm: alarmSchema.parse(alarm) },
-  );
-}
-
 /** Starts ringing for an incident. No effect if that incident already has an alarm. */
 export async function raiseAlarm(
   ctx: Context,
@@ -150,15 +125,16 @@ export async function raiseAlarm(
   if (!alarm) return;
   const steps = await listEscalationSteps(ctx, alarm);
   const [supervisorStep] = steps;
-  await pushAlarm(ctx, supervisorStep!.recipients, await createAlarmMessage(ctx, alarm));
   await scheduleEscalation(
     ctx,
     alarm.id,
     supervisorStep!.isReachable ? await getEscalationSeconds(ctx) : 0,
     0,
   );
-  const recipients = steps.flatMap((step) => step.recipients);
-  await sendAlarmEvent(ctx, alarm.id, recipients);
+  const ringingAlarm = await getAlarm(ctx, alarm.id);
+  await pushAlarm(ctx, supervisorStep!.recipients, createAlarmMessage(ctx, ringingAlarm));
+  const memberIds = steps.flatMap((step) => step.recipients.map(({ id }) => id));
+  ctx.live.send({ memberIds }, { type: 'alarm', alarm: ringingAlarm });
   ctx.live.changed('alarms');
   if (memberId) ctx.live.involve(memberId);
 }
