@@ -33,6 +33,9 @@ async function enterRoom(openApp, meetingId, options) {
   return page;
 }
 
+// One at a time: concurrent rooms starve each other's video encoders on two cores.
+test.describe.configure({ mode: 'default' });
+
 test('a supervisor schedules a weekly meeting, and a guard accepts it', async ({
   company,
   openApp,
