@@ -27,7 +27,8 @@ export default defineConfig({
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
       args: [
-        '--use-fake-device-for-media-stream',
+        // Half the default frame rate, since a room encodes the camera once for each peer.
+        '--use-fake-device-for-media-stream=fps=10',
         '--allow-loopback-in-peer-connection',
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         '--autoplay-policy=no-user-gesture-required',
